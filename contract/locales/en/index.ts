@@ -1,0 +1,11 @@
+import common from './common.json';
+import events from './events.json';
+import labels from './labels.json';
+import places from './places.json';
+import resume from './resume.json';
+import users from './users.json';
+
+export default {
+  labels,
+  validation: { common, events, places, resume, users },
+};

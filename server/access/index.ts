@@ -1,0 +1,4 @@
+/** The one module that decides who may see or reach whom. */
+export * from './blockedPairs';
+export * from './predicates';
+export * from './profileAccess';

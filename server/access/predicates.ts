@@ -1,0 +1,157 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+import { getBirthYear, MAX_CHILD_AGE, MAX_MINOR_AGE } from '@contract/age';
+import { addDuration, DAY_MS } from '@contract/time';
+
+const HOST_CIRCLE_DURATION_MS = 30 * DAY_MS;
+
+/** A user id as a value, or as a column such as `sql.ref('events.hostId')`. */
+export type UserIdOperand = string | Expression<unknown>;
+
+export interface Viewer {
+  userId: UserIdOperand;
+  /** The signed-in parent, when the viewer is a profile that they run. */
+  managerId?: string | null;
+}
+
+export function isBlockedBetween(
+  userId: UserIdOperand,
+  otherId: UserIdOperand,
+): RawBuilder<boolean> {
+  return sql<boolean>`exists (
+    select from blocked_pairs
+    where blocked_pairs.user_id = ${userId} and blocked_pairs.other_id = ${otherId})`;
+}
+
+export function isGuardianOf(
+  guardianId: UserIdOperand,
+  minorId: UserIdOperand,
+): RawBuilder<boolean> {
+  return sql<boolean>`exists (
+    select from guardianships as link
+    where link.minor_id = ${minorId} and link.guardian_id = ${guardianId})`;
+}
+
+export type CircleReason = 'guardian' | 'followed' | 'messaged' | 'host';
+
+/** Subquery with a row for each reason that puts a member in the circle of `minorId`. */
+export function selectCircleMembers(
+  minorId: UserIdOperand,
+  now: Date,
+): RawBuilder<{ memberId: string; reason: CircleReason }> {
+  return sql`(
+    select link.guardian_id as member_id, 'guardian' as reason
+    from guardianships as link where link.minor_id = ${minorId}
+    union all
+    select act.member_id, act.reason from (
+      select own_follow.followee_id as member_id, 'followed' as reason, own_follow.created_at as acted_at
+      from follows as own_follow where own_follow.follower_id = ${minorId}
+      union all
+      select own_grant.member_id, 'messaged', own_grant.granted_at
+      from circle_grants as own_grant where own_grant.minor_id = ${minorId}
+      union all
+      select attended.host_id, 'host', own_attendance.requested_at
+      from attendances as own_attendance
+      join events as attended on attended.id = own_attendance.event_id
+      where own_attendance.user_id = ${minorId} and own_attendance.status = 'joined'
+        and coalesce(attended.cancelled_at, attended.end_at) > ${addDuration(now, -HOST_CIRCLE_DURATION_MS)}
+    ) as act
+    where not exists (
+      select from circle_removals as removal
+      where removal.minor_id = ${minorId} and removal.member_id = act.member_id
+        and removal.removed_at >= act.acted_at))`;
+}
+
+export function isInCircle(
+  minorId: UserIdOperand,
+  memberId: UserIdOperand,
+  now: Date,
+): RawBuilder<boolean> {
+  return sql<boolean>`exists (
+    select from ${selectCircleMembers(minorId, now)} as circle
+    where circle.member_id = ${memberId})`;
+}
+
+function isAtMostAge(
+  userAlias: string,
+  age: number,
+  now: Date,
+): RawBuilder<boolean> {
+  return sql<boolean>`coalesce(${sql.ref(`${userAlias}.birthYear`)} >= ${getBirthYear(age, now)}, false)`;
+}
+
+/** In this module, `userAlias` is the name of a `users` table in the enclosing query. */
+export function isMinorUser(userAlias: string, now: Date): RawBuilder<boolean> {
+  return isAtMostAge(userAlias, MAX_MINOR_AGE, now);
+}
+
+export function isChildUser(userAlias: string, now: Date): RawBuilder<boolean> {
+  return isAtMostAge(userAlias, MAX_CHILD_AGE, now);
+}
+
+/** True for the user, for a profile that the same parent runs, and for the user's circle. */
+function isTrustedViewer(
+  viewer: Viewer,
+  userAlias: string,
+  now: Date,
+): RawBuilder<boolean> {
+  const userId = sql.ref(`${userAlias}.id`);
+  return sql<boolean>`(${userId} = ${viewer.userId}
+    or coalesce(${sql.ref(`${userAlias}.managerId`)} = ${viewer.managerId ?? null}, false)
+    or ${isInCircle(userId, viewer.userId, now)})`;
+}
+
+/** The floor under every other rule: not suspended, and no block either way. */
+export function isAvailableTo(
+  viewer: Viewer,
+  userAlias: string,
+): RawBuilder<boolean> {
+  return sql<boolean>`(${sql.ref(`${userAlias}.suspendedAt`)} is null
+    and not ${isBlockedBetween(viewer.userId, sql.ref(`${userAlias}.id`))})`;
+}
+
+/** Whether the user may appear in the viewer's searches and lists. */
+export function canListUser(
+  viewer: Viewer,
+  userAlias: string,
+  now: Date,
+): RawBuilder<boolean> {
+  return sql<boolean>`(${isAvailableTo(viewer, userAlias)}
+    and (not ${isChildUser(userAlias, now)} or ${isTrustedViewer(viewer, userAlias, now)}))`;
+}
+
+/** True if the user asked to attend the viewer's event, or is offered as a sub while the viewer needs one. */
+function isOfferedToHost(
+  viewer: Viewer,
+  userAlias: string,
+  now: Date,
+): RawBuilder<boolean> {
+  const userId = sql.ref(`${userAlias}.id`);
+  return sql<boolean>`exists (
+    select from events as hosted
+    where hosted.host_id = ${viewer.userId} and hosted.end_at > ${now} and hosted.cancelled_at is null
+      and ((${sql.ref(`${userAlias}.openToSub`)} and hosted.type in ('sub_needed', 'roster_opening'))
+        or exists (
+          select from attendances as request
+          where request.event_id = hosted.id and request.user_id = ${userId}
+            and request.status in ('pending', 'waitlisted'))))`;
+}
+
+/** Whether the viewer may open the user's profile, resume and highlights. */
+export function canViewProfile(
+  viewer: Viewer,
+  userAlias: string,
+  now: Date,
+): RawBuilder<boolean> {
+  return sql<boolean>`(${canListUser(viewer, userAlias, now)}
+    or (${isAvailableTo(viewer, userAlias)} and ${isOfferedToHost(viewer, userAlias, now)}))`;
+}
+
+/** Whether the viewer may see game hours and places, contact details, follower lists, school and GPA. */
+export function canViewPrivateDetails(
+  viewer: Viewer,
+  userAlias: string,
+  now: Date,
+): RawBuilder<boolean> {
+  return sql<boolean>`(not ${isMinorUser(userAlias, now)} or ${isTrustedViewer(viewer, userAlias, now)})`;
+}

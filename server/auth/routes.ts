@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+
+import {
+  codeRequestSchema,
+  codeVerificationSchema,
+  SIGN_IN_CODE_MINUTES,
+  signOutSchema,
+} from '@contract/auth';
+import { defineRoute, type Route } from '../http/route';
+import { consumeSignInCode, sendSignInCode } from './codes';
+import { endSession } from './sessions';
+import { signInAccount } from './signIn';
+
+/** Sign-up and sign-in behave identically, so that neither reveals whether an account exists. */
+function createCodeRoute(url: string): Route {
+  return defineRoute({
+    method: 'POST',
+    url,
+    summary: 'Mail a sign-in code',
+    access: 'public',
+    body: codeRequestSchema,
+    response: v.object({ expiresInMinutes: v.number() }),
+    status: 202,
+    async handle({ context, body, language, request }) {
+      await sendSignInCode(context, {
+        email: body.email,
+        ipAddress: request.ip,
+        language,
+      });
+      return { expiresInMinutes: SIGN_IN_CODE_MINUTES };
+    },
+  });
+}
+
+export const authRoutes: Route[] = [
+  createCodeRoute('/auth/signup'),
+  createCodeRoute('/auth/login'),
+  defineRoute({
+    method: 'POST',
+    url: '/auth/verify',
+    summary: 'Exchange a mailed code for a token',
+    access: 'public',
+    body: codeVerificationSchema,
+    async handle({ context, body, language }) {
+      await consumeSignInCode(context, body);
+      const { token } = await signInAccount(context, body.email, language);
+      return { token };
+    },
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/auth/logout',
+    summary: 'End this token, or every token of the account',
+    access: 'account',
+    body: signOutSchema,
+    handle: ({ context, actor, body }) => endSession(context, actor, body),
+  }),
+];

@@ -1,0 +1,96 @@
+import type { SignOutRequest } from '@contract/auth';
+import type { Language } from '@contract/enums';
+import { addDuration, DAY_MS } from '@contract/time';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import type { Session } from './actor';
+import { generateToken, hashToken } from './secrets';
+
+export const SESSION_IDLE_TIMEOUT_MS = 365 * DAY_MS;
+
+interface NewSession {
+  accountId: string;
+  userId: string | null;
+  parentSessionId?: string;
+}
+
+/** Returns the token. Only its hash is stored. */
+export async function createSession(
+  db: Database,
+  context: Context,
+  session: NewSession,
+): Promise<string> {
+  const token = generateToken();
+  const now = context.clock.now();
+  await db
+    .insertInto('sessions')
+    .values({
+      ...session,
+      tokenHash: hashToken(token),
+      createdAt: now,
+      lastUsedAt: now,
+    })
+    .execute();
+  return token;
+}
+
+/** The result is an `Actor` once the account has a profile: see `hasProfile`. */
+export async function findSession(
+  context: Context,
+  token: string,
+  language: Language,
+): Promise<Session | undefined> {
+  const now = context.clock.now();
+  const row = await context.preparedDb
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
+    .leftJoin('users', 'users.id', 'sessions.userId')
+    .select([
+      'sessions.id as sessionId',
+      'sessions.accountId',
+      'sessions.userId',
+      'sessions.lastUsedAt',
+      'accounts.email',
+      'users.role',
+      'users.birthYear',
+      'users.managerId',
+    ])
+    .where('sessions.tokenHash', '=', hashToken(token))
+    .where(
+      'sessions.lastUsedAt',
+      '>',
+      addDuration(now, -SESSION_IDLE_TIMEOUT_MS),
+    )
+    .executeTakeFirst();
+  if (!row) {
+    return undefined;
+  }
+  const { lastUsedAt, ...session } = row;
+  if (lastUsedAt < addDuration(now, -DAY_MS)) {
+    await context.db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now })
+      .where('id', '=', session.sessionId)
+      .execute();
+  }
+  const isModerator =
+    session.managerId === null &&
+    context.config.moderatorEmails.includes(session.email);
+  return { ...session, isModerator, language };
+}
+
+/** Deleting a session also deletes its children's sessions and its push token, and closes its sockets. */
+export async function endSession(
+  context: Context,
+  session: Session,
+  { allDevices }: SignOutRequest,
+): Promise<void> {
+  await context.db
+    .deleteFrom('sessions')
+    .where(eb =>
+      allDevices
+        ? eb('accountId', '=', session.accountId)
+        : eb('id', '=', session.sessionId),
+    )
+    .execute();
+}

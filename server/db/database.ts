@@ -1,0 +1,68 @@
+import { createHash } from 'node:crypto';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type Transaction as KyselyTransaction,
+} from 'kysely';
+import { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import type { Tables } from './tables';
+
+const DEFAULT_POOL_SIZE = 20;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export type Database = Kysely<Tables>;
+export type Transaction = KyselyTransaction<Tables>;
+
+/** `poolSize` includes the connections that the job queues and the realtime hub hold for LISTEN. */
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  poolSize: number = DEFAULT_POOL_SIZE,
+): Pool {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    // JIT compilation costs more than any of these queries takes to run.
+    options: '-c jit=off',
+  });
+  // pg emits 'error' on a dropped connection, which ends the process if it has no listener.
+  const logConnectionError = (error: Error) =>
+    logger.warn({ reason: error.message }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: PostgresPool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** Names each statement by a hash of its SQL, so that a connection parses it once. */
+export function createPreparedDatabase(pool: Pool): Database {
+  return createDatabase({
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const runPreparedQuery = (text: string, values: unknown[]) =>
+        client.query({
+          name: createHash('sha1').update(text).digest('hex'),
+          text,
+          values,
+        });
+      return {
+        query: runPreparedQuery as unknown as PostgresPoolClient['query'],
+        release: () => client.release(),
+      };
+    },
+  });
+}

@@ -1,0 +1,3 @@
+export interface FamilyTables {
+  guardianships: { minorId: string; guardianId: string; linkedAt: Date };
+}

@@ -1,0 +1,38 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import {
+  getDatabaseUrl,
+  runAdminQuery,
+} from '../../../dev/server/databaseAdmin';
+
+const TEMPLATE_SOURCE_DIRECTORIES = ['server/db/migrations', 'server/places'];
+
+function hashText(text: string) {
+  return createHash('sha1').update(text).digest('hex').slice(0, 10);
+}
+
+/** Differs between checkouts, so that they can share a PostgreSQL server. */
+export const TEMPLATE_PREFIX = `full_nine_template_${hashText(process.cwd())}`;
+
+/** Changes whenever the source of the schema or of the place index does. */
+export function getTemplateName() {
+  const sources = TEMPLATE_SOURCE_DIRECTORIES.flatMap(directory =>
+    readdirSync(directory, { recursive: true, withFileTypes: true }),
+  )
+    .filter(entry => entry.isFile())
+    .map(entry => readFileSync(join(entry.parentPath, entry.name), 'utf8'));
+  return `${TEMPLATE_PREFIX}_${hashText(sources.join())}`;
+}
+
+export async function dropDatabase(name: string) {
+  await runAdminQuery(`drop database if exists ${name} with (force)`);
+}
+
+/** Clones the migrated template, or `templateName` if given. */
+export async function createTestDatabase(templateName = getTemplateName()) {
+  const name = `full_nine_test_${randomBytes(6).toString('hex')}`;
+  await runAdminQuery(`create database ${name} template ${templateName}`);
+  return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
+}

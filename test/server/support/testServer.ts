@@ -1,0 +1,75 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { createServer } from '../../../server/app';
+import { createApiClient } from './apiClient';
+import { createTestDatabase } from './databases';
+import { createTestDependencies } from './dependencies';
+
+const JOB_TIMEOUT_MS = 60_000;
+const JOB_POLL_INTERVAL_MS = 15;
+
+/** Starts the API and its jobs on a free loopback port and a throwaway database. */
+export async function startTestServer(options: { now?: string } = {}) {
+  const database = await createTestDatabase();
+  const dependencies = createTestDependencies(database.url, 'http://127.0.0.1');
+  const { pool, clock, config } = dependencies;
+  if (options.now) {
+    clock.setTime(options.now);
+  }
+  const server = await createServer(dependencies);
+  const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
+  config.publicUrl = url;
+  await server.startJobs();
+
+  /** Resolves once no job is due or running. */
+  async function waitForJobs() {
+    const deadline = Date.now() + JOB_TIMEOUT_MS;
+    while (Date.now() < deadline) {
+      const { rowCount } = await pool.query(
+        `select from graphile_worker.jobs
+         where locked_at is not null or (run_at <= now() and attempts < max_attempts)`,
+      );
+      if (rowCount === 0) {
+        return;
+      }
+      await sleep(JOB_POLL_INTERVAL_MS);
+    }
+    throw new Error(`Jobs still due after ${JOB_TIMEOUT_MS} ms`);
+  }
+
+  /** Moves the clock and runs the delayed jobs that become due. */
+  async function advanceTime(durationMs: number) {
+    await waitForJobs();
+    clock.advanceTime(durationMs);
+    await pool.query(
+      `select graphile_worker.reschedule_jobs(array[id], run_at => run_at - make_interval(secs => $1))
+       from graphile_worker.jobs`,
+      [durationMs / 1000],
+    );
+    // Wakes the workers before their next poll.
+    await pool.query(`select pg_notify('jobs:insert', '{"count":4}')`);
+    await waitForJobs();
+  }
+
+  async function stop() {
+    await server.close();
+    await pool.end();
+    await database.drop();
+  }
+
+  return {
+    url,
+    databaseUrl: database.url,
+    context: server.context,
+    db: server.context.db,
+    clock,
+    mailbox: dependencies.mailSender,
+    pushRecorder: dependencies.pushSender,
+    anonymous: createApiClient(url),
+    waitForJobs,
+    advanceTime,
+    stop,
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -1,0 +1,19 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from 'vitest/config';
+
+// Keeps the workers' pools within PostgreSQL's default of 100 connections.
+const MAX_WORKERS = 3;
+
+export default defineConfig({
+  resolve: { tsconfigPaths: true },
+  test: {
+    include: ['test/{contract,server,project}/**/*.test.ts'],
+    globalSetup: 'test/server/support/globalSetup.ts',
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
+    // Each file has its own database and server, so workers can reuse loaded modules.
+    isolate: false,
+    restoreMocks: true,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});

@@ -1,0 +1,69 @@
+import * as v from 'valibot';
+
+import {
+  classLevelSchema,
+  createIntegerSchema,
+  createTextSchema,
+  emailSchema,
+  idSchema,
+  userSummarySchema,
+} from './common';
+import { SPORTS } from './enums';
+import { LIMITS } from './limits';
+
+export const MAX_MANAGED_CHILDREN = 12;
+export const FAMILY_INVITATION_DAYS = 14;
+
+export const newChildSchema = v.object({
+  displayName: createTextSchema(1, LIMITS.displayNameLength),
+  sports: v.pipe(
+    v.array(v.picklist(SPORTS)),
+    v.minLength(1),
+    v.maxLength(SPORTS.length),
+  ),
+  birthYear: createIntegerSchema(1900, 2200),
+  classLevel: v.nullish(classLevelSchema),
+});
+export type NewChild = v.InferOutput<typeof newChildSchema>;
+
+export const childTokenSchema = v.object({ token: v.string() });
+
+/** Body of a guardian invitation and of a handover. */
+export const newFamilyInvitationSchema = v.object({ email: emailSchema });
+export type NewFamilyInvitation = v.InferOutput<
+  typeof newFamilyInvitationSchema
+>;
+
+export const familyInvitationSchema = v.object({
+  id: idSchema,
+  /** `guardian`: a teen invites an adult. `handover`: a parent offers a teen their profile. */
+  kind: v.picklist(['guardian', 'handover']),
+  email: v.string(),
+  minor: userSummarySchema,
+  /** The adult who accepted a guardian invitation, or the parent who offers a handover. */
+  adult: v.nullable(userSummarySchema),
+  status: v.picklist(['sent', 'awaiting_approval']),
+  /** What the caller can do next. Every party can also delete the invitation. */
+  action: v.nullable(v.picklist(['accept', 'approve'])),
+});
+export type FamilyInvitation = v.InferOutput<typeof familyInvitationSchema>;
+
+const familyChildSchema = v.object({
+  ...userSummarySchema.entries,
+  birthYear: v.nullable(v.number()),
+  /** True if this account runs the profile, false for a linked teen with their own sign-in. */
+  isManaged: v.boolean(),
+  canHandOver: v.boolean(),
+});
+export type FamilyChild = v.InferOutput<typeof familyChildSchema>;
+
+/** The same for every token of an account, whichever profile it acts as. */
+export const familySchema = v.object({
+  accountHolder: userSummarySchema,
+  children: v.array(familyChildSchema),
+  guardians: v.array(userSummarySchema),
+  invitations: v.array(familyInvitationSchema),
+  canAddChild: v.boolean(),
+  canInviteGuardian: v.boolean(),
+});
+export type Family = v.InferOutput<typeof familySchema>;

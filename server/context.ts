@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import type { ServerConfig } from './config';
 import type { Database } from './db/database';
+import type { MediaStore } from './media/store';
 
 export interface Clock {
   now(): Date;
@@ -40,6 +41,7 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   mailSender: MailSender;
+  mediaStore: MediaStore;
   pushSender?: PushSender;
 }
 

@@ -1,3 +1,8 @@
 import type { Domain } from '../domain';
+import { deleteMediaDirectoriesJob, deleteMediaFilesJob } from './deletion';
+import { mediaRoutes } from './routes';
 
-export const mediaDomain: Domain = { routes: [], jobs: [] };
+export const mediaDomain: Domain = {
+  routes: mediaRoutes,
+  jobs: [deleteMediaFilesJob, deleteMediaDirectoriesJob],
+};

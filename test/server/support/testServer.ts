@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createServer } from '../../../server/app';
@@ -12,7 +13,7 @@ const JOB_POLL_INTERVAL_MS = 15;
 export async function startTestServer(options: { now?: string } = {}) {
   const database = await createTestDatabase();
   const dependencies = createTestDependencies(database.url, 'http://127.0.0.1');
-  const { pool, clock, config } = dependencies;
+  const { pool, clock, config, mediaStore } = dependencies;
   if (options.now) {
     clock.setTime(options.now);
   }
@@ -55,6 +56,7 @@ export async function startTestServer(options: { now?: string } = {}) {
     await server.close();
     await pool.end();
     await database.drop();
+    await rm(mediaStore.rootDirectory, { recursive: true, force: true });
   }
 
   return {
@@ -65,6 +67,7 @@ export async function startTestServer(options: { now?: string } = {}) {
     clock,
     mailbox: dependencies.mailSender,
     pushRecorder: dependencies.pushSender,
+    mediaDirectory: mediaStore.rootDirectory,
     anonymous: createApiClient(url),
     waitForJobs,
     advanceTime,

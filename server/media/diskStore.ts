@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { copyFile, mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
+import type { ByteRange, MediaStore } from './store';
+
+/** No segment starts with a dot, so a key cannot leave the root directory. */
+const KEY_PATTERN = /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/;
+
+/** Stores each key as a file under `rootDirectory`, which the first write creates. */
+export class DiskMediaStore implements MediaStore {
+  constructor(readonly rootDirectory: string) {}
+
+  async writeFile(key: string, source: Readable): Promise<void> {
+    await this.writeAtomically(key, partialPath =>
+      pipeline(source, createWriteStream(partialPath, { flush: true })),
+    );
+  }
+
+  async readFile(key: string, range?: ByteRange): Promise<Readable> {
+    const file = await open(this.getPath(key));
+    return file.createReadStream(range);
+  }
+
+  async getFileSize(key: string): Promise<number | null> {
+    try {
+      return (await stat(this.getPath(key))).size;
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
+        return null;
+      }
+      throw error;
+    }
+  }
+
+  async copyFile(sourceKey: string, targetKey: string): Promise<void> {
+    await this.writeAtomically(targetKey, partialPath =>
+      copyFile(this.getPath(sourceKey), partialPath),
+    );
+  }
+
+  async deleteFile(key: string): Promise<void> {
+    await rm(this.getPath(key), { force: true });
+  }
+
+  async deleteDirectory(directoryKey: string): Promise<void> {
+    await rm(this.getPath(directoryKey), { recursive: true, force: true });
+  }
+
+  private getPath(key: string): string {
+    if (!KEY_PATTERN.test(key)) {
+      throw new Error(`Invalid media key: ${JSON.stringify(key)}`);
+    }
+    return join(this.rootDirectory, key);
+  }
+
+  private async writeAtomically(
+    key: string,
+    writePartialFile: (partialPath: string) => Promise<void>,
+  ): Promise<void> {
+    const path = this.getPath(key);
+    const partialPath = `${path}.${randomUUID()}.partial`;
+    await mkdir(dirname(path), { recursive: true });
+    try {
+      await writePartialFile(partialPath);
+      await rename(partialPath, path);
+    } finally {
+      await rm(partialPath, { force: true });
+    }
+  }
+}

@@ -129,7 +129,7 @@ export interface TextFile {
 export interface Sharing {
   shareLink(link: { title: string; url: string }): Promise<void>;
   shareTextFile(file: TextFile): Promise<void>;
-  /** Shares a PNG of the view, which must set `collapsable={false}`. */
+  /** Shares the view as `name`.png. The view must set `collapsable={false}`. */
   shareViewImage(viewRef: RefObject<View | null>, name: string): Promise<void>;
 }
 

@@ -1,0 +1,3 @@
+import type { RouteGroup } from '@/type/navigation';
+
+export const accountRoutes: RouteGroup = {};

@@ -1,0 +1,5 @@
+export type AccountParams = {
+  Settings: undefined;
+  Family: undefined;
+  DeleteAccount: undefined;
+};

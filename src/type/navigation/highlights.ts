@@ -1,0 +1,4 @@
+export type HighlightParams = {
+  HighlightUpload: undefined;
+  HighlightPlayer: { ownerId: string; highlightId: string };
+};

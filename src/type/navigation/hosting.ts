@@ -1,0 +1,4 @@
+export type HostingParams = {
+  Attendees: { eventId: string };
+  Candidates: { eventId: string };
+};

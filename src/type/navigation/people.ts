@@ -1,0 +1,5 @@
+export type PeopleParams = {
+  UserProfile: { userId: string };
+  SearchPeople: undefined;
+  ScheduleImport: undefined;
+};

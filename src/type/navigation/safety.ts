@@ -1,0 +1,5 @@
+export type SafetyParams = {
+  BlockedPeople: undefined;
+  Circle: undefined;
+  Reports: undefined;
+};

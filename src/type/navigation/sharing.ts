@@ -1,0 +1,4 @@
+export type SharingParams = {
+  ShareResume: undefined;
+  CalendarFeed: undefined;
+};

@@ -1,33 +1,80 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
-import type { EventType } from '@contract/enums';
+import type {
+  ClassLevel,
+  CompetitionLevel,
+  EventType,
+  PitchStyle,
+  Position,
+  Sport,
+} from '@contract/enums';
+import type { AttendanceStatus } from '@contract/events';
 
-export interface EventsTable {
-  id: Generated<string>;
+/** The columns that Discover filters and sorts on. */
+interface SearchColumns {
   hostId: string;
   type: EventType;
-  title: string;
+  sport: Sport;
   startAt: Date;
   endAt: Date;
-  timeZone: string;
-  placeName: string;
   lat: number;
   lng: number;
+  ageMin: number;
+  ageMax: number;
+  classLevel: ClassLevel;
+  level: CompetitionLevel | null;
+  pitchStyle: PitchStyle | null;
+  position: Position | null;
+}
+
+export interface EventsTable extends SearchColumns {
+  id: Generated<string>;
+  /** The managed profile for which the host posted. Never sent to a client. */
+  childId: string | null;
+  title: string;
+  description: Generated<string>;
+  timeZone: string;
+  placeName: string;
+  address: string | null;
+  feeNote: string | null;
   capacity: number | null;
+  requiresApproval: Generated<boolean>;
+  isFilled: Generated<boolean>;
   attendeeCount: Generated<number>;
+  waitlistCount: Generated<number>;
+  lastTryoutNumber: Generated<number>;
+  seriesId: string | null;
+  seriesIndex: Generated<number>;
+  seriesDateCount: Generated<number>;
+  isReminderSent: Generated<boolean>;
+  idempotencyKey: string | null;
   cancelledAt: Date | null;
   createdAt: Date;
+}
+export type EventRow = Selectable<EventsTable>;
+
+/** Search index of the events that have not ended. */
+export interface EventListingsTable extends SearchColumns {
+  eventId: string;
+  cell: GeneratedAlways<number>;
+  /** End of the previous date of the series, until which this one is not listed. */
+  listedFrom: Date | null;
 }
 
 export interface AttendancesTable {
   eventId: string;
   userId: string;
-  status: 'joined' | 'waitlisted' | 'pending' | 'left' | 'removed';
+  status: AttendanceStatus;
+  /** Orders the waitlist. A new request takes a new number. */
+  queueNumber: Generated<string>;
+  tryoutNumber: number | null;
+  isCheckedIn: Generated<boolean>;
   /** When the user last asked to attend. A promotion or approval leaves it unchanged. */
   requestedAt: Date;
 }
 
 export interface EventsTables {
   events: EventsTable;
+  eventListings: EventListingsTable;
   attendances: AttendancesTable;
 }

@@ -1,3 +1,4 @@
 import type { Domain } from '../domain';
+import { assetRoute } from './assetRoute';
 
-export const pagesDomain: Domain = { routes: [], jobs: [] };
+export const pagesDomain: Domain = { routes: [assetRoute], jobs: [] };

@@ -10,6 +10,7 @@ import {
   startJobRunners,
   type JobRunners,
 } from './jobs/runner';
+import { RealtimeHub } from './realtime/hub';
 
 export interface Server {
   context: Context;
@@ -28,6 +29,7 @@ export async function createServer(
     ...dependencies,
     db: createDatabase(dependencies.pool),
     preparedDb: createPreparedDatabase(dependencies.pool),
+    realtime: new RealtimeHub(dependencies.pool, dependencies.logger),
   };
   await migrateJobTables(context);
   await migrateDatabase(context.db);
@@ -43,6 +45,7 @@ export async function createServer(
     async close() {
       await app.close();
       await jobRunners?.stop();
+      await context.realtime.close();
     },
   };
 }

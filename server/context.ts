@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { ServerConfig } from './config';
 import type { Database } from './db/database';
 import type { MediaStore } from './media/store';
+import type { RealtimeHub } from './realtime/hub';
 
 export interface Clock {
   now(): Date;
@@ -50,4 +51,5 @@ export interface Context extends ServerDependencies {
   db: Database;
   /** Sends each query as a named prepared statement. For hot queries with a bounded set of SQL texts. */
   preparedDb: Database;
+  realtime: RealtimeHub;
 }

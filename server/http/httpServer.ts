@@ -5,6 +5,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import { LIMITS } from '@contract/limits';
 import type { Context } from '../context';
+import { registerSocketServer } from '../realtime/socketServer';
 import { sendErrorResponse } from './errorResponse';
 import { createNotFoundError } from './errors';
 import { registerRoute } from './registerRoute';
@@ -42,6 +43,7 @@ export async function createHttpServer(
   app.setNotFoundHandler(() => {
     throw createNotFoundError();
   });
+  await registerSocketServer(app, context);
   for (const route of routes) {
     registerRoute(app, context, route);
   }

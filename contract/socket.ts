@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+
+import {
+  newMessageSchema,
+  readMarkerSchema,
+  type Message,
+  type ReadReceipt,
+} from './chat';
+
+export const SOCKET_PATH = '/ws';
+
+export const SOCKET_CLOSE_CODES = {
+  /** Frames may have been missed. The client reconnects and catches up over REST. */
+  serviceRestart: 1012,
+  unauthorized: 4401,
+  authTimeout: 4408,
+} as const;
+
+export const clientFrameSchema = v.variant('type', [
+  v.object({ type: v.literal('auth'), data: v.object({ token: v.string() }) }),
+  // A phone's WebSocket API exposes no protocol-level ping.
+  v.object({ type: v.literal('ping') }),
+  v.object({ type: v.literal('message.send'), data: newMessageSchema }),
+  v.object({ type: v.literal('message.read'), data: readMarkerSchema }),
+]);
+export type ClientFrame = v.InferOutput<typeof clientFrameSchema>;
+
+export interface ServerFrameData {
+  ready: { userId: string };
+  pong: Record<string, never>;
+  error: { code: string; message: string; clientId?: string };
+  'message.new': Message;
+  'message.read': ReadReceipt;
+  'message.removed': { conversationId: string; messageId: string };
+  /** Its request state changed, or it is no longer visible. */
+  'conversation.changed': { conversationId: string };
+  'notification.new': { id: string };
+}
+
+export type ServerFrameType = keyof ServerFrameData;
+
+export type ServerFrame = {
+  [Type in ServerFrameType]: { type: Type; data: ServerFrameData[Type] };
+}[ServerFrameType];

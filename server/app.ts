@@ -10,7 +10,11 @@ import {
   startJobRunners,
   type JobRunners,
 } from './jobs/runner';
+<<<<<<< Updated upstream
 import { RealtimeHub } from './realtime/hub';
+=======
+import { loadPlaces } from './places/loadPlaces';
+>>>>>>> Stashed changes
 
 export interface Server {
   context: Context;
@@ -33,6 +37,7 @@ export async function createServer(
   };
   await migrateJobTables(context);
   await migrateDatabase(context.db);
+  await loadPlaces(context.db);
 
   const app = await createHttpServer(context, ROUTES);
   let jobRunners: JobRunners | undefined;

@@ -2,5 +2,34 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
+    -- One event can alert thousands, so a nearby alert updates only two B-trees
+    -- and checks no foreign key. deleteUserNotifications replaces the cascade.
+    create table notifications (
+      id bigint generated always as identity,
+      created_at timestamptz not null,
+      user_id uuid not null,
+      target_id uuid not null,
+      actor_id uuid references users on delete set null,
+      minor_id uuid references users on delete cascade,
+      is_read boolean not null default false,
+      kind text not null,
+      event_title text,
+      details jsonb,
+      primary key (user_id, id)
+    );
+    create unique index on notifications (target_id, user_id)
+      where kind = 'nearby_event';
+    create unique index on notifications (target_id, user_id)
+      where kind = 'followed';
+    create index on notifications (actor_id) where actor_id is not null;
+    create index on notifications (minor_id) where minor_id is not null;
+
+    create table sent_mails (
+      user_id uuid not null references users on delete cascade,
+      mail_key text not null,
+      list text not null,
+      sent_at timestamptz not null,
+      primary key (user_id, mail_key)
+    );
   `.execute(db);
 }

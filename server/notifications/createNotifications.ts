@@ -1,0 +1,78 @@
+import { sql, type Expression } from 'kysely';
+
+import type { NotificationKind } from '@contract/notifications';
+import type { Context } from '../context';
+import type { Transaction } from '../db/database';
+import type { NotificationDetails } from './tables';
+
+/** A guardian who does not run the minor's profile gets a copy of these, with its own read state. */
+const GUARDIAN_KINDS: NotificationKind[] = [
+  'invited',
+  'announcement',
+  'message_request',
+  'cancelled',
+  'updated',
+];
+
+export interface NewNotification {
+  userId: string;
+  kind: NotificationKind;
+  targetId: string;
+  /** Who caused it: the attendee, follower, sender or host. */
+  actorId?: string;
+  /** Required for a kind about an event. */
+  eventTitle?: string;
+  details?: NotificationDetails;
+}
+
+/**
+ * Stores `rows`, and delivers them to their users and guardians once
+ * `transaction` commits. A repeated `followed` row is dropped.
+ */
+export async function createNotifications(
+  transaction: Transaction,
+  context: Context,
+  rows: NewNotification[],
+): Promise<void> {
+  if (rows.length === 0) {
+    return;
+  }
+  await sql`
+    insert into notifications (user_id, minor_id, kind, target_id, actor_id, event_title, details, created_at)
+    select recipient.user_id, recipient.minor_id, input.kind, input."targetId", input."actorId",
+      input."eventTitle", input.details, ${context.clock.now()}
+    from jsonb_to_recordset(${JSON.stringify(rows)}) as input (
+        "userId" uuid, kind text, "targetId" uuid, "actorId" uuid, "eventTitle" text, details jsonb)
+      join users on users.id = input."userId",
+      lateral (
+        select users.id as user_id, null::uuid as minor_id
+        union all
+        select guardian_id, minor_id from guardianships
+        where minor_id = users.id and input.kind = any(${GUARDIAN_KINDS})
+          and guardian_id is distinct from users.manager_id
+          and guardian_id is distinct from input."actorId"
+      ) as recipient
+    on conflict do nothing`.execute(transaction);
+}
+
+/**
+ * Alerts the users in `recipientIds`, a subquery with one column of user ids,
+ * except those already alerted to `event`. Returns the number alerted.
+ */
+export async function createNearbyAlerts(
+  transaction: Transaction,
+  context: Context,
+  event: { id: string; title: string },
+  recipientIds: Expression<unknown>,
+): Promise<number> {
+  const { rows } = await sql<{ alertCount: number }>`
+    with inserted as (
+      insert into notifications (user_id, kind, target_id, event_title, created_at)
+      select recipient.id, 'nearby_event', ${event.id}, ${event.title}, ${context.clock.now()}
+      from (${recipientIds}) as recipient (id)
+      order by recipient.id
+      on conflict (target_id, user_id) where kind = 'nearby_event' do nothing
+      returning id)
+    select count(*)::integer as alert_count from inserted`.execute(transaction);
+  return rows[0].alertCount;
+}

@@ -1,0 +1,27 @@
+import type { NotificationKind } from '@contract/notifications';
+import type { Transaction } from '../db/database';
+
+/** Their readers still need these, without a name, once the actor is gone. */
+const KINDS_KEPT_WITHOUT_ACTOR: NotificationKind[] = [
+  'cancelled',
+  'guardian_unlinked',
+];
+
+/** Deletes what `userIds` received and caused. Call it just before deleting those profiles. */
+export async function deleteUserNotifications(
+  transaction: Transaction,
+  userIds: string[],
+): Promise<void> {
+  await transaction
+    .deleteFrom('notifications')
+    .where(eb =>
+      eb.or([
+        eb('userId', '=', eb.fn.any(eb.val(userIds))),
+        eb.and([
+          eb('actorId', '=', eb.fn.any(eb.val(userIds))),
+          eb('kind', 'not in', KINDS_KEPT_WITHOUT_ACTOR),
+        ]),
+      ]),
+    )
+    .execute();
+}

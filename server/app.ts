@@ -10,11 +10,8 @@ import {
   startJobRunners,
   type JobRunners,
 } from './jobs/runner';
-<<<<<<< Updated upstream
 import { RealtimeHub } from './realtime/hub';
-=======
 import { loadPlaces } from './places/loadPlaces';
->>>>>>> Stashed changes
 
 export interface Server {
   context: Context;

@@ -6,7 +6,10 @@ import {
   SIGN_IN_CODE_MINUTES,
   signOutSchema,
 } from '@contract/auth';
+import { signInResponseSchema } from '@contract/users';
 import { defineRoute, type Route } from '../http/route';
+import { getOwnUser } from '../users/ownUser';
+import { hasProfile } from './actor';
 import { consumeSignInCode, sendSignInCode } from './codes';
 import { endSession } from './sessions';
 import { signInAccount } from './signIn';
@@ -41,10 +44,18 @@ export const authRoutes: Route[] = [
     summary: 'Exchange a mailed code for a token',
     access: 'public',
     body: codeVerificationSchema,
+    response: signInResponseSchema,
     async handle({ context, body, language }) {
       await consumeSignInCode(context, body);
-      const { token } = await signInAccount(context, body.email, language);
-      return { token };
+      const { token, session } = await signInAccount(
+        context,
+        body.email,
+        language,
+      );
+      const user = hasProfile(session)
+        ? await getOwnUser(context, session, session.userId)
+        : null;
+      return { token, user };
     },
   }),
   defineRoute({

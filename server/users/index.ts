@@ -1,3 +1,4 @@
 import type { Domain } from '../domain';
+import { userRoutes } from './routes';
 
-export const usersDomain: Domain = { routes: [], jobs: [] };
+export const usersDomain: Domain = { routes: userRoutes, jobs: [] };

@@ -1,15 +1,18 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 import type {
   ClassLevel,
+  CompetitionLevel,
   DistanceUnit,
   EventType,
   NotificationTopic,
   PersonalColor,
+  PitchStyle,
   Position,
   Role,
   Sport,
 } from '@contract/enums';
+import type { BattingSide, ThrowingSide } from '@contract/users';
 
 export interface UsersTable {
   id: Generated<string>;
@@ -18,6 +21,7 @@ export interface UsersTable {
   /** The parent profile that runs this one. */
   managerId: string | null;
   displayName: string;
+  searchName: GeneratedAlways<string>;
   role: Role;
   sports: Sport[];
   birthYear: number | null;
@@ -43,6 +47,19 @@ export interface UsersTable {
   mailNearby: Generated<boolean>;
   positions: Generated<Position[]>;
   openToSub: Generated<boolean>;
+  bats: BattingSide | null;
+  throws: ThrowingSide | null;
+  level: CompetitionLevel | null;
+  pitchStyle: PitchStyle | null;
+  bio: Generated<string>;
+  contactEmail: string | null;
+  contactPhone: string | null;
+  contactVisible: Generated<boolean>;
+  graduationYear: number | null;
+  school: string | null;
+  heightInches: number | null;
+  weightPounds: number | null;
+  gpa: number | null;
   suspendedAt: Date | null;
   createdAt: Date;
 }
@@ -50,4 +67,11 @@ export interface UsersTable {
 export interface UsersTables {
   users: UsersTable;
   follows: { followerId: string; followeeId: string; createdAt: Date };
+  notifiedFollows: { followerId: string; followeeId: string };
+  /** Maintained by triggers on `follows`. A user has no row before their first follow. */
+  followCounts: {
+    userId: string;
+    followerCount: number;
+    followingCount: number;
+  };
 }

@@ -2,11 +2,20 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
+    create extension if not exists unaccent;
+
+    -- Lowercase words without accents, apostrophes or periods, each preceded by a space.
+    create function fold_name(name text) returns text immutable parallel safe
+      return regexp_replace(
+        ' ' || translate(lower(unaccent('unaccent'::regdictionary, name)), '''."', ''),
+        '[[:space:],()/-]+', ' ', 'g');
+
     create table users (
       id uuid primary key default gen_random_uuid(),
       account_id uuid unique references accounts on delete cascade,
       manager_id uuid references users on delete cascade,
       display_name text not null,
+      search_name text not null generated always as (fold_name(display_name)) stored,
       role text not null,
       sports text[] not null,
       birth_year integer,
@@ -30,11 +39,26 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       mail_nearby boolean not null default false,
       positions text[] not null default '{}',
       open_to_sub boolean not null default false,
+      bats text,
+      throws text,
+      level text,
+      pitch_style text,
+      bio text not null default '',
+      contact_email text,
+      contact_phone text,
+      contact_visible boolean not null default false,
+      graduation_year integer,
+      school text,
+      height_inches integer,
+      weight_pounds integer,
+      gpa float8,
       suspended_at timestamptz,
       created_at timestamptz not null,
       check ((account_id is null) <> (manager_id is null))
     );
     create index on users (manager_id) where manager_id is not null;
+    create index on users using gin (search_name gin_trgm_ops);
+    create index on users (town_lat, town_lng);
 
     create table follows (
       follower_id uuid not null references users on delete cascade,
@@ -44,5 +68,48 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check (follower_id <> followee_id)
     );
     create index on follows (followee_id, created_at, follower_id);
+    create index on follows (follower_id, created_at, followee_id);
+
+    -- Outlives an unfollow, so that following again does not notify again.
+    create table notified_follows (
+      follower_id uuid not null references users on delete cascade,
+      followee_id uuid not null references users on delete cascade,
+      primary key (follower_id, followee_id)
+    );
+    create index on notified_follows (followee_id);
+
+    -- Separate from users, so that a follow does not rewrite a row that searches and alerts read.
+    create table follow_counts (
+      user_id uuid primary key references users on delete cascade,
+      follower_count integer not null,
+      following_count integer not null
+    );
+
+    -- Triggers also cover the deletes that cascade from a profile.
+    -- Counts are locked in id order, so that opposite follows cannot deadlock.
+    create function update_follow_counts() returns trigger as $$
+      declare
+        step integer := case tg_op when 'INSERT' then 1 else -1 end;
+      begin
+        insert into follow_counts as counts
+        select delta.user_id, sum(delta.follower_count), sum(delta.following_count)
+        from changed_follows,
+          lateral (values (followee_id, step, 0), (follower_id, 0, step))
+            as delta (user_id, follower_count, following_count)
+        group by delta.user_id
+        having exists (select from users where users.id = delta.user_id)
+        order by delta.user_id
+        on conflict (user_id) do update set
+          follower_count = counts.follower_count + excluded.follower_count,
+          following_count = counts.following_count + excluded.following_count;
+        return null;
+      end
+    $$ language plpgsql;
+    create trigger follows_inserted after insert on follows
+      referencing new table as changed_follows
+      for each statement execute function update_follow_counts();
+    create trigger follows_deleted after delete on follows
+      referencing old table as changed_follows
+      for each statement execute function update_follow_counts();
   `.execute(db);
 }

@@ -6,6 +6,7 @@ import {
   type Message,
   type ReadReceipt,
 } from './chat';
+import { LANGUAGES } from './enums';
 
 export const SOCKET_PATH = '/ws';
 
@@ -17,7 +18,13 @@ export const SOCKET_CLOSE_CODES = {
 } as const;
 
 export const clientFrameSchema = v.variant('type', [
-  v.object({ type: v.literal('auth'), data: v.object({ token: v.string() }) }),
+  v.object({
+    type: v.literal('auth'),
+    data: v.object({
+      token: v.string(),
+      language: v.optional(v.picklist(LANGUAGES)),
+    }),
+  }),
   // A phone's WebSocket API exposes no protocol-level ping.
   v.object({ type: v.literal('ping') }),
   v.object({ type: v.literal('message.send'), data: newMessageSchema }),

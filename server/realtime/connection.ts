@@ -31,7 +31,7 @@ export class Connection {
   constructor(
     private readonly context: Context,
     private readonly socket: WebSocket,
-    private readonly language: Language,
+    private language: Language,
   ) {}
 
   startReading(): void {
@@ -106,6 +106,7 @@ export class Connection {
     if (frame.type !== 'auth' || !this.isOpen) {
       throw new ApiError(401, 'auth.errors.unauthorized');
     }
+    this.language = frame.data.language ?? this.language;
     const actor = await this.requireActor(frame.data.token);
     if (!this.context.realtime.isListening) {
       this.socket.close(SOCKET_CLOSE_CODES.serviceRestart);

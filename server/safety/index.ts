@@ -1,3 +1,4 @@
 import type { Domain } from '../domain';
+import { mailModeratorJob } from './fileReport';
 
-export const safetyDomain: Domain = { routes: [], jobs: [] };
+export const safetyDomain: Domain = { routes: [], jobs: [mailModeratorJob] };

@@ -36,5 +36,37 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (minor_id, member_id)
     );
     create index on circle_removals (member_id);
+
+    create table reports (
+      id uuid primary key default gen_random_uuid(),
+      target_kind text not null,
+      target_id uuid not null,
+      source text not null,
+      author_id uuid references users on delete set null,
+      reporter_id uuid references users on delete set null,
+      reason text not null,
+      details text not null default '',
+      author_name text not null,
+      text text not null,
+      image_key text,
+      video_key text,
+      is_resolved boolean not null default false,
+      created_at timestamptz not null
+    );
+    create index on reports (is_resolved, created_at, id);
+    create index on reports (target_id);
+    create index on reports (author_id);
+    create index on reports (reporter_id, created_at);
+
+    create table moderation_actions (
+      id bigint generated always as identity primary key,
+      report_id uuid not null references reports on delete cascade,
+      moderator_id uuid references users on delete set null,
+      action text not null,
+      birth_year integer,
+      created_at timestamptz not null
+    );
+    create index on moderation_actions (report_id);
+    create index on moderation_actions (moderator_id);
   `.execute(db);
 }

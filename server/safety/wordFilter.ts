@@ -1,0 +1,57 @@
+import {
+  englishDataset,
+  englishRecommendedTransformers,
+  RegExpMatcher,
+} from 'obscenity';
+
+import type { ReportTargetKind } from '@contract/safety';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { fileReport } from './fileReport';
+
+const matcher = new RegExpMatcher({
+  ...englishDataset.build(),
+  ...englishRecommendedTransformers,
+});
+
+interface PublicText {
+  targetKind: Exclude<ReportTargetKind, 'message'>;
+  targetId: string;
+  authorId: string;
+  texts: (string | null | undefined)[];
+}
+
+/** Files a report if `texts` hold profanity. It refuses nothing, and reports the same text once. */
+export async function flagPublicText(
+  transaction: Database,
+  context: Context,
+  { texts, ...target }: PublicText,
+): Promise<void> {
+  const text = texts
+    .filter(candidate => candidate && matcher.hasMatch(candidate))
+    .join('\n');
+  if (!text) {
+    return;
+  }
+  const earlierReport = await transaction
+    .selectFrom('reports')
+    .select('id')
+    .where('targetId', '=', target.targetId)
+    .where('text', '=', text)
+    .executeTakeFirst();
+  if (earlierReport) {
+    return;
+  }
+  const author = await transaction
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', target.authorId)
+    .executeTakeFirstOrThrow();
+  await fileReport(transaction, context, {
+    ...target,
+    source: 'word_filter',
+    reason: 'inappropriate',
+    authorName: author.displayName,
+    text,
+  });
+}

@@ -3,7 +3,9 @@ import account from './account.json';
 import app from './app.json';
 import auth from './auth.json';
 import chat from './chat.json';
+import common from './common.json';
 import device from './device.json';
+import events from './events.json';
 import family from './family.json';
 import highlights from './highlights.json';
 import hosting from './hosting.json';
@@ -22,7 +24,9 @@ export default {
   app,
   auth,
   chat,
+  common,
   device,
+  events,
   family,
   highlights,
   hosting,

@@ -1,0 +1,36 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '@/style/theme';
+
+interface FieldRowProps {
+  /** Columns wrap below this width, which grows with the font scale. */
+  minColumnWidth?: number;
+  children: ReactNode;
+}
+
+/** Equal columns of fields or buttons. */
+function FieldRow({
+  minColumnWidth = 130,
+  children,
+}: FieldRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = minColumnWidth * fontScale;
+
+  return (
+    <View style={styles.row}>
+      {Children.map(children, child =>
+        child ? (
+          <View style={[styles.column, { flexBasis }]}>{child}</View>
+        ) : null,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  column: { flexGrow: 1, flexShrink: 1 },
+});
+
+export default FieldRow;

@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, TextInput, View, type ViewStyle } from 'react-native';
+
+import Icon from '@/components/Icon';
+import IconButton from '@/components/IconButton';
+import { inputStyles } from '@/style/input';
+import { colors } from '@/style/theme';
+
+interface SearchFieldProps {
+  /** The accessible name, and the placeholder unless one is given. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  placeholder?: string;
+  autoFocus?: boolean;
+  maxLength?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+function SearchField({
+  label,
+  value,
+  onChangeText,
+  placeholder = label,
+  style,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View
+      style={[
+        inputStyles.box,
+        inputStyles.withTrailingButton,
+        isFocused && inputStyles.focused,
+        style,
+      ]}>
+      <Icon name="search" color={isFocused ? 'ink' : 'muted'} />
+      <TextInput
+        {...inputProps}
+        role="searchbox"
+        aria-label={label}
+        value={value}
+        onChangeText={onChangeText}
+        placeholder={placeholder}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.deepGreen}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={inputStyles.text}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="circle-x"
+          color="muted"
+          label={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+export default SearchField;

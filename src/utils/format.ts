@@ -1,0 +1,62 @@
+import { t } from 'i18next';
+
+import { getBirthYear } from '@contract/age';
+import type { DistanceUnit } from '@contract/enums';
+import { KM_PER_MILE } from '@contract/geo';
+
+const MIN_WHOLE_DISTANCE = 10;
+
+/** "4.2 mi", or "11 mi" from 10 up. */
+export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
+  const distance = unit === 'mi' ? distanceKm / KM_PER_MILE : distanceKm;
+  const fractionDigits = distance < MIN_WHOLE_DISTANCE ? 1 : 0;
+  return `${Number(distance.toFixed(fractionDigits))} ${unit}`;
+}
+
+/** "25 km · 16 mi" */
+export function formatRadius(radiusKm: number): string {
+  return `${radiusKm} km · ${Math.round(radiusKm / KM_PER_MILE)} mi`;
+}
+
+/** "14–16", or "14" when the bounds are equal. */
+export function formatRange(min: number, max: number): string {
+  return min === max ? String(min) : `${min}–${max}`;
+}
+
+/** "born 2011–2013" */
+export function formatBirthYears(ageMin: number, ageMax: number): string {
+  const now = new Date();
+  return t('common.born', {
+    years: formatRange(getBirthYear(ageMax, now), getBirthYear(ageMin, now)),
+  });
+}
+
+/** "Ages 14–16 · born 2011–2013", or "Age 14 · born 2013". */
+export function formatAges(ageMin: number, ageMax: number = ageMin): string {
+  const ages = t('common.ages', {
+    count: ageMax - ageMin + 1,
+    range: formatRange(ageMin, ageMax),
+  });
+  return joinDetails([ages, formatBirthYears(ageMin, ageMax)]);
+}
+
+/** Joins the non-empty `details` with a middle dot. */
+export function joinDetails(
+  details: readonly (string | false | null | undefined)[],
+): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** The first letter or digit of the first two words that have one. */
+export function getInitials(displayName: string): string {
+  const initials = displayName
+    .split(/\s+/)
+    .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return (
+    initials.length > 0
+      ? initials.slice(0, 2)
+      : Array.from(displayName).slice(0, 1)
+  )
+    .join('')
+    .toUpperCase();
+}

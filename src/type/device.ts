@@ -177,4 +177,6 @@ export interface Device {
   maps: Maps;
   /** The supported language that ranks highest in the system's preferences. */
   getLanguage(): Language;
+  /** Deletes the app's copies of picked files, shared files and downloaded images. */
+  clearCachedFiles(): Promise<void>;
 }

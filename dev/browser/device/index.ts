@@ -1,11 +1,11 @@
 import { LANGUAGES, type Language } from '@contract/enums';
+import BallfieldMap from '@/components/BallfieldMap';
 import type { Device, NetworkMonitor, SecureStorage } from '@/type/device';
 import { getDirectionsUrl } from '@/utils/directions';
 
-import BallfieldMap from './BallfieldMap';
 import { createBannerDisplay } from './notifications';
 import { location, permissions } from './permissions';
-import { picker } from './picker';
+import { picker, releasePickedFiles } from './picker';
 import { sharing } from './sharing';
 
 const network: NetworkMonitor = {
@@ -57,5 +57,6 @@ export function createBrowserDevice(
       },
     },
     getLanguage,
+    clearCachedFiles: releasePickedFiles,
   };
 }

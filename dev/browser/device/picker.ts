@@ -1,5 +1,11 @@
 import type { FilePicker, PickResult } from '@/type/device';
 
+const objectUrls: string[] = [];
+
+export async function releasePickedFiles(): Promise<void> {
+  objectUrls.splice(0).forEach(url => URL.revokeObjectURL(url));
+}
+
 function pickFile(accept: string): Promise<PickResult> {
   return new Promise(resolve => {
     const input = document.createElement('input');
@@ -8,11 +14,13 @@ function pickFile(accept: string): Promise<PickResult> {
     input.addEventListener('cancel', () => resolve({ status: 'cancelled' }));
     input.addEventListener('change', () => {
       const file = input.files![0];
+      const uri = URL.createObjectURL(file);
+      objectUrls.push(uri);
       resolve({
         status: 'picked',
         file: {
           name: file.name,
-          uri: URL.createObjectURL(file),
+          uri,
           sizeBytes: file.size,
           contentType: file.type || 'application/octet-stream',
           body: file,

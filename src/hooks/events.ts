@@ -1,0 +1,214 @@
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { nanoid } from 'nanoid/non-secure';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  cancelEvent,
+  changeAttendance,
+  createEvent,
+  getCalendarMonth,
+  getEvent,
+  getEventCalendarFile,
+  getSchedule,
+  searchEvents,
+  updateEvent,
+} from '@/api/events';
+import { useDevice } from '@/hooks/useDevice';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import {
+  type PagedData,
+  type PagedQuery,
+  usePagedQuery,
+} from '@/hooks/usePagedQuery';
+import type { AttendanceChange } from '@/type/attendance';
+import { getErrorMessage } from '@/utils/requestError';
+import { showToast } from '@/utils/toast';
+import type {
+  EventFilters,
+  EventInput,
+  EventPatch,
+  EventScope,
+  ScheduleRole,
+} from '@contract/eventRequests';
+import type {
+  CalendarMonth,
+  EventDetail,
+  ScheduledEvent,
+  SportEvent,
+} from '@contract/events';
+
+export const EVENTS_KEY = ['events'];
+const EVENT_LISTS_KEY = [...EVENTS_KEY, 'list'];
+
+function getEventKey(eventId: string): string[] {
+  return [...EVENTS_KEY, 'detail', eventId];
+}
+
+/** Builds a detail with no participants from a cached list that holds `eventId`. */
+function findListedEvent(
+  queryClient: QueryClient,
+  eventId: string,
+): EventDetail | undefined {
+  const event = queryClient
+    .getQueriesData<PagedData<SportEvent>>({
+      queryKey: EVENT_LISTS_KEY,
+      type: 'active',
+    })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap(page => page.items)
+    .find(item => item.id === eventId);
+  return (
+    event && {
+      ...event,
+      attendanceStatus: null,
+      participants: [],
+      seriesDates: [],
+      pendingCount: 0,
+      checkedInCount: 0,
+    }
+  );
+}
+
+function storeChangedEvent(queryClient: QueryClient, event: EventDetail): void {
+  queryClient.invalidateQueries({ queryKey: EVENTS_KEY });
+  queryClient.setQueryData(getEventKey(event.id), event);
+}
+
+export function useEventSearch(filters: EventFilters): PagedQuery<SportEvent> {
+  return usePagedQuery({
+    queryKey: [...EVENT_LISTS_KEY, 'search', filters],
+    fetchPage: (cursor, signal) => searchEvents(filters, cursor, signal),
+  });
+}
+
+export function useSchedule(
+  role: ScheduleRole,
+  date: string | null,
+): PagedQuery<ScheduledEvent> {
+  return usePagedQuery({
+    queryKey: [...EVENT_LISTS_KEY, 'schedule', role, date],
+    fetchPage: (cursor, signal) =>
+      getSchedule({ as: role, date: date ?? undefined, cursor }, signal),
+  });
+}
+
+/** `month` is `YYYY-MM`. */
+export function useCalendarMonth(month: string): UseQueryResult<CalendarMonth> {
+  return useQuery({
+    queryKey: [...EVENTS_KEY, 'calendar', month],
+    queryFn: ({ signal }) => getCalendarMonth(month, signal),
+  });
+}
+
+/** With `hasPlaceholder`, the list's copy is shown until the detail arrives, and while offline. */
+export function useEvent(
+  eventId: string,
+  { hasPlaceholder = false }: { hasPlaceholder?: boolean } = {},
+): UseQueryResult<EventDetail> {
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getEventKey(eventId),
+    queryFn: ({ signal }) => getEvent(eventId, signal),
+    placeholderData: () =>
+      hasPlaceholder ? findListedEvent(queryClient, eventId) : undefined,
+    refetchOnMount: 'always',
+  });
+}
+
+/** Every attempt of one mounted form shares an idempotency key, so a retry creates no second event. */
+export function useCreateEvent(): UseMutationResult<
+  EventDetail,
+  Error,
+  EventInput
+> {
+  const queryClient = useQueryClient();
+  const [idempotencyKey] = useState(() => nanoid());
+  return useGuardedMutation({
+    mutationFn: (input: EventInput) => createEvent(input, idempotencyKey),
+    onSuccess: event => storeChangedEvent(queryClient, event),
+    hasInlineError: true,
+  });
+}
+
+export function useUpdateEvent(
+  eventId: string,
+  { hasInlineError = false }: { hasInlineError?: boolean } = {},
+): UseMutationResult<EventDetail, Error, Partial<EventPatch>> {
+  const queryClient = useQueryClient();
+  return useGuardedMutation({
+    mutationFn: (patch: Partial<EventPatch>) => updateEvent(eventId, patch),
+    onSuccess: event => storeChangedEvent(queryClient, event),
+    hasInlineError,
+  });
+}
+
+export function useCancelEvent(
+  eventId: string,
+): UseMutationResult<EventDetail, Error, EventScope> {
+  const queryClient = useQueryClient();
+  return useGuardedMutation({
+    mutationFn: (scope: EventScope) => cancelEvent(eventId, scope),
+    onSuccess: event => storeChangedEvent(queryClient, event),
+  });
+}
+
+/** Sends one request for each participant, in order, and stops at the first refusal. */
+export function useChangeAttendance(
+  eventId: string,
+): UseMutationResult<EventDetail[], Error, AttendanceChange> {
+  const queryClient = useQueryClient();
+  return useGuardedMutation({
+    async mutationFn({ action, scope, participants }: AttendanceChange) {
+      const responses: EventDetail[] = [];
+      for (const { userId } of participants) {
+        responses.push(await changeAttendance(eventId, action, scope, userId));
+      }
+      return responses;
+    },
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: EVENTS_KEY }),
+    // A refusal can follow earlier successes, or mean that the cached event is outdated.
+    onError: () => {
+      queryClient.invalidateQueries({ queryKey: EVENTS_KEY });
+    },
+  });
+}
+
+/** Saves to the device's calendar, or shares an .ics file when there is no access to it. */
+export function useAddToCalendar(
+  event: SportEvent,
+): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation();
+  const { calendar, sharing } = useDevice();
+
+  return useMutation({
+    async mutationFn() {
+      const result = await calendar.saveEntry({
+        eventId: event.id,
+        title: event.title,
+        startAt: event.startAt,
+        endAt: event.endAt,
+        timeZone: event.timeZone,
+        location: [event.placeName, event.address].filter(Boolean).join(', '),
+        notes: event.description,
+      });
+      if (result === 'saved') {
+        showToast(t('events.detail.addedToCalendar'));
+        return;
+      }
+      await sharing.shareTextFile({
+        name: 'full-nine-event.ics',
+        contentType: 'text/calendar',
+        text: await getEventCalendarFile(event.id),
+      });
+    },
+    onError: error => showToast(getErrorMessage(error), 'error'),
+  });
+}

@@ -92,3 +92,48 @@ export const markReadSchema = v.union([
   v.object({ throughId: notificationIdSchema }),
 ]);
 export type MarkReadRequest = v.InferOutput<typeof markReadSchema>;
+
+/** The text and target of a push. Open sockets receive it too, as `push.new`. */
+export interface PushContent {
+  title: string;
+  body: string;
+  /** A later push with the same key replaces an earlier one on the device. */
+  collapseKey: string;
+  data: {
+    /** The app shows each value once. */
+    notificationId: string;
+    kind: NotificationKind | 'message';
+    targetId: string;
+    userId: string;
+  };
+}
+
+export function getCollapseKey(
+  kind: PushContent['data']['kind'],
+  targetId: string,
+): string {
+  return `${kind}:${targetId}`;
+}
+
+/** Puts the names of the children whom `title` concerns in front of it. */
+export function prefixChildNames(
+  title: string,
+  childNames: (string | null)[],
+): string {
+  const prefix = [...new Set(childNames)].filter(Boolean).join(', ');
+  return prefix ? `${prefix}: ${title}` : title;
+}
+
+/** `notifications` are one family's rows for the same occurrence, and make one push. */
+export function toPushContent(notifications: Notification[]): PushContent {
+  const { id, kind, targetId, userId, title, body, detail } = notifications[0];
+  return {
+    title: prefixChildNames(
+      title,
+      notifications.map(({ childName }) => childName),
+    ),
+    body: detail ? `${body}\n${detail}` : body,
+    collapseKey: getCollapseKey(kind, kind === 'announcement' ? id : targetId),
+    data: { notificationId: id, kind, targetId, userId },
+  };
+}

@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 
 import { createQueryNumberSchema } from '@contract/common';
+import { LIMITS } from '@contract/limits';
 import { createForbiddenError } from '../http/errors';
-import { defineRoute } from '../http/route';
+import { defineRoute, type Route } from '../http/route';
+import { deleteAvatar, setAvatar } from './avatars';
 import { sendMediaFile } from './sendMediaFile';
 import { isValidMediaUrl } from './signedUrls';
 
-export const mediaRoutes = [
+export const mediaRoutes: Route[] = [
   defineRoute({
     method: 'GET',
     url: '/media/*',
@@ -23,5 +25,22 @@ export const mediaRoutes = [
       }
       return sendMediaFile(context, reply, key, 'private, max-age=3600');
     },
+  }),
+  defineRoute({
+    method: 'PUT',
+    url: '/me/avatar',
+    summary: 'Set the profile photo from a JPEG, PNG, WebP, GIF or HEIC file',
+    access: 'user',
+    fileBody: { parseAs: 'buffer', maxBytes: LIMITS.photoBytes },
+    body: v.instance(Buffer, 'validation.highlights.emptyFile'),
+    response: v.object({ avatarUrl: v.string() }),
+    handle: ({ context, actor, body }) => setAvatar(context, actor, body),
+  }),
+  defineRoute({
+    method: 'DELETE',
+    url: '/me/avatar',
+    summary: 'Delete the profile photo',
+    access: 'user',
+    handle: ({ context, actor }) => deleteAvatar(context, actor),
   }),
 ];

@@ -8,8 +8,9 @@ import { createNotFoundError } from '../http/errors';
 const UNSATISFIABLE_RANGE = -1;
 const CONTENT_TYPES: Record<string, string> = {
   '.jpg': 'image/jpeg',
-  '.mkv': 'video/x-matroska',
+  '.mov': 'video/quicktime',
   '.mp4': 'video/mp4',
+  '.webm': 'video/webm',
 };
 
 /** Streams `key`, or the one byte range that the request names. The caller has checked access. */

@@ -1,5 +1,6 @@
 import common from './common.json';
 import events from './events.json';
+import highlights from './highlights.json';
 import labels from './labels.json';
 import places from './places.json';
 import resume from './resume.json';
@@ -7,5 +8,5 @@ import users from './users.json';
 
 export default {
   labels,
-  validation: { common, events, places, resume, users },
+  validation: { common, events, highlights, places, resume, users },
 };

@@ -1,0 +1,59 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+import { HOUR_MS } from '@contract/time';
+import type { MediaStore } from './store';
+
+const TEMP_ROOT = join(tmpdir(), `full-nine-media-${process.getuid?.()}`);
+
+/** Longer than any ffmpeg time limit, so only a killed process leaves a directory this old. */
+const STALE_DIRECTORY_AGE_MS = HOUR_MS;
+
+/** Each directory's name starts with its creation time. */
+async function deleteStaleDirectories(): Promise<void> {
+  for (const name of await readdir(TEMP_ROOT)) {
+    if (Number.parseInt(name, 10) < Date.now() - STALE_DIRECTORY_AGE_MS) {
+      await rm(join(TEMP_ROOT, name), { recursive: true, force: true });
+    }
+  }
+}
+
+/** ffmpeg needs seekable local files, whichever store holds them. */
+export async function runInTempDirectory<Result>(
+  callback: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  await mkdir(TEMP_ROOT, { recursive: true, mode: 0o700 });
+  await deleteStaleDirectories();
+  const directory = await mkdtemp(join(TEMP_ROOT, `${Date.now()}-`));
+  try {
+    return await callback(directory);
+  } finally {
+    await rm(directory, { recursive: true, force: true });
+  }
+}
+
+/** Returns the path of the local copy. */
+export async function copyFromStore(
+  mediaStore: MediaStore,
+  key: string,
+  directory: string,
+): Promise<string> {
+  const path = join(directory, basename(key));
+  await pipeline(await mediaStore.readFile(key), createWriteStream(path));
+  return path;
+}
+
+/** Returns the key of the stored copy. */
+export async function copyToStore(
+  mediaStore: MediaStore,
+  path: string,
+  directoryKey: string,
+): Promise<string> {
+  const key = `${directoryKey}/${basename(path)}`;
+  const { size } = await stat(path);
+  await mediaStore.writeFile(key, createReadStream(path), size);
+  return key;
+}

@@ -4,13 +4,13 @@ import {
   type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import Toast from 'react-native-toast-message';
 
 import {
   createClientError,
   getErrorMessage,
   hasErrorCode,
 } from '@/utils/requestError';
+import { showToast } from '@/utils/toast';
 
 interface GuardedMutationOptions<
   Data,
@@ -43,7 +43,7 @@ export function useGuardedMutation<Data, Variables = void, Snapshot = unknown>({
     },
     onError(error, ...parameters) {
       if (!hasInlineError || hasErrorCode(error, 'offline')) {
-        Toast.show({ type: 'error', text1: getErrorMessage(error) });
+        showToast(getErrorMessage(error), 'error');
       }
       return onError?.(error, ...parameters);
     },

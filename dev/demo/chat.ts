@@ -1,0 +1,3 @@
+import type { Demo } from './demoUser';
+
+export async function seedChat(_demo: Demo): Promise<void> {}

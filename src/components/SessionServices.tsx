@@ -1,0 +1,9 @@
+import { useSocketConnection } from '@/hooks/useSocket';
+
+/** Runs the hooks that last as long as the acting profile, whichever page is open. */
+function SessionServices(): null {
+  useSocketConnection();
+  return null;
+}
+
+export default SessionServices;

@@ -1,0 +1,27 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import { subscribeToLinks, takePendingLink } from '@/stores/pendingLink';
+import type { StackParams } from '@/type/navigation';
+import { stackRoutes } from '.';
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['fullnine://'],
+  getInitialURL: takePendingLink,
+  subscribe: subscribeToLinks,
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Discover: '',
+          MyEvents: 'my-events',
+          Messages: 'messages',
+          Profile: 'profile',
+        },
+      },
+      ...Object.fromEntries(
+        Object.entries(stackRoutes).map(([name, { path }]) => [name, path]),
+      ),
+    },
+  },
+};

@@ -1,0 +1,22 @@
+import { build, mergeConfig } from 'vite';
+
+import { createAppConfig } from '../../../dev/vite/appConfig';
+import prepareTemplateDatabase from '../../server/support/globalSetup';
+import { BUILD_DIRECTORY } from './site';
+
+function buildApp() {
+  return build(
+    mergeConfig(createAppConfig('test/browser/support'), {
+      build: {
+        outDir: BUILD_DIRECTORY,
+        emptyOutDir: true,
+        minify: false,
+        reportCompressedSize: false,
+      },
+    }),
+  );
+}
+
+export default async function prepareBrowserTests() {
+  await Promise.all([buildApp(), prepareTemplateDatabase()]);
+}

@@ -155,3 +155,20 @@ export function canViewPrivateDetails(
 ): RawBuilder<boolean> {
   return sql<boolean>`(not ${isMinorUser(userAlias, now)} or ${isTrustedViewer(viewer, userAlias, now)})`;
 }
+
+function isTeenUser(userAlias: string, now: Date): RawBuilder<boolean> {
+  return sql<boolean>`(${isMinorUser(userAlias, now)} and not ${isChildUser(userAlias, now)})`;
+}
+
+/** Whether the recipient, or a guardian, must accept a request before the sender can write. */
+export function requiresMessageRequest(
+  senderAlias: string,
+  recipientAlias: string,
+  now: Date,
+): RawBuilder<boolean> {
+  const sender = { userId: sql.ref(`${senderAlias}.id`) };
+  // An adult holds the token of a managed profile, so it never counts as a teen sender.
+  return sql<boolean>`(not ${canViewPrivateDetails(sender, recipientAlias, now)}
+    and not (${sql.ref(`${senderAlias}.managerId`)} is null
+      and ${isTeenUser(senderAlias, now)} and ${isTeenUser(recipientAlias, now)}))`;
+}

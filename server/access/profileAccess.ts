@@ -8,6 +8,7 @@ import {
   canViewPrivateDetails,
   canViewProfile,
   isGuardianOf,
+  requiresMessageRequest,
 } from './predicates';
 
 export interface ProfileAccess {
@@ -35,27 +36,25 @@ export async function requireProfileAccess(
 ): Promise<ProfileAccess> {
   const now = context.clock.now();
   const { birthYear, ...access } = await db
-    .selectFrom('users')
+    .selectFrom(['users', 'users as viewer'])
     .select([
-      'birthYear',
-      'managerId',
+      'users.birthYear',
+      'users.managerId',
       isGuardianOf(actor.userId, userId).as('isGuardian'),
       canListUser(actor, 'users', now).as('isListed'),
       canViewPrivateDetails(actor, 'users', now).as('canViewPrivateDetails'),
+      requiresMessageRequest('viewer', 'users', now).as(
+        'requiresMessageRequest',
+      ),
     ])
-    .where('id', '=', userId)
+    .where('users.id', '=', userId)
+    .where('viewer.id', '=', actor.userId)
     .where(canViewProfile(actor, 'users', now))
     .executeTakeFirstOrThrow(createNotFoundError);
-  // An adult holds the token of a managed profile, so it never counts as a teen.
-  const isTeenActor =
-    actor.managerId === null && getAgeGroup(actor.birthYear, now) === 'teen';
-  const ageGroup = getAgeGroup(birthYear, now);
-  const areBothTeens = isTeenActor && ageGroup === 'teen';
   return {
     ...access,
     userId,
-    ageGroup,
+    ageGroup: getAgeGroup(birthYear, now),
     isSelf: userId === actor.userId,
-    requiresMessageRequest: !access.canViewPrivateDetails && !areBothTeens,
   };
 }

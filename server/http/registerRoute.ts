@@ -10,6 +10,12 @@ import { parseInput } from './parseInput';
 import type { Route } from './route';
 import { countWrite } from './writeLimit';
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    session: Session | null;
+  }
+}
+
 async function authorizeRequest(
   context: Context,
   route: Route,
@@ -30,6 +36,9 @@ async function authorizeRequest(
   if (route.access === 'moderator' && !session.isModerator) {
     throw createForbiddenError();
   }
+  if (route.method !== 'GET') {
+    await countWrite(session.accountId);
+  }
   return session;
 }
 
@@ -47,14 +56,10 @@ async function handleRequest(
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<unknown> {
-  const actor = await authorizeRequest(context, route, request);
-  if (actor && route.method !== 'GET') {
-    await countWrite(actor.accountId);
-  }
   reply.status(route.status ?? 200);
   const result = await route.handle({
     context,
-    actor,
+    actor: request.session,
     language: getRequestLanguage(request),
     params: parsePathParams(route, request),
     query: route.query && parseInput(route.query, request.query),
@@ -93,6 +98,7 @@ export function registerRoute(
 ): void {
   // Each route gets its own scope, because body parsers are set per scope.
   app.register(async scope => {
+    scope.decorateRequest('session', null);
     if (route.fileBody) {
       acceptFileBody(scope, route.fileBody);
     }
@@ -103,6 +109,10 @@ export function registerRoute(
         route.fileBody?.parseAs === 'buffer'
           ? route.fileBody.maxBytes
           : undefined,
+      // Runs before the body is read, so that a refused caller cannot make the server buffer a file.
+      async onRequest(request) {
+        request.session = await authorizeRequest(context, route, request);
+      },
       handler: (request, reply) =>
         handleRequest(context, route, request, reply),
     });

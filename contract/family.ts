@@ -2,26 +2,19 @@ import * as v from 'valibot';
 
 import {
   classLevelSchema,
-  createIntegerSchema,
-  createTextSchema,
   emailSchema,
   idSchema,
   userSummarySchema,
 } from './common';
-import { SPORTS } from './enums';
-import { LIMITS } from './limits';
+import { birthYearSchema, displayNameSchema, sportsSchema } from './users';
 
 export const MAX_MANAGED_CHILDREN = 12;
 export const FAMILY_INVITATION_DAYS = 14;
 
 export const newChildSchema = v.object({
-  displayName: createTextSchema(1, LIMITS.displayNameLength),
-  sports: v.pipe(
-    v.array(v.picklist(SPORTS)),
-    v.minLength(1),
-    v.maxLength(SPORTS.length),
-  ),
-  birthYear: createIntegerSchema(1900, 2200),
+  displayName: displayNameSchema,
+  sports: sportsSchema,
+  birthYear: birthYearSchema,
   classLevel: v.nullish(classLevelSchema),
 });
 export type NewChild = v.InferOutput<typeof newChildSchema>;

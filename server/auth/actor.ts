@@ -22,3 +22,8 @@ export interface Actor extends Session {
 export function hasProfile(session: Session): session is Actor {
   return session.userId !== null;
 }
+
+/** The profile of the person who signed in: the parent, when `actor` is their child. */
+export function getAccountHolderId(actor: Actor): string {
+  return actor.managerId ?? actor.userId;
+}

@@ -1,0 +1,84 @@
+import { expandBlocks } from '../access';
+import type { Transaction } from '../db/database';
+import { ApiError, createNotFoundError } from '../http/errors';
+import { listGuardianIds } from './guardianships';
+
+/** Ends every credential that the previous holder of the profile has for it. */
+async function revokeProfileCredentials(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .execute();
+}
+
+/** Makes the managed profile `minorId` the own profile of `accountId`. The parent stays a guardian. */
+export async function transferToAccount(
+  transaction: Transaction,
+  minorId: string,
+  accountId: string,
+): Promise<void> {
+  // Onboarding and sign-in take the same lock.
+  await transaction
+    .selectFrom('accounts')
+    .select('id')
+    .where('id', '=', accountId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createNotFoundError);
+  const existingProfile = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('accountId', '=', accountId)
+    .executeTakeFirst();
+  if (existingProfile) {
+    throw new ApiError(409, 'family.errors.profile_exists');
+  }
+  await transaction
+    .updateTable('users')
+    .set({ accountId, managerId: null })
+    .where('id', '=', minorId)
+    .execute();
+  await revokeProfileCredentials(transaction, minorId);
+  await transaction
+    .updateTable('sessions')
+    .set({ userId: minorId })
+    .where('accountId', '=', accountId)
+    .execute();
+}
+
+/**
+ * Has the first guardian run the profile `minorId`, and deletes the profile's
+ * own sign-in. Returns false, and changes nothing, if it has no guardian.
+ */
+export async function transferToGuardian(
+  transaction: Transaction,
+  minorId: string,
+): Promise<boolean> {
+  const { accountId } = await transaction
+    .selectFrom('users')
+    .select('accountId')
+    .where('id', '=', minorId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createNotFoundError);
+  if (accountId === null) {
+    return true;
+  }
+  const [guardianId] = await listGuardianIds(transaction, minorId);
+  if (!guardianId) {
+    return false;
+  }
+  await transaction
+    .updateTable('users')
+    .set({ accountId: null, managerId: guardianId })
+    .where('id', '=', minorId)
+    .execute();
+  await revokeProfileCredentials(transaction, minorId);
+  await transaction
+    .deleteFrom('accounts')
+    .where('id', '=', accountId)
+    .execute();
+  await expandBlocks(transaction, minorId);
+  return true;
+}

@@ -30,7 +30,6 @@ export const EVENT_LIMITS = {
   feeNoteLength: 200,
   capacity: 10_000,
   seriesDates: 52,
-  attendeesPerJoin: 20,
 } as const;
 
 /** `series` covers the addressed date and every later one. */
@@ -170,20 +169,7 @@ export const eventPatchSchema = v.object({
 });
 export type EventPatch = v.InferOutput<typeof eventPatchSchema>;
 
-export const cancellationSchema = v.object({ scope: scopeSchema });
-
-export const attendanceRequestSchema = v.object({
-  scope: scopeSchema,
-  /** Whom a parent signs up or withdraws. Defaults to the token's profile. */
-  attendeeIds: v.optional(
-    v.pipe(
-      v.array(idSchema),
-      v.minLength(1),
-      v.maxLength(EVENT_LIMITS.attendeesPerJoin),
-    ),
-  ),
-});
-export type AttendanceRequest = v.InferOutput<typeof attendanceRequestSchema>;
+export const scopeRequestSchema = v.object({ scope: scopeSchema });
 
 export const eventSearchSchema = v.pipe(
   v.object({

@@ -178,3 +178,10 @@ export function hasPosition(type: EventType): boolean {
 export function getEventTypesForRole(role: Role): EventType[] {
   return [...new Set([...PRIMARY_EVENT_TYPES[role], ...EVENT_TYPES])];
 }
+
+export function formatVenue({
+  placeName,
+  address,
+}: Pick<SportEvent, 'placeName' | 'address'>): string {
+  return address ? `${placeName}, ${address}` : placeName;
+}

@@ -46,8 +46,11 @@ export interface EventsTable extends SearchColumns {
   seriesId: string | null;
   seriesIndex: Generated<number>;
   seriesDateCount: Generated<number>;
-  isReminderSent: Generated<boolean>;
-  idempotencyKey: string | null;
+  isReminderPending: Generated<boolean>;
+  /** Counts edits, for the SEQUENCE of a calendar entry. */
+  revision: Generated<number>;
+  idempotencyKeyHash: string | null;
+  requestHash: string | null;
   cancelledAt: Date | null;
   createdAt: Date;
 }

@@ -38,8 +38,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       series_id uuid,
       series_index integer not null default 0,
       series_date_count integer not null default 1,
-      is_reminder_sent boolean not null default false,
-      idempotency_key text,
+      is_reminder_pending boolean not null default false,
+      revision integer not null default 0,
+      idempotency_key_hash text,
+      request_hash text,
       cancelled_at timestamptz,
       created_at timestamptz not null,
       check (start_at < end_at),
@@ -50,8 +52,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on events (host_id, end_at);
     create index on events (child_id) where child_id is not null;
     create index on events (series_id, series_index) where series_id is not null;
-    create unique index on events (host_id, idempotency_key)
-      where idempotency_key is not null;
+    create unique index on events (host_id, idempotency_key_hash)
+      where idempotency_key_hash is not null;
+    create index on events (start_at) where is_reminder_pending;
 
     -- Joins never write here, so its pages stay all-visible for index-only scans.
     create table event_listings (

@@ -1,0 +1,111 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+
+import { getEventStatus } from '@contract/eventRules';
+import type { FamilyAttendance, SportEvent } from '@contract/events';
+import { getDistanceKm, type Point } from '@contract/geo';
+import { isAvailableTo } from '../access';
+import type { Actor } from '../auth/actor';
+import type { Context } from '../context';
+import type { Tables } from '../db/tables';
+import { createNotFoundError } from '../http/errors';
+import { describeLocalTime } from '../places/timeZones';
+import { toUserSummary, type UserSummaryRow } from '../users/summary';
+import { IS_ACTIVE_ATTENDANCE } from './attendances';
+import { isHostOf, selectFamilyIds } from './permissions';
+import type { EventRow } from './tables';
+
+export type VisibleEventRow = EventRow &
+  Omit<UserSummaryRow, 'id'> & { familyAttendances: FamilyAttendance[] | null };
+
+/** Selects the events that `actor` may see, with their host and the family's attendances. */
+export function selectVisibleEvents(
+  context: Context,
+  actor: Actor,
+): SelectQueryBuilder<Tables, 'events' | 'users', VisibleEventRow> {
+  const familyAttendances = sql<FamilyAttendance[] | null>`(
+    select json_agg(json_build_object(
+      'userId', member.id, 'displayName', member.display_name,
+      'color', member.color, 'status', attendances.status) order by member.created_at)
+    from attendances join users as member on member.id = attendances.user_id
+    where attendances.event_id = events.id and ${IS_ACTIVE_ATTENDANCE}
+      and attendances.user_id = any(${selectFamilyIds(actor.userId)}))`;
+  return context.preparedDb
+    .selectFrom('events')
+    .innerJoin('users', 'users.id', 'events.hostId')
+    .selectAll('events')
+    .select([
+      'users.displayName',
+      'users.role',
+      'users.color',
+      'users.avatarKey',
+      familyAttendances.as('familyAttendances'),
+    ])
+    .where(isAvailableTo(actor, 'users'));
+}
+
+export function getHomePoint(context: Context, actor: Actor): Promise<Point> {
+  return context.preparedDb
+    .selectFrom('users')
+    .select(['homeLat as lat', 'homeLng as lng'])
+    .where('id', '=', actor.userId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** `origin` is the point from which `distanceKm` is measured. */
+export function toSportEvent(
+  context: Context,
+  actor: Actor,
+  row: VisibleEventRow,
+  origin: Point,
+): SportEvent {
+  const start = describeLocalTime(row.startAt, row.timeZone);
+  return {
+    id: row.id,
+    hostId: row.hostId,
+    host: toUserSummary(context, {
+      id: row.hostId,
+      displayName: row.displayName,
+      role: row.role,
+      color: row.color,
+      avatarKey: row.avatarKey,
+    }),
+    type: row.type,
+    sport: row.sport,
+    title: row.title,
+    description: row.description,
+    startAt: row.startAt.toISOString(),
+    endAt: row.endAt.toISOString(),
+    startLocal: start.local,
+    endLocal: describeLocalTime(row.endAt, row.timeZone).local,
+    timeZone: row.timeZone,
+    zoneLabel: start.zoneLabel,
+    placeName: row.placeName,
+    address: row.address,
+    lat: row.lat,
+    lng: row.lng,
+    distanceKm: getDistanceKm(origin, row),
+    ageMin: row.ageMin,
+    ageMax: row.ageMax,
+    classLevel: row.classLevel,
+    level: row.level,
+    pitchStyle: row.pitchStyle,
+    capacity: row.capacity,
+    position: row.position,
+    feeNote: row.feeNote,
+    requiresApproval: row.requiresApproval,
+    isFilled: row.isFilled,
+    status: getEventStatus(row, context.clock.now()),
+    attendeeCount: row.attendeeCount,
+    waitlistCount: row.waitlistCount,
+    series: row.seriesId
+      ? {
+          id: row.seriesId,
+          index: row.seriesIndex,
+          dateCount: row.seriesDateCount,
+        }
+      : null,
+    isHost: isHostOf(actor, row),
+    familyAttendances: row.familyAttendances ?? [],
+    createdAt: row.createdAt.toISOString(),
+  };
+}

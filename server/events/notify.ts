@@ -1,0 +1,90 @@
+import { groupBy } from '@contract/groupBy';
+import type { NotificationKind } from '@contract/notifications';
+import type { Context } from '../context';
+import type { Transaction } from '../db/database';
+import { createNotifications } from '../notifications/createNotifications';
+import type { NotificationDetails } from '../notifications/tables';
+import type { AttendanceKey } from './attendances';
+import type { EventRow } from './tables';
+
+export interface NotifiedAttendance extends AttendanceKey {
+  details?: NotificationDetails;
+}
+
+interface AttendanceGroup {
+  attendeeId: string;
+  hostId: string;
+  targetId: string;
+  eventTitle: string;
+  details: NotificationDetails;
+}
+
+/** Merges one person's dates of one series into a group that targets the earliest. */
+function groupAttendances(
+  events: EventRow[],
+  attendances: NotifiedAttendance[],
+): AttendanceGroup[] {
+  const attendancesByEvent = groupBy(attendances, ({ eventId }) => eventId);
+  const entries = [...events]
+    .sort((first, second) => first.seriesIndex - second.seriesIndex)
+    .flatMap(event =>
+      (attendancesByEvent.get(event.id) ?? []).map(attendance => ({
+        event,
+        attendance,
+      })),
+    );
+  const groups = groupBy(
+    entries,
+    ({ event, attendance }) =>
+      `${attendance.userId} ${event.seriesId ?? event.id}`,
+  );
+  return [...groups.values()].map(group => {
+    const { event, attendance } = group[0];
+    return {
+      attendeeId: attendance.userId,
+      hostId: event.hostId,
+      targetId: event.id,
+      eventTitle: event.title,
+      details: {
+        ...attendance.details,
+        dateCount: group.length > 1 ? group.length : undefined,
+      },
+    };
+  });
+}
+
+export async function notifyAttendees(
+  transaction: Transaction,
+  context: Context,
+  kind: NotificationKind,
+  events: EventRow[],
+  attendances: NotifiedAttendance[],
+): Promise<void> {
+  const rows = groupAttendances(events, attendances).map(
+    ({ attendeeId, hostId, ...row }) => ({
+      ...row,
+      kind,
+      userId: attendeeId,
+      actorId: hostId,
+    }),
+  );
+  await createNotifications(transaction, context, rows);
+}
+
+export async function notifyHost(
+  transaction: Transaction,
+  context: Context,
+  kind: 'joined' | 'left',
+  events: EventRow[],
+  attendances: NotifiedAttendance[],
+): Promise<void> {
+  const rows = groupAttendances(events, attendances).map(
+    ({ attendeeId, hostId, ...row }) => ({
+      ...row,
+      kind,
+      userId: hostId,
+      actorId: attendeeId,
+    }),
+  );
+  await createNotifications(transaction, context, rows);
+}

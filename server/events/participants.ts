@@ -1,0 +1,71 @@
+import { sql } from 'kysely';
+
+import { getAge } from '@contract/age';
+import type { Participant } from '@contract/events';
+import type { Actor } from '../auth/actor';
+import type { Context } from '../context';
+import { selectFamilyIds } from './permissions';
+import { isCommitment, listScheduleEntries } from './scheduleEntries';
+import type { EventRow } from './tables';
+
+/** Describes where `actor` and each minor in their care stand on `event`. */
+export async function listParticipants(
+  context: Context,
+  actor: Actor,
+  event: EventRow,
+): Promise<Participant[]> {
+  const members = await context.preparedDb
+    .selectFrom('users')
+    .leftJoin('attendances', join =>
+      join
+        .onRef('attendances.userId', '=', 'users.id')
+        .on('attendances.eventId', '=', event.id),
+    )
+    .select([
+      'users.id as userId',
+      'users.displayName',
+      'users.color',
+      'users.role',
+      'users.birthYear',
+      'users.managerId',
+      'attendances.status',
+      'attendances.tryoutNumber',
+      sql<number | null>`case when attendances.status = 'waitlisted' then (
+        select count(*)::integer from attendances as ahead
+        where ahead.event_id = attendances.event_id and ahead.status = 'waitlisted'
+          and ahead.queue_number <= attendances.queue_number) end`.as(
+        'waitlistPosition',
+      ),
+      sql<boolean>`exists (
+        select from invitations where event_id = ${event.id} and invitee_id = users.id)`.as(
+        'isInvited',
+      ),
+      sql<null>`null`.as('overlappingOpponent'),
+    ])
+    .where(sql<boolean>`users.id = any(${selectFamilyIds(actor.userId)})`)
+    .orderBy(sql`users.id <> ${actor.userId}`)
+    .orderBy('users.createdAt')
+    .execute();
+  const entries = await listScheduleEntries(context, actor, event);
+  const overlaps = entries.filter(
+    entry => entry.eventId !== event.id && isCommitment(entry),
+  );
+  return members.map(({ role, birthYear, managerId, ...member }) => ({
+    ...member,
+    isSelf: member.userId === actor.userId,
+    isManageable: [member.userId, managerId].includes(actor.userId),
+    age: getPlayerAge({ role, birthYear }, context.clock.now()),
+    tryoutNumber: member.status === 'joined' ? member.tryoutNumber : null,
+    overlappingTitle:
+      overlaps.find(entry => entry.userId === member.userId)?.title ?? null,
+  }));
+}
+
+export function getPlayerAge(
+  { role, birthYear }: Pick<Actor, 'role' | 'birthYear'>,
+  now: Date,
+): number | null {
+  return role === 'player' && birthYear !== null
+    ? getAge(birthYear, now)
+    : null;
+}

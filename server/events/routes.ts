@@ -1,0 +1,169 @@
+import { createPageSchema, idParamsSchema } from '@contract/common';
+import {
+  calendarQuerySchema,
+  eventInputSchema,
+  eventPatchSchema,
+  eventSearchSchema,
+  scheduleQuerySchema,
+  scopeRequestSchema,
+} from '@contract/eventRequests';
+import {
+  calendarMonthSchema,
+  eventDetailSchema,
+  eventSchema,
+  scheduledEventSchema,
+} from '@contract/events';
+import { defineRoute } from '../http/route';
+import { buildCalendarEntry, formatCalendarFile } from './calendarFile';
+import { getCalendarMonth } from './calendarMonth';
+import { cancelEvent } from './cancelEvent';
+import { createEvent } from './createEvent';
+import { getEventDetail } from './eventDetail';
+import { joinEvent } from './joinEvent';
+import { leaveEvent } from './leaveEvent';
+import { requireVisibleEvent } from './permissions';
+import { listScheduledEvents } from './schedule';
+import { searchEvents } from './search';
+import { updateEvent } from './updateEvent';
+
+export const eventRoutes = [
+  defineRoute({
+    method: 'GET',
+    url: '/events',
+    summary: 'Search the events that have not ended, by start time',
+    access: 'user',
+    query: eventSearchSchema,
+    response: createPageSchema(eventSchema),
+    handle: ({ context, actor, query }) => searchEvents(context, actor, query),
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/events',
+    summary:
+      'Publish an event or a weekly series, once for each Idempotency-Key header',
+    access: 'user',
+    body: eventInputSchema,
+    response: eventDetailSchema,
+    status: 201,
+    async handle({ context, actor, body, request }) {
+      const idempotencyKey = request.headers['idempotency-key']?.toString();
+      const eventId = await createEvent(context, actor, body, idempotencyKey);
+      return getEventDetail(context, actor, eventId);
+    },
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/events/:id',
+    summary: 'Get an event',
+    access: 'user',
+    params: idParamsSchema,
+    response: eventDetailSchema,
+    handle: ({ context, actor, params }) =>
+      getEventDetail(context, actor, params.id),
+  }),
+  defineRoute({
+    method: 'PATCH',
+    url: '/events/:id',
+    summary: 'Edit an event, or mark it filled',
+    access: 'user',
+    params: idParamsSchema,
+    body: eventPatchSchema,
+    response: eventDetailSchema,
+    async handle({ context, actor, params, body }) {
+      await updateEvent(context, actor, params.id, body);
+      return getEventDetail(context, actor, params.id);
+    },
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/events/:id/cancel',
+    summary: 'Cancel an event',
+    access: 'user',
+    params: idParamsSchema,
+    body: scopeRequestSchema,
+    response: eventDetailSchema,
+    async handle({ context, actor, params, body }) {
+      await cancelEvent(context, actor, params.id, body.scope);
+      return getEventDetail(context, actor, params.id);
+    },
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/events/:id/join',
+    summary: 'Join an event, or ask its host to approve a join',
+    access: 'user',
+    params: idParamsSchema,
+    body: scopeRequestSchema,
+    response: eventDetailSchema,
+    async handle({ context, actor, params, body }) {
+      await joinEvent(context, actor, params.id, {
+        ...body,
+        allowsWaitlist: false,
+      });
+      return getEventDetail(context, actor, params.id);
+    },
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/events/:id/waitlist',
+    summary: 'Join the waitlist, or the event itself if a seat is free',
+    access: 'user',
+    params: idParamsSchema,
+    body: scopeRequestSchema,
+    response: eventDetailSchema,
+    async handle({ context, actor, params, body }) {
+      await joinEvent(context, actor, params.id, {
+        ...body,
+        allowsWaitlist: true,
+      });
+      return getEventDetail(context, actor, params.id);
+    },
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/events/:id/leave',
+    summary: 'Leave an event or its waitlist, or withdraw a request',
+    access: 'user',
+    params: idParamsSchema,
+    body: scopeRequestSchema,
+    response: eventDetailSchema,
+    async handle({ context, actor, params, body }) {
+      await leaveEvent(context, actor, params.id, body.scope);
+      return getEventDetail(context, actor, params.id);
+    },
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/events/:id/calendar.ics',
+    summary: 'Get an event as an iCalendar file',
+    access: 'user',
+    params: idParamsSchema,
+    async handle({ context, actor, params, reply }) {
+      const event = await requireVisibleEvent(context.db, actor, params.id);
+      reply.type('text/calendar; charset=utf-8');
+      return formatCalendarFile([
+        buildCalendarEntry(event, context.clock.now()),
+      ]);
+    },
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/me/events',
+    summary: 'List the family’s events, upcoming and then past',
+    access: 'user',
+    query: scheduleQuerySchema,
+    response: createPageSchema(scheduledEventSchema),
+    handle: ({ context, actor, query }) =>
+      listScheduledEvents(context, actor, query),
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/me/events/calendar',
+    summary: 'Get the days of a month on which the family has events',
+    access: 'user',
+    query: calendarQuerySchema,
+    response: calendarMonthSchema,
+    handle: ({ context, actor, query }) =>
+      getCalendarMonth(context, actor, query.month),
+  }),
+];

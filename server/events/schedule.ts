@@ -1,0 +1,87 @@
+import { sql } from 'kysely';
+import * as v from 'valibot';
+
+import { idSchema, type Page } from '@contract/common';
+import type { ScheduleQuery } from '@contract/eventRequests';
+import type { ScheduledEvent } from '@contract/events';
+import { isAvailableTo } from '../access';
+import type { Actor } from '../auth/actor';
+import type { Context } from '../context';
+import { buildPage, decodeCursor } from '../http/cursor';
+import { listEntriesByDate } from './calendarMonth';
+import { getHomePoint, selectVisibleEvents, toSportEvent } from './eventQuery';
+import {
+  findClashingEventIds,
+  listScheduleEntries,
+  selectEventLinks,
+} from './scheduleEntries';
+
+const sortKeySchema = v.tuple([v.pipe(v.number(), v.finite()), idSchema]);
+/** Later than any start, in epoch seconds. Subtracting from it sorts past events last, newest first. */
+const PAST_SORT_OFFSET = 1e11;
+
+/** Lists the family's events: upcoming ones by start, then past ones from the latest. */
+export async function listScheduledEvents(
+  context: Context,
+  actor: Actor,
+  { as: role, date, cursor, limit }: ScheduleQuery,
+): Promise<Page<ScheduledEvent>> {
+  const now = context.clock.now();
+  const sortValue = sql<number>`case when events.end_at > ${now}
+    then date_part('epoch', events.start_at)
+    else ${sql.lit(PAST_SORT_OFFSET)} - date_part('epoch', events.start_at) end`;
+  let pageIds = context.preparedDb
+    .selectFrom('events')
+    .innerJoin('users as host', 'host.id', 'events.hostId')
+    .select('events.id')
+    .where(
+      sql<boolean>`events.id = any(array(
+        select event_id from ${selectEventLinks(actor.userId)} as link
+        where (relation = 'host') = ${role === 'hosting'}))`,
+    )
+    .where(isAvailableTo(actor, 'host'))
+    .orderBy(sortValue)
+    .orderBy('events.id')
+    .limit(limit + 1);
+  const after = decodeCursor(cursor, sortKeySchema);
+  if (after) {
+    pageIds = pageIds.where(
+      sql<boolean>`(${sortValue}, events.id) > (${after[0]}, ${after[1]})`,
+    );
+  }
+  if (date) {
+    const entries =
+      (await listEntriesByDate(context, actor, [date])).get(date) ?? [];
+    pageIds = pageIds.where(
+      sql<boolean>`events.id = any(${entries.map(entry => entry.eventId)})`,
+    );
+  }
+
+  const rows = await selectVisibleEvents(context, actor)
+    .select(sortValue.as('sortValue'))
+    .where(sql<boolean>`events.id = any(array${pageIds})`)
+    .orderBy('sortValue')
+    .orderBy('events.id')
+    .execute();
+  const latestEnd = Math.max(
+    now.getTime(),
+    ...rows.map(row => row.endAt.getTime()),
+  );
+  const [home, entries] = await Promise.all([
+    getHomePoint(context, actor),
+    listScheduleEntries(context, actor, {
+      startAt: now,
+      endAt: new Date(latestEnd),
+    }),
+  ]);
+  const clashingIds = findClashingEventIds(entries, now);
+  return buildPage(
+    rows,
+    limit,
+    row => [row.sortValue, row.id],
+    row => ({
+      ...toSportEvent(context, actor, row, home),
+      hasClash: clashingIds.has(row.id),
+    }),
+  );
+}

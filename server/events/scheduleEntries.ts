@@ -1,0 +1,98 @@
+import { sql, type RawBuilder } from 'kysely';
+
+import type { PersonalColor } from '@contract/enums';
+import { isOverlapping, type TimeRange } from '@contract/eventRules';
+import type { ActiveAttendanceStatus } from '@contract/events';
+import { DAY_MS } from '@contract/time';
+import { isAvailableTo } from '../access';
+import type { Actor } from '../auth/actor';
+import type { Context } from '../context';
+import { IS_ACTIVE_ATTENDANCE } from './attendances';
+import { selectFamilyIds } from './permissions';
+import type { EventRow } from './tables';
+
+/** A longer event, such as a roster opening for a season, does not occupy its whole range. */
+const MAX_COMMITMENT_MS = 7 * DAY_MS;
+
+interface EventLink {
+  eventId: string;
+  userId: string;
+  relation: 'host' | ActiveAttendanceStatus;
+}
+
+/** One family member's part in one event. */
+export type ScheduleEntry = EventLink &
+  Pick<
+    EventRow,
+    'type' | 'title' | 'startAt' | 'endAt' | 'timeZone' | 'cancelledAt'
+  > & {
+    color: PersonalColor;
+  };
+
+/** Subquery of the events that the family of `userId` hosts, attends or asked to attend. */
+export function selectEventLinks(userId: string): RawBuilder<EventLink> {
+  return sql`(
+    select id as event_id, host_id as user_id, 'host' as relation
+    from events where host_id = any(${selectFamilyIds(userId)}) or child_id = ${userId}
+    union all
+    select event_id, user_id, status from attendances
+    where user_id = any(${selectFamilyIds(userId)}) and ${IS_ACTIVE_ATTENDANCE})`;
+}
+
+export function listScheduleEntries(
+  context: Context,
+  actor: Actor,
+  range: TimeRange,
+): Promise<ScheduleEntry[]> {
+  return context.preparedDb
+    .selectFrom(selectEventLinks(actor.userId).as('link'))
+    .innerJoin('events', 'events.id', 'link.eventId')
+    .innerJoin('users as host', 'host.id', 'events.hostId')
+    .innerJoin('users as member', 'member.id', 'link.userId')
+    .selectAll('link')
+    .select([
+      'events.type',
+      'events.title',
+      'events.startAt',
+      'events.endAt',
+      'events.timeZone',
+      'events.cancelledAt',
+      'member.color',
+    ])
+    .where('events.startAt', '<', range.endAt)
+    .where('events.endAt', '>', range.startAt)
+    .where(isAvailableTo(actor, 'host'))
+    .orderBy('events.startAt')
+    .execute();
+}
+
+/** Whether the member has to be there. Offering to sub commits nobody. */
+export function isCommitment(entry: ScheduleEntry): boolean {
+  const isExpected =
+    entry.relation === 'host'
+      ? entry.type !== 'sub_available'
+      : entry.relation === 'joined';
+  const durationMs = entry.endAt.getTime() - entry.startAt.getTime();
+  return isExpected && !entry.cancelledAt && durationMs <= MAX_COMMITMENT_MS;
+}
+
+/** Returns the events that have not ended and overlap another. A host's own events do not clash with each other. */
+export function findClashingEventIds(
+  entries: ScheduleEntry[],
+  now: Date,
+): Set<string> {
+  const commitments = entries.filter(
+    entry => entry.endAt > now && isCommitment(entry),
+  );
+  const eventIds = new Set<string>();
+  for (const joined of commitments.filter(
+    entry => entry.relation === 'joined',
+  )) {
+    for (const other of commitments) {
+      if (other.eventId !== joined.eventId && isOverlapping(joined, other)) {
+        eventIds.add(joined.eventId).add(other.eventId);
+      }
+    }
+  }
+  return eventIds;
+}

@@ -1,0 +1,211 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { eventInputSchema, type EventPatch } from '@contract/eventRequests';
+import { isActiveAttendance, type TimeRange } from '@contract/eventRules';
+import { groupBy } from '@contract/groupBy';
+import type { Actor } from '../auth/actor';
+import type { Context } from '../context';
+import type { Transaction } from '../db/database';
+import { ApiError } from '../http/errors';
+import { parseInput } from '../http/parseInput';
+import type { EventSchedule } from '../notifications/tables';
+import { describeLocalTime } from '../places/timeZones';
+import { enqueueAlertsForEdit } from './alerts';
+import { enqueueAttendances, listAttendances } from './attendances';
+import { flagEventText, resolveEventFields } from './eventFields';
+import { getWeeklyTimes, resolveTimes } from './eventTimes';
+import { refreshListings } from './listings';
+import { getDatesInScope, lockHostedEvent } from './locks';
+import { notifyAttendees } from './notify';
+import { isBeforeReminderTime } from './reminders';
+import { promoteWaitlist } from './seats';
+import type { EventRow } from './tables';
+
+/** The edits that attendees are told about. */
+const NOTIFIED_FIELDS = [
+  'startAt',
+  'endAt',
+  'placeName',
+  'address',
+  'lat',
+  'lng',
+] as const;
+
+interface Edit {
+  previous: EventRow;
+  current: EventRow;
+}
+
+function hasChanged(
+  { previous, current }: Edit,
+  fields: readonly (keyof EventRow)[],
+): boolean {
+  return fields.some(
+    field => !isDeepStrictEqual(previous[field], current[field]),
+  );
+}
+
+function toSchedule(event: EventRow): EventSchedule {
+  const { startAt, endAt, timeZone, placeName } = event;
+  return {
+    startAt: startAt.toISOString(),
+    endAt: endAt.toISOString(),
+    timeZone,
+    placeName,
+  };
+}
+
+/** A time that the patch leaves out keeps its wall-clock value when the venue moves to another zone. */
+function formatUnchangedTime(
+  instant: Date,
+  previousZone: string,
+  currentZone: string,
+): string {
+  return previousZone === currentZone
+    ? instant.toISOString()
+    : describeLocalTime(instant, previousZone).local;
+}
+
+function validatePatch(
+  date: EventRow,
+  { type = date.type, capacity }: EventPatch,
+): void {
+  if ((type === 'sub_available') !== (date.type === 'sub_available')) {
+    throw new ApiError(400, 'events.errors.type_locked', { field: 'type' });
+  }
+  if (capacity && capacity < date.attendeeCount) {
+    throw new ApiError(400, 'events.errors.capacity_below_count', {
+      field: 'capacity',
+      values: { attendeeCount: date.attendeeCount },
+    });
+  }
+}
+
+/** Applies `patch` to each of `dates`. New times of the first date repeat weekly on the others. */
+async function applyPatch(
+  transaction: Transaction,
+  dates: EventRow[],
+  patch: EventPatch,
+  now: Date,
+): Promise<Edit[]> {
+  const { birthYear } = await transaction
+    .selectFrom('users')
+    .select('birthYear')
+    .where('id', '=', dates[0].childId ?? dates[0].hostId)
+    .executeTakeFirstOrThrow();
+  const edits: Edit[] = [];
+  for (const date of dates) {
+    validatePatch(date, patch);
+    const input = parseInput(eventInputSchema, {
+      ...date,
+      ...patch,
+      startAt: date.startAt.toISOString(),
+      endAt: date.endAt.toISOString(),
+    });
+    const fields = await resolveEventFields(transaction, input, birthYear, now);
+    const times = getPatchedTimes(date, patch, edits[0], fields.timeZone, now);
+    const current = await transaction
+      .updateTable('events')
+      .set({
+        ...fields,
+        ...times,
+        isFilled: patch.isFilled,
+        isReminderPending:
+          date.isReminderPending || isBeforeReminderTime(times.startAt, now),
+        revision: date.revision + 1,
+      })
+      .where('id', '=', date.id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    edits.push({ previous: date, current });
+  }
+  return edits;
+}
+
+/** `firstEdit` is the edit of the addressed date, or undefined if `date` is that date. */
+function getPatchedTimes(
+  date: EventRow,
+  patch: EventPatch,
+  firstEdit: Edit | undefined,
+  timeZone: string,
+  now: Date,
+): TimeRange {
+  if (firstEdit && hasChanged(firstEdit, ['startAt', 'endAt'])) {
+    const weekCount = date.seriesIndex - firstEdit.current.seriesIndex;
+    return getWeeklyTimes(firstEdit.current, weekCount, timeZone, now);
+  }
+  const {
+    startAt = formatUnchangedTime(date.startAt, date.timeZone, timeZone),
+    endAt = formatUnchangedTime(date.endAt, date.timeZone, timeZone),
+  } = firstEdit ? {} : patch;
+  return getWeeklyTimes(
+    resolveTimes({ startAt, endAt }, timeZone),
+    0,
+    timeZone,
+    now,
+  );
+}
+
+async function updateAttendees(
+  transaction: Transaction,
+  context: Context,
+  edits: Edit[],
+): Promise<void> {
+  const dates = edits.map(edit => edit.current);
+  const attendancesByEvent = groupBy(
+    await listAttendances(transaction, dates),
+    ({ eventId }) => eventId,
+  );
+  const getAttendances = (date: EventRow) =>
+    attendancesByEvent.get(date.id) ?? [];
+
+  const notified = edits
+    .filter(edit => hasChanged(edit, NOTIFIED_FIELDS))
+    .flatMap(({ previous, current }) =>
+      getAttendances(current)
+        .filter(({ status }) => isActiveAttendance(status))
+        .map(attendance => ({
+          ...attendance,
+          details: {
+            previous: toSchedule(previous),
+            current: toSchedule(current),
+          },
+        })),
+    );
+  await notifyAttendees(transaction, context, 'updated', dates, notified);
+
+  // Turning approval off admits the requests that were waiting for it.
+  const admitted = dates
+    .filter(date => !date.requiresApproval)
+    .flatMap(getAttendances)
+    .filter(({ status }) => status === 'pending');
+  await enqueueAttendances(
+    transaction,
+    admitted,
+    'waitlisted',
+    context.clock.now(),
+  );
+  await promoteWaitlist(transaction, context, dates);
+}
+
+export async function updateEvent(
+  context: Context,
+  actor: Actor,
+  eventId: string,
+  patch: EventPatch,
+): Promise<void> {
+  await context.db.transaction().execute(async transaction => {
+    const locked = await lockHostedEvent(transaction, context, actor, eventId);
+    const now = context.clock.now();
+    const dates = getDatesInScope(locked, patch.scope, now);
+    const edits = await applyPatch(transaction, dates, patch, now);
+    await refreshListings(transaction, locked.allDates, now);
+    await updateAttendees(transaction, context, edits);
+    await flagEventText(transaction, context, edits[0].current);
+    await enqueueAlertsForEdit(
+      transaction,
+      edits[0].previous,
+      edits[0].current,
+    );
+  });
+}

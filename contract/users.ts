@@ -134,7 +134,7 @@ export const userPatchSchema = v.pipe(
   v.forward(
     v.check(
       patch => (patch.homeLat === undefined) === (patch.homeLng === undefined),
-      'validation.users.incompleteHome',
+      'validation.users.incompletePoint',
     ),
     ['homeLat'],
   ),

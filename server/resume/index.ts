@@ -1,3 +1,4 @@
 import type { Domain } from '../domain';
+import { resumeRoutes } from './routes';
 
-export const resumeDomain: Domain = { routes: [], jobs: [] };
+export const resumeDomain: Domain = { routes: resumeRoutes, jobs: [] };

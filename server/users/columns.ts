@@ -2,19 +2,23 @@ import { sql } from 'kysely';
 
 import { USER_SUMMARY_COLUMNS } from './summary';
 
-/** Shared by the own user and another's profile. The query must left-join `followCounts`. */
-export const PROFILE_COLUMNS = [
+export const PERSON_COLUMNS = [
   ...USER_SUMMARY_COLUMNS,
   'users.sports',
   'users.classLevel',
   'users.homePlace',
-  'users.bio',
   'users.positions',
+  'users.openToSub',
+] as const;
+
+/** Shared by the own user and another's profile. The query must left-join `followCounts`. */
+export const PROFILE_COLUMNS = [
+  ...PERSON_COLUMNS,
+  'users.bio',
   'users.bats',
   'users.throws',
   'users.level',
   'users.pitchStyle',
-  'users.openToSub',
   'users.graduationYear',
   'users.school',
   'users.heightInches',

@@ -12,6 +12,7 @@ import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { ApiError, createNotFoundError } from '../http/errors';
 import { assertValidAgeAndRole } from './ageRules';
+import { flagProfileText } from './flagProfileText';
 import { resolveHome } from './home';
 import { getOwnUser } from './ownUser';
 
@@ -49,6 +50,7 @@ export async function createProfile(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
+  await flagProfileText(transaction, context, id, [request.displayName]);
   return id;
 }
 

@@ -8,6 +8,7 @@ import type { Transaction } from '../db/database';
 import { acquireAdvisoryLock } from '../db/locks';
 import { ApiError, createNotFoundError } from '../http/errors';
 import { assertSameAgeGroup, assertValidAgeAndRole } from './ageRules';
+import { flagProfileText } from './flagProfileText';
 import { resolveHome } from './home';
 import { getOwnUser, selectRootSessionId } from './ownUser';
 import type { UsersTable } from './tables';
@@ -106,6 +107,11 @@ export function updateOwnUser(
     if (pushToken !== undefined) {
       await assignPushToken(transaction, actor, pushToken);
     }
+    await flagProfileText(transaction, context, user.id, [
+      patch.displayName,
+      patch.bio,
+      patch.school,
+    ]);
     return getOwnUser(context, actor, user.id, transaction);
   });
 }

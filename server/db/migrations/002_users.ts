@@ -28,6 +28,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       home_place text not null,
       town_lat float8 not null,
       town_lng float8 not null,
+      -- The town's center, offset by up to 2 m from the id alone, so that a
+      -- nearest-first index scan does not have to sort a whole town to break ties.
+      search_point point not null generated always as (
+        point(town_lng + uuid_hash(id) * 1e-14::float8, town_lat + hashtext(id::text) * 1e-14::float8)) stored,
       distance_unit text not null,
       alert_radius_km integer not null,
       alert_types text[] not null,
@@ -58,7 +62,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on users (manager_id) where manager_id is not null;
     create index on users using gin (search_name gin_trgm_ops);
-    create index on users (town_lat, town_lng);
+    create index on users using gist (search_point);
 
     create table follows (
       follower_id uuid not null references users on delete cascade,

@@ -1,0 +1,54 @@
+import { sql, type RawBuilder } from 'kysely';
+
+import { EARTH_RADIUS_KM, toRadians, type Point } from '@contract/geo';
+import { buildDistanceKm } from '../db/distance';
+
+const KM_PER_DEGREE = toRadians(EARTH_RADIUS_KM);
+/** Covers the tie-breaking offset of `users.search_point`. */
+const BOX_PADDING_DEGREES = 0.001;
+/** The trigram index finds one or two letters only at the start of a word. */
+const SHORT_WORD = /^\p{Script=Latin}{1,2}[.'’]?$/u;
+
+function matchWord(word: string): RawBuilder<boolean> {
+  const foldedWord = SHORT_WORD.test(word)
+    ? sql`fold_name(${word})`
+    : sql`btrim(fold_name(${word}))`;
+  const escapedWord = sql`regexp_replace(${foldedWord}, '[%_\\\\]', '\\\\\\&', 'g')`;
+  return sql<boolean>`users.search_name like '%' || ${escapedWord} || '%'`;
+}
+
+/** One condition for each word of `text`, so that the words match in any order. */
+export function matchName(text: string): RawBuilder<boolean>[] {
+  return text
+    .normalize()
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .map(matchWord);
+}
+
+/** A box that contains the circle. It spans all longitudes at a pole or the 180th meridian. */
+function buildBoundingBox(
+  { lat, lng }: Point,
+  radiusKm: number,
+): RawBuilder<unknown> {
+  const latMargin = radiusKm / KM_PER_DEGREE + BOX_PADDING_DEGREES;
+  const highestLat = Math.min(90, Math.abs(lat) + latMargin);
+  const lngMargin = latMargin / Math.cos(toRadians(highestLat));
+  const halfWidth = Math.abs(lng) + lngMargin > 180 ? 361 : lngMargin;
+  return sql`box(
+    point(${lng - halfWidth}, ${lat - latMargin}),
+    point(${lng + halfWidth}, ${lat + latMargin}))`;
+}
+
+/** Measures to the center of the user's town, so that repeated searches cannot locate a home. */
+export function matchArea(
+  center: Point,
+  radiusKm: number,
+): RawBuilder<boolean> {
+  const townCenter = {
+    lat: sql.ref<number>('users.townLat'),
+    lng: sql.ref<number>('users.townLng'),
+  };
+  return sql<boolean>`(users.search_point <@ ${buildBoundingBox(center, radiusKm)}
+    and ${buildDistanceKm(center, townCenter)} <= ${radiusKm})`;
+}

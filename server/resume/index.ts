@@ -1,4 +1,8 @@
 import type { Domain } from '../domain';
 import { resumeRoutes } from './routes';
+import { scheduleImportRoutes } from './scheduleImport/routes';
 
-export const resumeDomain: Domain = { routes: resumeRoutes, jobs: [] };
+export const resumeDomain: Domain = {
+  routes: [...resumeRoutes, ...scheduleImportRoutes],
+  jobs: [],
+};

@@ -1,0 +1,53 @@
+import ICAL from 'ical.js';
+import moment from 'moment-timezone';
+
+import type { Problem } from './entry';
+import { findNamedTimeZone } from './times';
+
+const TIME_PROPERTIES = ['dtstart', 'recurrence-id', 'exdate', 'rdate'];
+
+/** An ical.js zone with the server's own rules. Exports often omit their VTIMEZONE or carry a stale one. */
+class NamedTimeZone extends ICAL.Timezone {
+  constructor(tzid: string) {
+    super({ tzid });
+  }
+
+  override utcOffset({ year, month, day, hour, minute }: ICAL.Time): number {
+    return (
+      moment.tz([year, month - 1, day, hour, minute], this.tzid).utcOffset() *
+      60
+    );
+  }
+}
+
+/**
+ * Sets the zone of each time in `event`: a known TZID, else the file's own
+ * definition of it, or `floatingTimeZone` for a time without one.
+ */
+export function assignTimeZones(
+  event: ICAL.Component,
+  floatingTimeZone: string,
+): Problem | undefined {
+  for (const property of TIME_PROPERTIES.flatMap(name =>
+    event.getAllProperties(name),
+  )) {
+    const tzid: string | undefined = property.getFirstParameter('tzid');
+    const timeZone = tzid ? findNamedTimeZone(tzid) : floatingTimeZone;
+    const localTimes = property
+      .getValues()
+      .filter(
+        value =>
+          value instanceof ICAL.Time &&
+          !value.isDate &&
+          value.zone !== ICAL.Timezone.utcTimezone,
+      );
+    for (const time of localTimes) {
+      if (timeZone) {
+        time.zone = new NamedTimeZone(timeZone);
+      } else if (time.zone === ICAL.Timezone.localTimezone) {
+        return { code: 'unknown_time_zone', value: tzid };
+      }
+    }
+  }
+  return undefined;
+}

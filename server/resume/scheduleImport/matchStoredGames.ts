@@ -1,0 +1,98 @@
+import type { ImportItem } from '@contract/scheduleImport';
+import { describeGameStart, type GameColumns, type GameRow } from '../gameRows';
+import type { CheckedEntry } from './readSchedule';
+
+type ReadableEntry = CheckedEntry & { columns: GameColumns };
+
+/** Mirrors the unique index `games_identity`. */
+function getIdentity({ startAt, hasTime, opponent }: GameColumns): string {
+  return `${startAt.getTime()} ${hasTime} ${opponent.toLowerCase()}`;
+}
+
+export function toImportItem(
+  { row, importKey }: CheckedEntry,
+  columns: GameColumns,
+  status: ImportItem['status'],
+  replacesId: string | null = null,
+): ImportItem {
+  const { opponent, placeName, homeAway, lat, lng } = columns;
+  const { date, startAt, startLocal, timeZone, zoneLabel } =
+    describeGameStart(columns);
+  return {
+    row,
+    importKey,
+    status,
+    replacesId,
+    opponent,
+    startAt: startAt ?? date,
+    startLocal: startLocal ?? date,
+    timeZone,
+    zoneLabel,
+    placeName,
+    homeAway,
+    lat,
+    lng,
+  };
+}
+
+/** True if `game` came from the same calendar event or row, or is the same day's game before its time was known. */
+function isEarlierVersion(
+  game: GameRow,
+  { importKey, columns }: ReadableEntry,
+): boolean {
+  const isSameDayAndOpponent =
+    game.dayEndAt.getTime() === columns.dayEndAt.getTime() &&
+    game.opponent.toLowerCase() === columns.opponent.toLowerCase();
+  return (
+    game.importKey === importKey || (!game.hasTime && isSameDayAndOpponent)
+  );
+}
+
+function compareWithStoredGame(
+  entry: ReadableEntry,
+  game: GameRow | undefined,
+): ImportItem {
+  if (!game) {
+    return toImportItem(entry, entry.columns, 'new');
+  }
+  // The user may have corrected the opponent or the side, so only the start and the place are taken over.
+  const columns = {
+    ...entry.columns,
+    opponent: game.opponent,
+    homeAway: game.homeAway,
+    placeName: entry.columns.placeName || game.placeName,
+  };
+  const isUnchanged =
+    getIdentity(columns) === getIdentity(game) &&
+    columns.placeName === game.placeName;
+  return isUnchanged
+    ? toImportItem(entry, game, 'saved')
+    : toImportItem(entry, columns, 'changed', game.id);
+}
+
+/** Pairs each entry with at most one stored game, and each stored game with at most one entry. */
+export function matchStoredGames(
+  entries: ReadableEntry[],
+  storedGames: GameRow[],
+): ImportItem[] {
+  const gamesByIdentity = new Map(
+    storedGames.map(game => [getIdentity(game), game]),
+  );
+  const identities = entries.map(entry => getIdentity(entry.columns));
+  const unmatchedGames = new Set(
+    storedGames.filter(game => !identities.includes(getIdentity(game))),
+  );
+
+  return entries.map((entry, index) => {
+    if (identities.indexOf(identities[index]) < index) {
+      return toImportItem(entry, entry.columns, 'repeated');
+    }
+    const game =
+      gamesByIdentity.get(identities[index]) ??
+      [...unmatchedGames].find(candidate => isEarlierVersion(candidate, entry));
+    if (game) {
+      unmatchedGames.delete(game);
+    }
+    return compareWithStoredGame(entry, game);
+  });
+}

@@ -5,7 +5,7 @@ import { EVENT_TYPES, type NotificationTopic } from './enums';
 import { LIMITS } from './limits';
 
 /** `targetId` is the event. */
-export const EVENT_NOTIFICATION_KINDS = [
+const EVENT_NOTIFICATION_KINDS = [
   'nearby_event',
   'joined',
   'left',
@@ -19,7 +19,7 @@ export const EVENT_NOTIFICATION_KINDS = [
 ] as const;
 
 /** `targetId` is the minor. */
-export const FAMILY_NOTIFICATION_KINDS = [
+const FAMILY_NOTIFICATION_KINDS = [
   'family_request',
   'guardian_linked',
   'guardian_unlinked',
@@ -81,6 +81,8 @@ export const notificationSchema = v.object({
 });
 export type Notification = v.InferOutput<typeof notificationSchema>;
 
+/** The server stops counting here. */
+export const MAX_UNREAD_COUNT = 100;
 export const unreadCountSchema = v.object({ count: v.number() });
 export type UnreadCount = v.InferOutput<typeof unreadCountSchema>;
 
@@ -93,23 +95,28 @@ export const markReadSchema = v.union([
 ]);
 export type MarkReadRequest = v.InferOutput<typeof markReadSchema>;
 
+export const pushDataSchema = v.object({
+  /** The app shows each value once. */
+  notificationId: v.string(),
+  kind: v.picklist([...NOTIFICATION_KINDS, 'message']),
+  targetId: idSchema,
+  userId: idSchema,
+  /** Comma-separated ids of the notifications that a tap marks read. */
+  rowIds: v.string(),
+});
+export type PushData = v.InferOutput<typeof pushDataSchema>;
+
 /** The text and target of a push. Open sockets receive it too, as `push.new`. */
 export interface PushContent {
   title: string;
   body: string;
   /** A later push with the same key replaces an earlier one on the device. */
   collapseKey: string;
-  data: {
-    /** The app shows each value once. */
-    notificationId: string;
-    kind: NotificationKind | 'message';
-    targetId: string;
-    userId: string;
-  };
+  data: PushData;
 }
 
 export function getCollapseKey(
-  kind: PushContent['data']['kind'],
+  kind: PushData['kind'],
   targetId: string,
 ): string {
   return `${kind}:${targetId}`;
@@ -134,6 +141,12 @@ export function toPushContent(notifications: Notification[]): PushContent {
     ),
     body: detail ? `${body}\n${detail}` : body,
     collapseKey: getCollapseKey(kind, kind === 'announcement' ? id : targetId),
-    data: { notificationId: id, kind, targetId, userId },
+    data: {
+      notificationId: id,
+      kind,
+      targetId,
+      userId,
+      rowIds: notifications.map(row => row.id).join(),
+    },
   };
 }

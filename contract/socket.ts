@@ -6,6 +6,7 @@ import {
   type Message,
   type ReadReceipt,
 } from './chat';
+import type { Notification, PushContent } from './notifications';
 import { LANGUAGES } from './enums';
 
 export const SOCKET_PATH = '/ws';
@@ -41,7 +42,9 @@ export interface ServerFrameData {
   'message.removed': { conversationId: string; messageId: string };
   /** Its request state changed, or it is no longer visible. */
   'conversation.changed': { conversationId: string };
-  'notification.new': { id: string };
+  'notification.new': Notification;
+  /** A copy of each push, which a running app shows without a push vendor. */
+  'push.new': PushContent;
 }
 
 export type ServerFrameType = keyof ServerFrameData;

@@ -3,7 +3,9 @@ import { sql, type Expression } from 'kysely';
 import type { NotificationKind } from '@contract/notifications';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import type { NotificationDetails } from './tables';
+import { enqueueJob } from '../jobs/job';
+import { deliverNotificationsJob, splitNearbyAlertsJob } from './delivery';
+import type { NotificationDetails, NotificationKey } from './tables';
 
 /** A guardian who does not run the minor's profile gets a copy of these, with its own read state. */
 const GUARDIAN_KINDS: NotificationKind[] = [
@@ -37,7 +39,7 @@ export async function createNotifications(
   if (rows.length === 0) {
     return;
   }
-  await sql`
+  const { rows: keys } = await sql<NotificationKey>`
     insert into notifications (user_id, minor_id, kind, target_id, actor_id, event_title, details, created_at)
     select recipient.user_id, recipient.minor_id, input.kind, input."targetId", input."actorId",
       input."eventTitle", input.details, ${context.clock.now()}
@@ -52,7 +54,9 @@ export async function createNotifications(
           and guardian_id is distinct from users.manager_id
           and guardian_id is distinct from input."actorId"
       ) as recipient
-    on conflict do nothing`.execute(transaction);
+    on conflict do nothing
+    returning user_id, id`.execute(transaction);
+  await enqueueJob(transaction, deliverNotificationsJob, { keys });
 }
 
 /**
@@ -65,7 +69,11 @@ export async function createNearbyAlerts(
   event: { id: string; title: string },
   recipientIds: Expression<unknown>,
 ): Promise<number> {
-  const { rows } = await sql<{ alertCount: number }>`
+  const { rows } = await sql<{
+    alertCount: number;
+    firstId: string;
+    lastId: string;
+  }>`
     with inserted as (
       insert into notifications (user_id, kind, target_id, event_title, created_at)
       select recipient.id, 'nearby_event', ${event.id}, ${event.title}, ${context.clock.now()}
@@ -73,6 +81,14 @@ export async function createNearbyAlerts(
       order by recipient.id
       on conflict (target_id, user_id) where kind = 'nearby_event' do nothing
       returning id)
-    select count(*)::integer as alert_count from inserted`.execute(transaction);
-  return rows[0].alertCount;
+    select count(*)::integer as alert_count, min(id) as first_id, max(id) as last_id
+    from inserted`.execute(transaction);
+  const { alertCount, ...idRange } = rows[0];
+  if (alertCount > 0) {
+    await enqueueJob(transaction, splitNearbyAlertsJob, {
+      eventId: event.id,
+      ...idRange,
+    });
+  }
+  return alertCount;
 }

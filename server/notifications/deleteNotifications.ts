@@ -1,11 +1,5 @@
-import type { NotificationKind } from '@contract/notifications';
 import type { Transaction } from '../db/database';
-
-/** Their readers still need these, without a name, once the actor is gone. */
-const KINDS_KEPT_WITHOUT_ACTOR: NotificationKind[] = [
-  'cancelled',
-  'guardian_unlinked',
-];
+import { KINDS_KEPT_WITHOUT_ACTOR } from './records';
 
 /** Deletes what `userIds` received and caused. Call it just before deleting those profiles. */
 export async function deleteUserNotifications(

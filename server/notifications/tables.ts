@@ -8,6 +8,9 @@ export interface EventSchedule {
   endAt: string;
   timeZone: string;
   placeName: string;
+  address?: string | null;
+  lat?: number;
+  lng?: number;
 }
 
 export interface NotificationDetails {
@@ -23,8 +26,13 @@ export interface NotificationDetails {
   dateCount?: number;
 }
 
-/** Each list has its own opt-out and daily cap. */
-export type MailList = 'urgent' | 'nearby';
+/** Primary key of a notification. */
+export interface NotificationKey {
+  userId: string;
+  id: string;
+}
+
+export type MailKind = NotificationKind | 'message';
 
 export interface NotificationsTables {
   notifications: {
@@ -41,5 +49,12 @@ export interface NotificationsTables {
     isRead: Generated<boolean>;
     createdAt: Date;
   };
-  sentMails: { userId: string; mailKey: string; list: MailList; sentAt: Date };
+  /** Enforces the daily cap, and stops a retried job from sending twice. */
+  notificationMails: {
+    userId: string;
+    mailKey: string;
+    kind: MailKind;
+    isSent: Generated<boolean>;
+    createdAt: Date;
+  };
 }

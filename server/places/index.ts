@@ -1,3 +1,4 @@
 import type { Domain } from '../domain';
+import { placeRoutes } from './routes';
 
-export const placesDomain: Domain = { routes: [], jobs: [] };
+export const placesDomain: Domain = { routes: placeRoutes, jobs: [] };

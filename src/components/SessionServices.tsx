@@ -1,8 +1,10 @@
+import { useNotificationPresenter } from '@/hooks/useNotificationPresenter';
 import { useSocketConnection } from '@/hooks/useSocket';
 
 /** Runs the hooks that last as long as the acting profile, whichever page is open. */
 function SessionServices(): null {
   useSocketConnection();
+  useNotificationPresenter();
   return null;
 }
 

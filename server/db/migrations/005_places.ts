@@ -3,7 +3,7 @@ import { sql, type Kysely } from 'kysely';
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create table regions (
-      search_key text not null,
+      search_key text collate "C" not null,
       code text not null,
       primary key (search_key, code)
     );

@@ -24,11 +24,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on notifications (actor_id) where actor_id is not null;
     create index on notifications (minor_id) where minor_id is not null;
 
-    create table sent_mails (
+    create table notification_mails (
       user_id uuid not null references users on delete cascade,
       mail_key text not null,
-      list text not null,
-      sent_at timestamptz not null,
+      kind text not null,
+      is_sent boolean not null default false,
+      created_at timestamptz not null,
       primary key (user_id, mail_key)
     );
   `.execute(db);

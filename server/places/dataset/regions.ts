@@ -53,14 +53,25 @@ export function getRegionLabel(regionCode: string, townName: string): string {
   );
 }
 
-function buildRegionRows(
-  code: string,
-  spellings: (string | undefined)[],
-): RegionRow[] {
-  const searchKeys = spellings.flatMap(spelling =>
-    spelling ? [buildSearchKey(spelling)] : [],
-  );
-  return [...new Set(searchKeys)].map(searchKey => ({ searchKey, code }));
+function buildRegionRows(code: string, spellings: string[]): RegionRow[] {
+  const searchKeys = new Set(spellings.map(buildSearchKey));
+  return [...searchKeys].map(searchKey => ({ searchKey, code }));
+}
+
+function listCountrySpellings(countryCode: string): string[] {
+  return [
+    englishCountryNames.of(countryCode),
+    spanishCountryNames.of(countryCode),
+    COUNTRY_ALIASES[countryCode],
+  ].filter(spelling => spelling !== undefined);
+}
+
+/** Such as "Texas", "TX" and "TX USA". */
+function listDivisionSpellings(regionCode: string): string[] {
+  const suffixes = ['', ...listCountrySpellings(regionCode.slice(0, 2))];
+  return [divisionNames.get(regionCode), findPostalCode(regionCode)]
+    .filter(spelling => spelling !== undefined)
+    .flatMap(spelling => suffixes.map(suffix => `${spelling} ${suffix}`));
 }
 
 /** Lists the names and abbreviations of `regionCodes` and of their countries. */
@@ -68,15 +79,10 @@ export function listRegionSpellings(regionCodes: Set<string>): RegionRow[] {
   const countryCodes = new Set([...regionCodes].map(code => code.slice(0, 2)));
   return [
     ...[...regionCodes].flatMap(code =>
-      buildRegionRows(code, [divisionNames.get(code), findPostalCode(code)]),
+      buildRegionRows(code, listDivisionSpellings(code)),
     ),
     ...[...countryCodes].flatMap(code =>
-      buildRegionRows(code, [
-        code,
-        COUNTRY_ALIASES[code],
-        englishCountryNames.of(code),
-        spanishCountryNames.of(code),
-      ]),
+      buildRegionRows(code, [code, ...listCountrySpellings(code)]),
     ),
   ];
 }

@@ -1,0 +1,48 @@
+import { LANGUAGES, type DistanceUnit, type Language } from '@contract/enums';
+import { KM_PER_MILE } from '@contract/geo';
+import { describeLocalTime } from '../places/timeZones';
+
+function createFormats(
+  options: Intl.DateTimeFormatOptions,
+): Record<string, Intl.DateTimeFormat> {
+  return Object.fromEntries(
+    LANGUAGES.map(language => [
+      language,
+      new Intl.DateTimeFormat(`${language}-US`, {
+        ...options,
+        timeZone: 'UTC',
+      }),
+    ]),
+  );
+}
+
+const DAY_FORMATS = createFormats({
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+});
+const TIME_FORMATS = createFormats({ hour: 'numeric', minute: '2-digit' });
+
+export function joinParts(...parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Formats `instant` as venue time: "Sat, Apr 10 · 9:00 AM CDT". */
+export function formatVenueTime(
+  instant: string,
+  timeZone: string,
+  language: Language,
+): string {
+  const { local, zoneLabel } = describeLocalTime(new Date(instant), timeZone);
+  const wallClock = new Date(`${local}Z`);
+  const time = TIME_FORMATS[language].format(wallClock).replace(/\s/g, ' ');
+  return joinParts(
+    DAY_FORMATS[language].format(wallClock),
+    `${time} ${zoneLabel}`,
+  );
+}
+
+export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
+  const distance = unit === 'mi' ? distanceKm / KM_PER_MILE : distanceKm;
+  return `${distance.toFixed(distance < 10 ? 1 : 0)} ${unit}`;
+}

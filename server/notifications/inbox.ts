@@ -1,0 +1,84 @@
+import { sql, type RawBuilder } from 'kysely';
+import * as v from 'valibot';
+
+import type { Page, PageQuery } from '@contract/common';
+import {
+  MAX_UNREAD_COUNT,
+  notificationIdSchema,
+  type MarkReadRequest,
+  type Notification,
+  type UnreadCount,
+} from '@contract/notifications';
+import type { Actor } from '../auth/actor';
+import type { Context } from '../context';
+import { buildPage, decodeCursor } from '../http/cursor';
+import { isListedNotification, loadRecords } from './records';
+import { renderNotification } from './text';
+
+const MAX_BIGINT = '9223372036854775807';
+
+/** Array of the actor's profile and those that it runs. */
+function selectInboxUserIds(actor: Actor): RawBuilder<string[]> {
+  return sql`(${actor.userId}::uuid || array(select id from users where manager_id = ${actor.userId}))`;
+}
+
+export async function listNotifications(
+  context: Context,
+  actor: Actor,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Notification>> {
+  const [beforeId] = decodeCursor(cursor, v.tuple([notificationIdSchema])) ?? [
+    MAX_BIGINT,
+  ];
+  const records = await loadRecords(
+    context,
+    sql`select page.* from unnest(${selectInboxUserIds(actor)}) as member (id),
+      lateral (
+        select * from notifications
+        where user_id = member.id and notifications.id < ${beforeId}
+          and ${isListedNotification(context.clock.now())}
+        order by notifications.id desc limit ${limit + 1}) as page
+      order by page.id desc limit ${limit + 1}`,
+  );
+  return buildPage(
+    records,
+    limit,
+    record => [record.id],
+    record => renderNotification(context, record, actor.language),
+  );
+}
+
+export async function countUnreadNotifications(
+  context: Context,
+  actor: Actor,
+): Promise<UnreadCount> {
+  const { rows } = await sql<UnreadCount>`
+    select count(*)::integer from (
+      select from notifications
+      where user_id = any(${selectInboxUserIds(actor)}) and not is_read
+        and ${isListedNotification(context.clock.now())}
+      limit ${sql.lit(MAX_UNREAD_COUNT)}) as unread`.execute(
+    context.preparedDb,
+  );
+  return rows[0];
+}
+
+/** Ignores ids that are not in the actor's list. */
+export async function markNotificationsRead(
+  context: Context,
+  actor: Actor,
+  request: MarkReadRequest,
+): Promise<UnreadCount> {
+  await context.db
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where(eb => eb('userId', '=', eb.fn.any(selectInboxUserIds(actor))))
+    .where('isRead', '=', false)
+    .where(eb =>
+      'ids' in request
+        ? eb('id', '=', eb.fn.any(eb.val(request.ids)))
+        : eb('id', '<=', request.throughId),
+    )
+    .execute();
+  return countUnreadNotifications(context, actor);
+}

@@ -1,0 +1,91 @@
+import { sql } from 'kysely';
+
+import { toPushContent } from '@contract/notifications';
+import { addDuration, MINUTE_MS } from '@contract/time';
+import type { Context } from '../context';
+import { getTranslator } from '../i18n';
+import { defineJob, enqueueJob } from '../jobs/job';
+import { sendPushes } from './push';
+import {
+  getKey,
+  isMuted,
+  loadRecordsByKey,
+  type NotificationRecord,
+} from './records';
+import type { NotificationKey } from './tables';
+import { renderNotification } from './text';
+
+const BURST_WINDOW_MS = 10 * MINUTE_MS;
+const MAX_SCANNED_ROWS = 1000;
+export const MAX_SINGLE_PUSHES = 3;
+export const SUMMARY_INTERVAL_MS = MINUTE_MS;
+
+interface BurstSize {
+  rowCount: number;
+  actorCount: number;
+}
+
+/** Measures the rows of the same kind and event in the window that ends with `record`. */
+async function measureBurst(
+  context: Context,
+  record: NotificationRecord,
+): Promise<BurstSize> {
+  const { rows } = await sql<BurstSize>`
+    select count(*)::integer as row_count, count(distinct actor_id)::integer as actor_count
+    from (
+      select * from notifications where user_id = ${record.userId} and id <= ${record.id}
+      order by id desc limit ${sql.lit(MAX_SCANNED_ROWS)}) as recent
+    where kind = ${record.kind} and target_id = ${record.targetId}
+      and created_at > ${addDuration(record.createdAt, -BURST_WINDOW_MS)}`.execute(
+    context.preparedDb,
+  );
+  return rows[0];
+}
+
+/** The payload is the latest notification of the burst. */
+export const pushBurstSummaryJob = defineJob<NotificationKey>({
+  name: 'push_burst_summary',
+  queue: 'default',
+  async run(context, key) {
+    const [record] = await loadRecordsByKey(context, [key]);
+    if (!record || record.isRead || isMuted(record)) {
+      return;
+    }
+    const { actorCount } = await measureBurst(context, record);
+    const notification = renderNotification(context, record);
+    const summaryTitle = getTranslator(record.language)(
+      record.kind === 'joined'
+        ? 'notifications.manyJoined'
+        : 'notifications.manyLeft',
+      { actorCount },
+    );
+    const content = toPushContent([
+      {
+        ...notification,
+        id: `${record.id}:summary`,
+        title: actorCount > 1 ? summaryTitle : notification.title,
+      },
+    ]);
+    await sendPushes(context, [{ readerId: record.readerId, content }]);
+  },
+});
+
+/** Returns true if `record` is part of a burst of joins or leaves, whose summary replaces its own push. */
+export async function deferToBurstSummary(
+  context: Context,
+  record: NotificationRecord,
+): Promise<boolean> {
+  if (record.kind !== 'joined' && record.kind !== 'left') {
+    return false;
+  }
+  const { rowCount } = await measureBurst(context, record);
+  if (rowCount <= MAX_SINGLE_PUSHES) {
+    return false;
+  }
+  await enqueueJob(context.db, pushBurstSummaryJob, getKey(record), {
+    delayMs: SUMMARY_INTERVAL_MS,
+    jobKey: `burst:${record.kind}:${record.targetId}`,
+    preserveRunAt: true,
+  });
+  return true;
+}

@@ -1,0 +1,158 @@
+import { sql, type RawBuilder } from 'kysely';
+
+import type { Point } from '@contract/geo';
+import type { Place } from '@contract/places';
+import type { Database } from '../db/database';
+import { buildRowDistanceKm } from './degreeGrid';
+import { expandAbbreviation, listTypoVariants, splitWords } from './searchKeys';
+
+/** One point of score is worth a tenfold population. */
+const SCORES = {
+  exactName: 2,
+  alias: 1.2,
+  typo: -3,
+  regionPrefix: 1,
+  exactRegion: 3,
+};
+/** A corrected spelling is offered only if it scores this close to the best result. */
+const MAX_TYPO_SCORE_GAP = 1.5;
+const TYPO_KEY_LENGTHS = { min: 4, max: 30 };
+const MAX_REGION_WORDS = 6;
+/** A prefix this short matches thousands of towns, so small distant ones are skipped. */
+const SHORT_PREFIX = { maxLength: 3, minPopulation: 50_000, maxDegrees: 3 };
+const LAST_CODE_POINT = '\u{10FFFF}';
+
+interface TownMatch extends Place {
+  score: number;
+  isTypo: boolean;
+}
+
+interface RegionMatch {
+  code: string;
+  score: number;
+}
+
+/** Subquery of the `search_key` ranges that `words` may mean, with a score for each. */
+function selectKeyRanges(words: string[]): RawBuilder<unknown> {
+  const key = words.map(expandAbbreviation).join('');
+  // The last word may be unfinished: "st" also starts "Stockton".
+  const unfinishedKey =
+    words.slice(0, -1).map(expandAbbreviation).join('') + words.at(-1);
+  const allowsTypo =
+    key.length >= TYPO_KEY_LENGTHS.min && key.length <= TYPO_KEY_LENGTHS.max;
+  return sql`(
+    select prefix collate "C" as low, (prefix || ${LAST_CODE_POINT}) collate "C" as high, false as is_typo
+    from unnest(${[...new Set([key, unfinishedKey])]}::text[]) as prefix
+    union all
+    select variant, variant, true
+    from unnest(${allowsTypo ? listTypoVariants(key) : []}::text[]) as variant)`;
+}
+
+async function findRegions(
+  db: Database,
+  words: string[],
+): Promise<RegionMatch[]> {
+  const { rows } = await sql<RegionMatch>`
+    select code, max(case
+      when is_typo then 0
+      when search_key = low then ${sql.lit(SCORES.exactRegion)}
+      else ${sql.lit(SCORES.regionPrefix)} end) as score
+    from ${selectKeyRanges(words)} as ranges,
+      lateral (select * from regions where search_key between low and high offset 0) as region
+    group by code`.execute(db);
+  return rows;
+}
+
+/** Without an `origin`, North America ranks first. */
+function buildNearnessScore(origin: Point | undefined): RawBuilder<number> {
+  return origin
+    ? sql`-1.5 * log(${buildRowDistanceKm('town', origin)} + 30)`
+    : sql`case left(region_code, 2) when 'US' then 1.5 when 'CA' then 1 else 0 end`;
+}
+
+function isWorthRanking(
+  words: string[],
+  origin: Point | undefined,
+): RawBuilder<boolean> {
+  if (words.join('').length > SHORT_PREFIX.maxLength) {
+    return sql`true`;
+  }
+  const isNear = origin
+    ? sql`greatest(abs(lat - ${origin.lat}), abs(lng - ${origin.lng})) < ${sql.lit(SHORT_PREFIX.maxDegrees)}`
+    : sql`starts_with(region_code, 'US')`;
+  return sql`(population >= ${sql.lit(SHORT_PREFIX.minPopulation)} or ${isNear} or search_key = low)`;
+}
+
+/** `offset 0` keeps each lateral subquery an index scan of one range. */
+async function findTowns(
+  db: Database,
+  words: string[],
+  regions: RegionMatch[] | undefined,
+  origin: Point | undefined,
+  limit: number,
+): Promise<TownMatch[]> {
+  const scoresByCode = JSON.stringify(
+    Object.fromEntries((regions ?? []).map(({ code, score }) => [code, score])),
+  );
+  const regionScore = regions
+    ? sql`greatest(
+        (${scoresByCode}::jsonb -> region_code)::float8,
+        (${scoresByCode}::jsonb -> left(region_code, 2))::float8)`
+    : sql`0`;
+  const { rows } = await sql<TownMatch>`
+    select name, lat, lng, is_typo,
+      match_score + ${regionScore} + log(population + 300) + ${buildNearnessScore(origin)} as score
+    from ${selectKeyRanges(words)} as ranges,
+      lateral (
+        select towns.*, case
+          when is_typo then ${sql.lit(SCORES.typo)}
+          when search_key = low then ${sql.lit(SCORES.exactName)}
+          else 0 end::float8 as match_score
+        from towns
+        where search_key between low and high and ${regions ? sql`true` : isWorthRanking(words, origin)}
+        union all
+        select towns.*, case when is_typo then ${sql.lit(SCORES.typo)} else ${sql.lit(SCORES.alias)} end
+        from town_aliases join towns on towns.id = town_id
+        where town_aliases.search_key = low
+        offset 0) as town
+    where ${regionScore} is not null
+    order by score desc, town.id limit ${limit}`.execute(db);
+  return rows;
+}
+
+/** Reads `text` as a town's name, and as a name followed by a state, province or country. */
+export async function searchTowns(
+  db: Database,
+  text: string,
+  origin: Point | undefined,
+  limit: number,
+): Promise<Place[]> {
+  const words = splitWords(text);
+  if (words.length === 0) {
+    return [];
+  }
+  const matches = await findTowns(db, words, undefined, origin, limit);
+  for (
+    let split = Math.max(1, words.length - MAX_REGION_WORDS);
+    split < words.length;
+    split += 1
+  ) {
+    const regions = await findRegions(db, words.slice(split));
+    if (regions.length > 0) {
+      matches.push(
+        ...(await findTowns(db, words.slice(0, split), regions, origin, limit)),
+      );
+    }
+  }
+  return matches
+    .sort((first, second) => second.score - first.score)
+    .filter(
+      match =>
+        !match.isTypo || matches[0].score - match.score <= MAX_TYPO_SCORE_GAP,
+    )
+    .filter(
+      (match, index, kept) =>
+        kept.findIndex(({ name }) => name === match.name) === index,
+    )
+    .map(({ name, lat, lng }) => ({ name, lat, lng }));
+}

@@ -66,6 +66,8 @@ import Settings from 'lucide-static/icons/settings.svg';
 import Share from 'lucide-static/icons/share.svg';
 import Shield from 'lucide-static/icons/shield.svg';
 import Shirt from 'lucide-static/icons/shirt.svg';
+import SkipBack from 'lucide-static/icons/skip-back.svg';
+import SkipForward from 'lucide-static/icons/skip-forward.svg';
 import SlidersHorizontal from 'lucide-static/icons/sliders-horizontal.svg';
 import SquarePen from 'lucide-static/icons/square-pen.svg';
 import Star from 'lucide-static/icons/star.svg';
@@ -167,6 +169,8 @@ export const ICONS = {
   share: Share,
   shield: Shield,
   shirt: Shirt,
+  'skip-back': SkipBack,
+  'skip-forward': SkipForward,
   'sliders-horizontal': SlidersHorizontal,
   'square-pen': SquarePen,
   star: Star,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import AppText from '@/components/AppText';
+import { useErrorScrollTarget } from '@/hooks/errorScroll';
 import { spacing } from '@/style/theme';
 
 export interface FieldProps {
@@ -26,8 +27,10 @@ function FieldFrame({
   style,
   children,
 }: FieldFrameProps): ReactElement {
+  const frameRef = useErrorScrollTarget(Boolean(error));
+
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={frameRef} style={[styles.frame, style]}>
       <View style={styles.labelRow}>
         <AppText variant="label" style={styles.label}>
           {label}

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import ActionBar from '@/components/ActionBar';
 import Button from '@/components/Button';
 import Notice from '@/components/Notice';
+import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
 import PageHeader from '@/components/PageHeader';
+import { ErrorScrollContext, useErrorScroll } from '@/hooks/errorScroll';
 import { spacing } from '@/style/theme';
 
 interface FormPageProps {
@@ -38,12 +40,25 @@ function FormPage({
 }: FormPageProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { scrollViewRef, contentRef, scrollToField, requestErrorScroll } =
+    useErrorScroll();
+
+  const onPressSubmit = () => {
+    Keyboard.dismiss();
+    requestErrorScroll();
+    onSubmit();
+  };
 
   return (
     <Page>
       <PageHeader title={title} hasBackButton={false} />
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <View style={styles.fields}>{children}</View>
+      <OfflineBanner />
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <View ref={contentRef} style={styles.fields}>
+          <ErrorScrollContext value={scrollToField}>
+            {children}
+          </ErrorScrollContext>
+        </View>
       </ScrollView>
       <ActionBar>
         {error ? <Notice tone="error" text={error} /> : null}
@@ -58,7 +73,7 @@ function FormPage({
             label={submitLabel ?? t('common.save')}
             isLoading={isSubmitting}
             isDisabled={isSubmitDisabled}
-            onPress={onSubmit}
+            onPress={onPressSubmit}
             style={styles.button}
           />
         </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Touchable from '@/components/Touchable';
+import { useErrorScrollTarget } from '@/hooks/errorScroll';
 import { colors, radii, sizes, spacing } from '@/style/theme';
 import type { Option, OptionValue } from '@/type/option';
 
@@ -24,8 +25,10 @@ function RadioGroup<Value extends OptionValue>({
   error,
   isStacked = false,
 }: RadioGroupProps<Value>): ReactElement {
+  const groupRef = useErrorScrollTarget(Boolean(error));
+
   return (
-    <View>
+    <View ref={groupRef}>
       <View style={!isStacked && styles.inline}>
         <AppText variant="label">{label}</AppText>
         <View

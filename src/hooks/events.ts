@@ -38,6 +38,7 @@ import type {
   EventScope,
   ScheduleRole,
 } from '@contract/eventRequests';
+import { formatVenue } from '@contract/eventRules';
 import type {
   CalendarMonth,
   EventDetail,
@@ -196,7 +197,7 @@ export function useAddToCalendar(
         startAt: event.startAt,
         endAt: event.endAt,
         timeZone: event.timeZone,
-        location: [event.placeName, event.address].filter(Boolean).join(', '),
+        location: formatVenue(event),
         notes: event.description,
       });
       if (result === 'saved') {

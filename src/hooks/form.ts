@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { type FormikErrors, useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import * as v from 'valibot';
 
 import { getFieldErrors, ROOT_FIELD } from '@contract/validation';
 import { RequestError } from '@/utils/requestError';
+import { showToast } from '@/utils/toast';
 
 type FieldName<Values> = keyof Values & string;
 
@@ -110,7 +112,10 @@ export function useSchemaForm<Values extends object, Output>({
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
     submit: () => {
-      if (!formik.isSubmitting) {
+      // Checked before validation, because fields such as a place cannot be completed offline.
+      if (!onlineManager.isOnline()) {
+        showToast(t('app.errors.offline'), 'error');
+      } else if (!formik.isSubmitting) {
         setHasSubmitted(true);
         setSubmitError(undefined);
         formik.submitForm();

@@ -31,13 +31,20 @@ export function formatBirthYears(ageMin: number, ageMax: number): string {
   });
 }
 
-/** "Ages 14–16 · born 2011–2013", or "Age 14 · born 2013". */
-export function formatAges(ageMin: number, ageMax: number = ageMin): string {
-  const ages = t('common.ages', {
+/** "Ages 14–16", or "Age 14". */
+export function formatAgeRange(ageMin: number, ageMax: number): string {
+  return t('common.ages', {
     count: ageMax - ageMin + 1,
     range: formatRange(ageMin, ageMax),
   });
-  return joinDetails([ages, formatBirthYears(ageMin, ageMax)]);
+}
+
+/** "Ages 14–16 · born 2011–2013", or "Age 14 · born 2013". */
+export function formatAges(ageMin: number, ageMax: number = ageMin): string {
+  return joinDetails([
+    formatAgeRange(ageMin, ageMax),
+    formatBirthYears(ageMin, ageMax),
+  ]);
 }
 
 /** Joins the non-empty `details` with a middle dot. */

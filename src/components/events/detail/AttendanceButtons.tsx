@@ -1,0 +1,187 @@
+import type { TFunction } from 'i18next';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '@/components/Button';
+import AttendanceForm from '@/components/events/detail/AttendanceForm';
+import FieldRow from '@/components/FieldRow';
+import Sheet from '@/components/Sheet';
+import { useConfirm } from '@/hooks/confirm';
+import { useChangeAttendance } from '@/hooks/events';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { AttendanceAction, AttendanceChange } from '@/type/attendance';
+import {
+  countRemainingDates,
+  getJoinWarnings,
+  getParticipantsForAction,
+  getRemainingDates,
+} from '@/utils/attendance';
+import { showToast } from '@/utils/toast';
+import type { EventDetail, Participant } from '@contract/events';
+
+/** Join, Join waitlist and Leave. A family or a series gets a sheet that asks who and which dates. */
+function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const mutation = useChangeAttendance(event.id);
+  const [sheet, setSheet] = useState<{
+    action: AttendanceAction;
+    isOpen: boolean;
+  }>({ action: 'join', isOpen: false });
+  const hasFamily =
+    event.type !== 'sub_available' &&
+    event.participants.some(
+      ({ isSelf, isManageable }) => isManageable && !isSelf,
+    );
+  const labels = getActionLabels(t, event);
+
+  // The list's copy of the event has no participants. It is shown while the detail loads, and offline.
+  if (event.participants.length === 0) {
+    const isAttending = event.familyAttendances.length > 0;
+    return (
+      <Button
+        variant={isAttending ? 'secondary' : 'primary'}
+        label={isAttending ? labels.leave : labels.join}
+        isLoading={isOnline}
+        isDisabled={!isAttending && event.status === 'full'}
+        onPress={() => showToast(t('app.errors.offline'), 'error')}
+      />
+    );
+  }
+
+  const closeSheet = () => setSheet(current => ({ ...current, isOpen: false }));
+
+  const submitChange = (change: AttendanceChange) => {
+    closeSheet();
+    mutation.mutate(change, {
+      onSuccess: responses => showToast(describeResult(t, change, responses)),
+    });
+  };
+
+  const confirmAction = async (
+    action: AttendanceAction,
+    participant: Participant,
+  ) => {
+    if (action === 'leave') {
+      return confirm({
+        title: t('events.leave.title'),
+        message: t('events.leave.message'),
+        confirmLabel: labels.leave,
+        cancelLabel: t('events.leave.stay'),
+        isDestructive: true,
+      });
+    }
+    const warnings = getJoinWarnings(event, participant);
+    return (
+      warnings.length === 0 ||
+      confirm({
+        title: t('events.join.warningTitle'),
+        message: warnings.join('\n\n'),
+        confirmLabel: t('events.join.anyway'),
+      })
+    );
+  };
+
+  const onPressAction = async (action: AttendanceAction) => {
+    const participants = getParticipantsForAction(event, action);
+    if (
+      hasFamily ||
+      (action !== 'waitlist' && countRemainingDates(event) > 1)
+    ) {
+      setSheet({ action, isOpen: true });
+    } else if (await confirmAction(action, participants[0])) {
+      submitChange({ action, scope: 'date', participants });
+    }
+  };
+
+  const isAvailable = (action: AttendanceAction) =>
+    getParticipantsForAction(event, action).length > 0;
+
+  const renderButton = (action: AttendanceAction) => (
+    <Button
+      variant={action === 'join' ? 'primary' : 'secondary'}
+      label={labels[action]}
+      isDisabled={!isAvailable(action)}
+      isLoading={mutation.isPending && mutation.variables.action === action}
+      onPress={() => onPressAction(action)}
+    />
+  );
+
+  return (
+    <>
+      <FieldRow>
+        {isAvailable('leave') && renderButton('leave')}
+        {(isAvailable('join') || !isAvailable('leave')) && renderButton('join')}
+        {isAvailable('waitlist') && renderButton('waitlist')}
+      </FieldRow>
+      <Sheet
+        title={
+          hasFamily
+            ? t(`events.join.who.${sheet.action}`)
+            : t('events.detail.weeklySeries')
+        }
+        isOpen={sheet.isOpen}
+        onClose={closeSheet}>
+        <AttendanceForm
+          key={sheet.action}
+          event={event}
+          action={sheet.action}
+          hasFamily={hasFamily}
+          submitLabel={labels[sheet.action]}
+          onSubmit={submitChange}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+function getActionLabels(
+  t: TFunction,
+  event: EventDetail,
+): Record<AttendanceAction, string> {
+  const joinLabel = event.requiresApproval
+    ? t('events.join.request')
+    : t('events.join.join');
+  const statuses = new Set(event.familyAttendances.map(({ status }) => status));
+  const [sharedStatus] = statuses.size === 1 ? statuses : (['joined'] as const);
+  return {
+    join: event.type === 'sub_available' ? t('events.join.respond') : joinLabel,
+    waitlist: t('events.join.waitlist'),
+    leave: t(`events.leave.action.${sharedStatus}`),
+  };
+}
+
+/** `responses` holds each participant's view of the event after the change. */
+function describeResult(
+  t: TFunction,
+  { action, scope }: AttendanceChange,
+  responses: EventDetail[],
+): string {
+  const [event] = responses;
+  if (action === 'leave') {
+    return t('events.join.result.left');
+  }
+  if (event.type === 'sub_available') {
+    return t('events.join.result.responded');
+  }
+  if (
+    event.attendanceStatus === 'pending' ||
+    event.attendanceStatus === 'waitlisted'
+  ) {
+    return t(`events.join.result.${event.attendanceStatus}`);
+  }
+  if (scope === 'series') {
+    const joinedCounts = responses.map(
+      response =>
+        getRemainingDates(response).filter(date => date.isAttending).length,
+    );
+    return t('events.join.result.series', {
+      joined: Math.min(...joinedCounts),
+      total: countRemainingDates(event),
+    });
+  }
+  return t('events.join.result.joined');
+}
+
+export default AttendanceButtons;

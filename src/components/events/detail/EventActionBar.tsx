@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ActionBar from '@/components/ActionBar';
+import Button from '@/components/Button';
+import AttendanceButtons from '@/components/events/detail/AttendanceButtons';
+import FieldRow from '@/components/FieldRow';
+import { useAddToCalendar } from '@/hooks/events';
+import { isFrozen, isSeekingPlayer } from '@contract/eventRules';
+import type { EventDetail } from '@contract/events';
+
+function EventActionBar({ event }: { event: EventDetail }): ReactElement {
+  return (
+    <ActionBar isRaised>
+      {event.isHost ? (
+        <HostActions event={event} />
+      ) : (
+        <GuestActions event={event} />
+      )}
+    </ActionBar>
+  );
+}
+
+function HostActions({ event }: { event: EventDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const params = { eventId: event.id };
+  const needsPlayers = isSeekingPlayer(event.type) && event.status === 'open';
+
+  return (
+    <>
+      {!isFrozen(event.status) && (
+        <FieldRow>
+          <Button
+            variant="secondary"
+            icon="pencil"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('EventForm', params)}
+          />
+        </FieldRow>
+      )}
+      <FieldRow>
+        <Button
+          variant={needsPlayers ? 'secondary' : 'primary'}
+          icon="users-round"
+          label={
+            event.pendingCount > 0
+              ? t('events.host.attendeesWithRequests', {
+                  count: event.pendingCount,
+                })
+              : t('events.host.attendees')
+          }
+          onPress={() => navigation.navigate('Attendees', params)}
+        />
+        {needsPlayers && (
+          <Button
+            icon="user-round-search"
+            label={t('events.host.findPlayers')}
+            onPress={() => navigation.navigate('Candidates', params)}
+          />
+        )}
+      </FieldRow>
+    </>
+  );
+}
+
+function GuestActions({ event }: { event: EventDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const addToCalendar = useAddToCalendar(event);
+
+  if (isFrozen(event.status)) {
+    return (
+      <Button
+        variant="secondary"
+        icon="compass"
+        label={t('events.findEvents')}
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true })
+        }
+      />
+    );
+  }
+  return (
+    <>
+      <FieldRow>
+        <Button
+          variant="secondary"
+          icon="calendar-plus"
+          label={t('events.detail.addToCalendar')}
+          isLoading={addToCalendar.isPending}
+          onPress={addToCalendar.mutate}
+        />
+      </FieldRow>
+      <AttendanceButtons event={event} />
+    </>
+  );
+}
+
+export default EventActionBar;

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/AppText';
+import BackButton from '@/components/BackButton';
+import Icon from '@/components/Icon';
+import { colors, radii, sizes, spacing } from '@/style/theme';
+import { joinDetails } from '@/utils/format';
+import { EVENT_TYPE_ICONS } from '@/utils/options';
+import type { SportEvent } from '@contract/events';
+
+const STATUS_COLORS = {
+  open: 'deepGreen',
+  full: 'red',
+  cancelled: 'red',
+  past: 'muted',
+} as const;
+
+/** The back button, the event's type and status, and the report button. */
+function EventHeader({ event }: { event: SportEvent }): ReactElement {
+  const { t } = useTranslation();
+  const color = STATUS_COLORS[event.status];
+
+  return (
+    <View style={styles.header}>
+      <BackButton />
+      <View style={styles.pill}>
+        <Icon name={EVENT_TYPE_ICONS[event.type]} size={14} color={color} />
+        <AppText variant="overline" color={color} style={styles.pillText}>
+          {joinDetails([
+            t(`labels.eventType.${event.type}`),
+            t(`events.status.${event.status}`),
+          ])}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.gutter,
+  },
+  pill: {
+    marginLeft: 'auto',
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.white,
+  },
+  pillText: { flexShrink: 1 },
+});
+
+export default EventHeader;

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import AppText from '@/components/AppText';
+import Button from '@/components/Button';
+import Dialog from '@/components/Dialog';
+import ScopeField from '@/components/events/ScopeField';
+import FieldRow from '@/components/FieldRow';
+import ListRow from '@/components/ListRow';
+import SectionHeader from '@/components/SectionHeader';
+import Toggle from '@/components/Toggle';
+import {
+  useAddToCalendar,
+  useCancelEvent,
+  useUpdateEvent,
+} from '@/hooks/events';
+import { showToast } from '@/utils/toast';
+import type { EventScope } from '@contract/eventRequests';
+import { isFrozen } from '@contract/eventRules';
+import type { EventDetail } from '@contract/events';
+
+/** The host's less frequent actions. The frequent ones are in the action bar. */
+function HostTools({ event }: { event: EventDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const updateEvent = useUpdateEvent(event.id);
+  const addToCalendar = useAddToCalendar(event);
+  const isEditable = !isFrozen(event.status);
+
+  return (
+    <View>
+      <SectionHeader title={t('events.host.title')} />
+      {isEditable && (
+        <>
+          <Toggle
+            hasDivider
+            label={t('events.host.markFilled')}
+            hint={t('events.host.markFilledHint')}
+            value={event.isFilled}
+            isDisabled={updateEvent.isPending}
+            onChange={isFilled => updateEvent.mutate({ isFilled })}
+          />
+          <ListRow
+            icon="calendar-plus"
+            title={t('events.detail.addToCalendar')}
+            hasChevron={false}
+            onPress={addToCalendar.mutate}
+          />
+        </>
+      )}
+      <ListRow
+        icon="copy"
+        title={t('events.host.duplicate')}
+        onPress={() =>
+          navigation.navigate('EventForm', { duplicateOfId: event.id })
+        }
+      />
+      {isEditable && <CancelRow event={event} />}
+    </View>
+  );
+}
+
+function CancelRow({ event }: { event: EventDetail }): ReactElement {
+  const { t } = useTranslation();
+  const cancelEvent = useCancelEvent(event.id);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [scope, setScope] = useState<EventScope>('date');
+
+  const onPressConfirm = () => {
+    setIsDialogOpen(false);
+    cancelEvent.mutate(scope, {
+      onSuccess: () => showToast(t('events.host.cancelled')),
+    });
+  };
+
+  return (
+    <>
+      <ListRow
+        icon="calendar-x"
+        title={t('events.host.cancel')}
+        isDestructive
+        hasChevron={false}
+        hasDivider={false}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      <Dialog
+        title={t('events.host.cancelTitle')}
+        isOpen={isDialogOpen}
+        onClose={() => setIsDialogOpen(false)}>
+        <AppText>{t('events.host.cancelMessage')}</AppText>
+        <ScopeField event={event} value={scope} onChange={setScope} />
+        <FieldRow>
+          <Button
+            variant="secondary"
+            label={t('events.host.keep')}
+            onPress={() => setIsDialogOpen(false)}
+          />
+          <Button
+            variant="danger"
+            label={t('events.host.cancel')}
+            onPress={onPressConfirm}
+          />
+        </FieldRow>
+      </Dialog>
+    </>
+  );
+}
+
+export default HostTools;

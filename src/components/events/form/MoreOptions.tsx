@@ -1,0 +1,150 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/AppText';
+import FieldRow from '@/components/FieldRow';
+import Icon from '@/components/Icon';
+import Select from '@/components/Select';
+import Toggle from '@/components/Toggle';
+import Touchable from '@/components/Touchable';
+import type { SchemaForm } from '@/hooks/form';
+import { colors, radii, spacing } from '@/style/theme';
+import { addToLocal, formatDate } from '@/utils/dates';
+import type { EventFormValues } from '@/utils/eventForm';
+import { joinDetails } from '@/utils/format';
+import {
+  addEmptyOption,
+  getLevelOptions,
+  getPitchStyleOptions,
+} from '@/utils/options';
+import { EVENT_LIMITS } from '@contract/eventRequests';
+
+const WEEK_COUNTS = Array.from(
+  { length: EVENT_LIMITS.seriesDates - 1 },
+  (_, index) => index + 2,
+);
+
+interface MoreOptionsProps {
+  form: SchemaForm<EventFormValues>;
+  canRepeat: boolean;
+}
+
+/** The optional settings, collapsed unless one of them is set when the form opens. */
+function MoreOptions({ form, canRepeat }: MoreOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const {
+    type,
+    sport,
+    startAt,
+    repeatWeeks,
+    level,
+    pitchStyle,
+    requiresApproval,
+  } = form.values;
+  const [isExpanded, setIsExpanded] = useState(
+    Boolean(repeatWeeks || level || pitchStyle || requiresApproval),
+  );
+  const canRequireApproval = type !== 'sub_available';
+
+  const repeatOptions = useMemo(
+    () =>
+      addEmptyOption(
+        t('events.form.noRepeat'),
+        WEEK_COUNTS.map(weeks => ({
+          value: weeks,
+          label: t('events.form.weekCount', { weeks }),
+        })),
+      ),
+    [t],
+  );
+  const levelOptions = useMemo(
+    () => addEmptyOption(t('events.filters.any'), getLevelOptions(t, sport)),
+    [t, sport],
+  );
+  const pitchStyleOptions = useMemo(
+    () => addEmptyOption(t('events.filters.any'), getPitchStyleOptions(t)),
+    [t],
+  );
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('events.form.moreOptions')}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.header}>
+        <View style={styles.headerText}>
+          <AppText variant="bodyStrong">{t('events.form.moreOptions')}</AppText>
+          <AppText variant="caption" color="muted">
+            {joinDetails([
+              canRepeat && t('events.fields.repeatWeeks'),
+              t('events.fields.level'),
+              canRequireApproval && t('events.fields.requiresApproval'),
+            ])}
+          </AppText>
+        </View>
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          color="deepGreen"
+        />
+      </Touchable>
+      {isExpanded && (
+        <>
+          {canRepeat && (
+            <Select
+              label={t('events.fields.repeatWeeks')}
+              hint={
+                repeatWeeks
+                  ? t('events.form.lastDate', {
+                      date: formatDate(
+                        addToLocal(startAt, repeatWeeks - 1, 'week'),
+                      ),
+                    })
+                  : undefined
+              }
+              options={repeatOptions}
+              {...form.getFieldProps('repeatWeeks')}
+            />
+          )}
+          <FieldRow>
+            <Select
+              label={t('events.fields.level')}
+              options={levelOptions}
+              {...form.getFieldProps('level')}
+            />
+            {sport === 'softball' && (
+              <Select
+                label={t('events.fields.pitchStyle')}
+                options={pitchStyleOptions}
+                {...form.getFieldProps('pitchStyle')}
+              />
+            )}
+          </FieldRow>
+          {canRequireApproval && (
+            <Toggle
+              label={t('events.fields.requiresApproval')}
+              hint={t('events.form.approvalHint')}
+              {...form.getFieldProps('requiresApproval')}
+            />
+          )}
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.row,
+    backgroundColor: colors.card,
+  },
+  headerText: { flex: 1 },
+});
+
+export default MoreOptions;

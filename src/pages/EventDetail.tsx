@@ -1,0 +1,96 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/AppText';
+import AttendanceNotices from '@/components/events/detail/AttendanceNotices';
+import AttendeeCount from '@/components/events/detail/AttendeeCount';
+import EventActionBar from '@/components/events/detail/EventActionBar';
+import EventFacts from '@/components/events/detail/EventFacts';
+import EventHeader from '@/components/events/detail/EventHeader';
+import EventOverview from '@/components/events/detail/EventOverview';
+import HostCard from '@/components/events/detail/HostCard';
+import HostTools from '@/components/events/detail/HostTools';
+import SeriesDates from '@/components/events/detail/SeriesDates';
+import OfflineBanner from '@/components/OfflineBanner';
+import Page from '@/components/Page';
+import QueryPage from '@/components/QueryPage';
+import { useEvent } from '@/hooks/events';
+import { colors, radii, spacing } from '@/style/theme';
+import type { PageProps } from '@/type/navigation';
+import { getCurrentStatus, isFrozen } from '@contract/eventRules';
+
+function EventDetail({
+  route,
+  navigation,
+}: PageProps<'EventDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useEvent(route.params.eventId, { hasPlaceholder: true });
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const onRefresh = async () => {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  };
+
+  return (
+    <QueryPage title={t('events.detail.title')} query={query}>
+      {fetchedEvent => {
+        const event = {
+          ...fetchedEvent,
+          status: getCurrentStatus(fetchedEvent, new Date()),
+        };
+        return (
+          <Page
+            key={event.id}
+            background={isFrozen(event.status) ? 'cancelled' : 'welcome'}>
+            <EventHeader event={event} />
+            <OfflineBanner />
+            <ScrollView
+              refreshControl={
+                <RefreshControl
+                  refreshing={isRefreshing && !query.isPaused}
+                  onRefresh={onRefresh}
+                />
+              }
+              style={styles.scroll}
+              contentContainerStyle={styles.content}>
+              <EventOverview event={event} />
+              <View style={styles.body}>
+                <AttendanceNotices event={event} />
+                <EventFacts event={event} />
+                {event.description !== '' && (
+                  <AppText selectable>{event.description}</AppText>
+                )}
+                <HostCard event={event} />
+                <AttendeeCount event={event} />
+                <SeriesDates
+                  event={event}
+                  onSelectDate={eventId => navigation.setParams({ eventId })}
+                />
+                {event.isHost && <HostTools event={event} />}
+              </View>
+            </ScrollView>
+            <EventActionBar event={event} />
+          </Page>
+        );
+      }}
+    </QueryPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Extends behind the rounded corners of the action bar.
+  scroll: { marginBottom: -radii.sheet },
+  content: { flexGrow: 1 },
+  body: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: radii.sheet + spacing.lg,
+    backgroundColor: colors.white,
+  },
+});
+
+export default EventDetail;

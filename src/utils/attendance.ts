@@ -1,0 +1,127 @@
+import { t } from 'i18next';
+
+import type { AttendanceAction } from '@/type/attendance';
+import { formatRange } from '@/utils/format';
+import {
+  canJoin,
+  canJoinWaitlist,
+  getAgeWarning,
+  getJoinState,
+  isActiveAttendance,
+  isFrozen,
+  type JoinState,
+} from '@contract/eventRules';
+import type { EventDetail, Participant, SeriesDate } from '@contract/events';
+
+/** The date of `event` and the later ones of its series, without past or cancelled dates. */
+export function getRemainingDates(event: EventDetail): SeriesDate[] {
+  const index = event.seriesDates.findIndex(date => date.id === event.id);
+  return event.seriesDates.slice(index).filter(date => !isFrozen(date.status));
+}
+
+export function countRemainingDates(event: EventDetail): number {
+  return getRemainingDates(event).length;
+}
+
+function isActionAllowed(
+  event: EventDetail,
+  state: JoinState,
+  action: AttendanceAction,
+): boolean {
+  switch (action) {
+    case 'join':
+      return canJoin(state);
+    case 'waitlist':
+      return canJoinWaitlist(event, state);
+    case 'leave':
+      return isActiveAttendance(state);
+  }
+}
+
+/** The family members for whom the viewer can take `action`, children first. */
+export function getParticipantsForAction(
+  event: EventDetail,
+  action: AttendanceAction,
+): Participant[] {
+  return event.participants
+    .filter(
+      ({ isSelf, isManageable }) =>
+        isSelf || (isManageable && event.type !== 'sub_available'),
+    )
+    .filter(({ status }) =>
+      isActionAllowed(event, getJoinState(event, status), action),
+    )
+    .sort((first, second) => Number(first.isSelf) - Number(second.isSelf));
+}
+
+/** Selects the wording for the viewer or for a named family member. */
+function getSubject({ isSelf }: Participant): 'self' | 'other' {
+  return isSelf ? 'self' : 'other';
+}
+
+export function getOverlapWarning(participant: Participant): string | null {
+  const {
+    displayName: name,
+    overlappingTitle: title,
+    overlappingOpponent: opponent,
+  } = participant;
+  if (title !== null) {
+    return t(`events.warning.${getSubject(participant)}.event`, {
+      name,
+      title,
+    });
+  }
+  return opponent === null
+    ? null
+    : t(`events.warning.${getSubject(participant)}.game`, { name, opponent });
+}
+
+/** Warnings never block a join. */
+export function getJoinWarnings(
+  event: EventDetail,
+  participant: Participant,
+): string[] {
+  const { displayName: name, age } = participant;
+  const isOutsideAges =
+    event.type !== 'sub_available' && getAgeWarning(event, age) !== null;
+  const ageWarning = isOutsideAges
+    ? t(`events.warning.${getSubject(participant)}.age`, {
+        name,
+        age,
+        range: formatRange(event.ageMin, event.ageMax),
+      })
+    : null;
+  return [ageWarning, getOverlapWarning(participant)].filter(
+    warning => warning !== null,
+  );
+}
+
+/** Describes the participant's attendance or invitation, if there is one. */
+export function describeAttendance(
+  event: EventDetail,
+  participant: Participant,
+): string | null {
+  const {
+    displayName: name,
+    status,
+    waitlistPosition,
+    tryoutNumber,
+  } = participant;
+  const subject = getSubject(participant);
+
+  if (status === null || status === 'left') {
+    return participant.isInvited
+      ? t(`events.attendance.${subject}.invited`, { name })
+      : null;
+  }
+  if (status === 'joined' && event.type === 'sub_available') {
+    return t('events.attendance.responded');
+  }
+  if (status === 'joined' && event.type === 'tryout' && tryoutNumber !== null) {
+    return t(`events.attendance.${subject}.numbered`, { name, tryoutNumber });
+  }
+  return t(`events.attendance.${subject}.${status}`, {
+    name,
+    waitlistPosition,
+  });
+}

@@ -1,0 +1,289 @@
+import { t } from 'i18next';
+
+import { addToLocal, getMinutesBetween, getToday } from '@/utils/dates';
+import { joinDetails } from '@/utils/format';
+import type { EventType } from '@contract/enums';
+import type {
+  EventInput,
+  EventPatch,
+  EventScope,
+} from '@contract/eventRequests';
+import {
+  getClassAgeRange,
+  hasPosition,
+  isSeekingPlayer,
+} from '@contract/eventRules';
+import type { SportEvent } from '@contract/events';
+import type { Place } from '@contract/places';
+import type { OwnUser } from '@contract/users';
+
+const DEFAULT_START_TIME = '18:00';
+const DEFAULT_DURATION_MINUTES = 120;
+
+/** Fields in one group are patched together, because the server interprets them together. */
+const PATCH_FIELD_GROUPS = [
+  ['type'],
+  ['sport'],
+  ['title'],
+  ['description'],
+  ['startAt', 'endAt'],
+  ['placeName', 'address', 'lat', 'lng'],
+  ['ageMin'],
+  ['ageMax'],
+  ['classLevel'],
+  ['level'],
+  ['pitchStyle'],
+  ['capacity'],
+  ['position'],
+  ['feeNote'],
+  ['requiresApproval'],
+] as const;
+
+export interface EventFormValues extends Pick<
+  SportEvent,
+  | 'type'
+  | 'sport'
+  | 'title'
+  | 'description'
+  | 'ageMin'
+  | 'ageMax'
+  | 'classLevel'
+  | 'level'
+  | 'pitchStyle'
+  | 'position'
+  | 'requiresApproval'
+> {
+  /** Wall-clock time at the venue. */
+  startAt: string;
+  endAt: string;
+  place: Place | null;
+  capacity: string;
+  feeNote: string;
+  repeatWeeks: number | null;
+  /** Null offers the user themselves. An empty string is unanswered, which the schema refuses. */
+  childId: string | null;
+  scope: EventScope;
+}
+
+/** The defaults that differ between event types. */
+function getTypeDefaults(
+  type: EventType,
+  user: OwnUser,
+): Pick<EventFormValues, 'capacity' | 'classLevel' | 'place'> {
+  return {
+    capacity: type === 'sub_needed' ? '1' : '',
+    classLevel: (hasPosition(type) && user.classLevel) || 'Open',
+    // The server moves an availability post to its town's center.
+    place:
+      type === 'sub_available'
+        ? { name: user.homePlace, lat: user.homeLat, lng: user.homeLng }
+        : null,
+  };
+}
+
+function getInitialChildId(user: OwnUser): string | null {
+  return user.role === 'parent' ? '' : null;
+}
+
+export function getNewEventValues(
+  type: EventType,
+  user: OwnUser,
+): EventFormValues {
+  const typeDefaults = getTypeDefaults(type, user);
+  const startAt = addToLocal(`${getToday()}T${DEFAULT_START_TIME}`, 1, 'day');
+  return {
+    ...typeDefaults,
+    ...getClassAgeRange(typeDefaults.classLevel),
+    type,
+    sport: user.sports[0],
+    title: '',
+    description: '',
+    startAt,
+    endAt: addToLocal(startAt, DEFAULT_DURATION_MINUTES, 'minute'),
+    level: null,
+    pitchStyle: null,
+    position: null,
+    feeNote: '',
+    requiresApproval: false,
+    repeatWeeks: null,
+    childId: getInitialChildId(user),
+    scope: 'date',
+  };
+}
+
+export function getEditValues(event: SportEvent): EventFormValues {
+  return {
+    type: event.type,
+    sport: event.sport,
+    title: event.title,
+    description: event.description,
+    startAt: event.startLocal,
+    endAt: event.endLocal,
+    place: {
+      name: event.placeName,
+      address: event.address,
+      lat: event.lat,
+      lng: event.lng,
+    },
+    ageMin: event.ageMin,
+    ageMax: event.ageMax,
+    classLevel: event.classLevel,
+    level: event.level,
+    pitchStyle: event.pitchStyle,
+    capacity: String(event.capacity ?? ''),
+    position: event.position,
+    feeNote: event.feeNote ?? '',
+    requiresApproval: event.requiresApproval,
+    repeatWeeks: null,
+    childId: null,
+    scope: 'date',
+  };
+}
+
+/** A copy of an event that has started moves to tomorrow at the same time. A copy of a series covers its remaining dates. */
+export function getDuplicateValues(
+  event: SportEvent,
+  user: OwnUser,
+): EventFormValues {
+  const remainingDateCount = event.series
+    ? event.series.dateCount - event.series.index
+    : 1;
+  const values = {
+    ...getEditValues(event),
+    childId: getInitialChildId(user),
+    repeatWeeks: remainingDateCount > 1 ? remainingDateCount : null,
+  };
+  if (new Date(event.startAt) > new Date()) {
+    return values;
+  }
+  const [, startTime] = event.startLocal.split('T');
+  return changeStart(
+    values,
+    addToLocal(`${getToday()}T${startTime}`, 1, 'day'),
+  );
+}
+
+/** Moves the end along with the start, keeping the duration. */
+export function changeStart(
+  values: EventFormValues,
+  startAt: string,
+): EventFormValues {
+  const durationMinutes = getMinutesBetween(values.startAt, values.endAt);
+  return {
+    ...values,
+    startAt,
+    endAt: addToLocal(
+      startAt,
+      durationMinutes > 0 ? durationMinutes : DEFAULT_DURATION_MINUTES,
+      'minute',
+    ),
+  };
+}
+
+/** Prefills the ages, unless they differ from those of the previous class. */
+export function changeClassLevel(
+  values: EventFormValues,
+  classLevel: EventFormValues['classLevel'],
+): EventFormValues {
+  const previousRange = getClassAgeRange(values.classLevel);
+  const areAgesUntouched =
+    values.ageMin === previousRange.ageMin &&
+    values.ageMax === previousRange.ageMax;
+  return {
+    ...values,
+    classLevel,
+    ...(areAgesUntouched && getClassAgeRange(classLevel)),
+  };
+}
+
+/** Applies the defaults of `type` to the fields that still hold those of the previous type. */
+export function changeType(
+  values: EventFormValues,
+  type: EventType,
+  user: OwnUser,
+): EventFormValues {
+  const previousDefaults = getTypeDefaults(values.type, user);
+  const defaults = getTypeDefaults(type, user);
+  const classLevel =
+    values.classLevel === previousDefaults.classLevel
+      ? defaults.classLevel
+      : values.classLevel;
+  // The home point of an availability post must never carry over to a type whose place is published as given.
+  const keepsPlace =
+    (values.type === 'sub_available') === (type === 'sub_available');
+  return {
+    ...changeClassLevel(values, classLevel),
+    type,
+    capacity:
+      values.capacity === previousDefaults.capacity
+        ? defaults.capacity
+        : values.capacity,
+    place: keepsPlace ? values.place : defaults.place,
+  };
+}
+
+/** The title that a sub or roster post gets when the field is left empty. */
+export function getSuggestedTitle({
+  type,
+  position,
+  classLevel,
+}: EventFormValues): string {
+  if (!hasPosition(type)) {
+    return '';
+  }
+  const player = position
+    ? t(`labels.position.${position}`)
+    : t('labels.role.player');
+  return joinDetails([
+    isSeekingPlayer(type)
+      ? t('events.form.neededTitle', { player })
+      : t('events.form.availableTitle', { player }),
+    classLevel !== 'Open' && t(`labels.classLevel.${classLevel}`),
+  ]);
+}
+
+/** The input of `eventInputSchema`. */
+export function toEventInput(values: EventFormValues): Partial<EventInput> {
+  const { type, place, capacity } = values;
+  const isAvailability = type === 'sub_available';
+  return {
+    type,
+    sport: values.sport,
+    title: values.title.trim() || getSuggestedTitle(values),
+    description: values.description,
+    startAt: values.startAt,
+    endAt: values.endAt,
+    placeName: place?.name,
+    address: place?.address ?? null,
+    lat: place?.lat,
+    lng: place?.lng,
+    ageMin: isAvailability ? undefined : values.ageMin,
+    ageMax: isAvailability ? undefined : values.ageMax,
+    classLevel: values.classLevel,
+    level: values.level,
+    pitchStyle: values.pitchStyle,
+    capacity:
+      isAvailability || capacity.trim() === '' ? null : Number(capacity),
+    position: hasPosition(type) ? values.position : null,
+    feeNote: isAvailability ? null : values.feeNote,
+    requiresApproval: !isAvailability && values.requiresApproval,
+    repeatWeeks: values.repeatWeeks,
+    childId: isAvailability ? values.childId : null,
+  };
+}
+
+/** The fields that differ between `initialValues` and `values`. */
+export function toEventPatch(
+  initialValues: EventFormValues,
+  values: EventFormValues,
+): Partial<EventPatch> {
+  const initialInput = toEventInput(initialValues);
+  const input = toEventInput(values);
+  const changedNames = PATCH_FIELD_GROUPS.filter(names =>
+    names.some(name => input[name] !== initialInput[name]),
+  ).flat();
+  return {
+    ...Object.fromEntries(changedNames.map(name => [name, input[name]])),
+    scope: values.scope,
+  };
+}

@@ -6,13 +6,23 @@ import { getFieldErrors } from '@contract/validation';
 import { translateKey } from '../i18n';
 import { ApiError, ValidationError } from './errors';
 import { getRequestLanguage } from './language';
+import { isOutageError } from './outage';
 
 export interface Refusal {
   status: number;
   body: ErrorResponse;
 }
 
-/** Any error but `ApiError` and `ValidationError` becomes a 500 without details. */
+function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  return isOutageError(error)
+    ? new ApiError(503, 'http.errors.unavailable')
+    : new ApiError(500, 'http.errors.internal');
+}
+
+/** Any error but `ApiError` and `ValidationError` becomes a 500 or 503 without details. */
 export function describeError(error: unknown, language: Language): Refusal {
   if (error instanceof ValidationError) {
     const fields = getFieldErrors(error.issues, (key, values) =>
@@ -23,10 +33,7 @@ export function describeError(error: unknown, language: Language): Refusal {
       body: { code: 'invalid', message: Object.values(fields)[0], fields },
     };
   }
-  const { status, code, messageKey, options } =
-    error instanceof ApiError
-      ? error
-      : new ApiError(500, 'http.errors.internal');
+  const { status, code, messageKey, options } = toApiError(error);
   const message = translateKey(language, messageKey, options.values);
   const fields = options.field ? { [options.field]: message } : undefined;
   return { status, body: { code, message, fields } };

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import formBody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
 
 import { LIMITS } from '@contract/limits';
 import type { Context } from '../context';
@@ -9,6 +13,7 @@ import { registerSocketServer } from '../realtime/socketServer';
 import { sendErrorResponse } from './errorResponse';
 import { createNotFoundError } from './errors';
 import { registerRoute } from './registerRoute';
+import { registerRequestLog } from './requestLog';
 import type { Route } from './route';
 
 const MAX_PATH_PARAM_LENGTH = 512;
@@ -24,12 +29,21 @@ function acceptEmptyJsonBody(app: FastifyInstance): void {
   );
 }
 
+function addDefaultHeaders(app: FastifyInstance): void {
+  app.addHook('onRequest', (request, reply, done) => {
+    // Without no-store, a phone's HTTP cache keeps responses on disk after sign-out.
+    reply.headers({ 'x-request-id': request.id, 'cache-control': 'no-store' });
+    done();
+  });
+}
+
 export async function createHttpServer(
   context: Context,
   routes: Route[],
 ): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: context.logger as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: context.config.trustedProxies,
@@ -37,6 +51,8 @@ export async function createHttpServer(
     frameworkErrors: sendErrorResponse,
   });
   await app.register(helmet);
+  registerRequestLog(app);
+  addDefaultHeaders(app);
   await app.register(formBody);
   acceptEmptyJsonBody(app);
   app.setErrorHandler(sendErrorResponse);

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import {
   Logger as WorkerLogger,
   parseCronItems,
@@ -5,68 +6,116 @@ import {
   runMigrations,
   type Runner,
   type RunnerOptions,
+  type Worker,
+  type WorkerEvents,
 } from 'graphile-worker';
 
 import type { Context } from '../context';
+import { acquireAdvisoryLock } from '../db/locks';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  recordHeartbeats,
+  unlockAbandonedJobs,
+} from './heartbeat';
 import { QUEUE_CONCURRENCY, type Job, type QueueName } from './job';
+import { superviseRunner, type JobRunners } from './supervisor';
 
-export interface JobRunners {
-  /** Resolves once the jobs in progress have finished. */
-  stop(): Promise<void>;
-}
+export type { JobRunners };
 
-function getSharedOptions(context: Context): RunnerOptions {
-  const logger = new WorkerLogger(() => (level, message) => {
-    if (level === 'error' || level === 'warning') {
-      context.logger.warn(message);
-    }
-  });
-  return { pgPool: context.pool, logger, noHandleSignals: true };
+function getSharedOptions({ logger, pool }: Context): RunnerOptions {
+  return {
+    pgPool: pool,
+    noHandleSignals: true,
+    logger: new WorkerLogger(() => (level, message, meta) => {
+      // The 'job:error' listener logs a failed job through the error serializer.
+      if ((level === 'error' || level === 'warning') && !meta?.failure) {
+        logger.warn(message);
+      }
+    }),
+  };
 }
 
 function startQueue(
   context: Context,
   queue: QueueName,
   jobs: Job[],
+  events: WorkerEvents,
 ): Promise<Runner> {
+  const queueJobs = jobs.filter(job => job.queue === queue);
   return run({
     ...getSharedOptions(context),
+    events,
     concurrency: QUEUE_CONCURRENCY[queue],
+    // With batching, a result that cannot be recorded stops the runner instead of crashing the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(
-      jobs.map(job => [
+      queueJobs.map(job => [
         job.name,
         (payload: unknown) => job.run(context, payload),
       ]),
     ),
     parsedCronItems: parseCronItems(
-      jobs.flatMap(job =>
+      queueJobs.flatMap(job =>
         job.schedule ? [{ task: job.name, match: job.schedule }] : [],
       ),
     ),
   });
 }
 
+function startHeartbeat(
+  { db, logger }: Context,
+  busyWorkers: Set<Worker>,
+): NodeJS.Timeout {
+  return setInterval(async () => {
+    try {
+      await recordHeartbeats(
+        db,
+        [...busyWorkers].map(worker => worker.workerPool.id),
+      );
+      await unlockAbandonedJobs(db);
+    } catch (error) {
+      logger.warn({ err: error }, 'job heartbeat failed');
+    }
+  }, HEARTBEAT_INTERVAL_MS);
+}
+
+/** graphile-worker takes no lock of its own when servers start together. */
 export async function migrateJobTables(context: Context): Promise<void> {
-  await runMigrations(getSharedOptions(context));
+  await context.db.transaction().execute(async transaction => {
+    await acquireAdvisoryLock(transaction, 'migrate_job_tables');
+    await runMigrations(getSharedOptions(context));
+  });
 }
 
 export async function startJobRunners(
   context: Context,
   jobs: Job[],
 ): Promise<JobRunners> {
+  const busyWorkers = new Set<Worker>();
+  const events: WorkerEvents = new EventEmitter();
+  events.on('job:start', ({ worker }) => busyWorkers.add(worker));
+  events.on('job:complete', ({ worker }) => busyWorkers.delete(worker));
+  events.on('job:error', ({ job, error }) =>
+    context.logger.warn(
+      { err: error, task: job.task_identifier, attempt: job.attempts },
+      'job failed',
+    ),
+  );
+
   const queues = [...new Set(jobs.map(job => job.queue))];
   const runners = await Promise.all(
     queues.map(queue =>
-      startQueue(
-        context,
-        queue,
-        jobs.filter(job => job.queue === queue),
+      superviseRunner(
+        () => startQueue(context, queue, jobs, events),
+        context.logger,
       ),
     ),
   );
+  const heartbeatTimer = startHeartbeat(context, busyWorkers);
   return {
     async stop() {
       await Promise.all(runners.map(runner => runner.stop()));
+      clearInterval(heartbeatTimer);
     },
   };
 }

@@ -15,6 +15,8 @@ export class DiskMediaStore implements MediaStore {
   constructor(readonly rootDirectory: string) {}
 
   async writeFile(key: string, source: Readable): Promise<void> {
+    // `source` can fail before the pipeline attaches, which then rejects with that error.
+    source.once('error', () => {});
     await this.writeAtomically(key, partialPath =>
       pipeline(source, createWriteStream(partialPath, { flush: true })),
     );

@@ -13,6 +13,7 @@ import * as highlights from './010_highlights';
 import * as chat from './011_chat';
 import * as safety from './012_safety';
 import * as sharing from './013_sharing';
+import * as jobs from './014_jobs';
 
 export const MIGRATIONS: Record<string, Migration> = {
   '001_accounts': accounts,
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '011_chat': chat,
   '012_safety': safety,
   '013_sharing': sharing,
+  '014_jobs': jobs,
 };

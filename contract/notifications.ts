@@ -127,7 +127,7 @@ export function prefixChildNames(
   title: string,
   childNames: (string | null)[],
 ): string {
-  const prefix = [...new Set(childNames)].filter(Boolean).join(', ');
+  const prefix = [...new Set(childNames)].filter(Boolean).sort().join(', ');
   return prefix ? `${prefix}: ${title}` : title;
 }
 

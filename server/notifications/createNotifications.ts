@@ -29,7 +29,7 @@ export interface NewNotification {
 
 /**
  * Stores `rows`, and delivers them to their users and guardians once
- * `transaction` commits. A repeated `followed` row is dropped.
+ * `transaction` commits.
  */
 export async function createNotifications(
   transaction: Transaction,
@@ -54,7 +54,6 @@ export async function createNotifications(
           and guardian_id is distinct from users.manager_id
           and guardian_id is distinct from input."actorId"
       ) as recipient
-    on conflict do nothing
     returning user_id, id`.execute(transaction);
   await enqueueJob(transaction, deliverNotificationsJob, { keys });
 }

@@ -19,3 +19,15 @@ export async function deleteUserNotifications(
     )
     .execute();
 }
+
+/** For an event that a moderator removes, whose title must not stay in the lists of everyone nearby. */
+export async function deleteNearbyAlerts(
+  transaction: Transaction,
+  eventId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('notifications')
+    .where('kind', '=', 'nearby_event')
+    .where('targetId', '=', eventId)
+    .execute();
+}

@@ -6,19 +6,15 @@ import type { Context } from '../context';
 import { getTranslator } from '../i18n';
 import { defineJob, enqueueJob } from '../jobs/job';
 import { sendPushes } from './push';
-import {
-  getKey,
-  isMuted,
-  loadRecordsByKey,
-  type NotificationRecord,
-} from './records';
-import type { NotificationKey } from './tables';
+import { isMuted, loadRecordsByKey, type NotificationRecord } from './records';
 import { renderNotification } from './text';
 
 const BURST_WINDOW_MS = 10 * MINUTE_MS;
 const MAX_SCANNED_ROWS = 1000;
 export const MAX_SINGLE_PUSHES = 3;
 export const SUMMARY_INTERVAL_MS = MINUTE_MS;
+
+type Burst = Pick<NotificationRecord, 'userId' | 'kind' | 'targetId'>;
 
 interface BurstSize {
   rowCount: number;
@@ -42,30 +38,34 @@ async function measureBurst(
   return rows[0];
 }
 
-/** The payload is the latest notification of the burst. */
-export const pushBurstSummaryJob = defineJob<NotificationKey>({
+export const pushBurstSummaryJob = defineJob<Burst>({
   name: 'push_burst_summary',
   queue: 'default',
-  async run(context, key) {
-    const [record] = await loadRecordsByKey(context, [key]);
+  async run(context, burst) {
+    const latestKeys = await context.db
+      .selectFrom('notifications')
+      .select(['userId', 'id'])
+      .where(eb => eb.and(burst))
+      .orderBy('id', 'desc')
+      .limit(1)
+      .execute();
+    const [record] = await loadRecordsByKey(context, latestKeys);
     if (!record || record.isRead || isMuted(record)) {
       return;
     }
     const { actorCount } = await measureBurst(context, record);
-    const notification = renderNotification(context, record);
+    const latestPush = toPushContent([renderNotification(context, record)]);
     const summaryTitle = getTranslator(record.language)(
       record.kind === 'joined'
         ? 'notifications.manyJoined'
         : 'notifications.manyLeft',
       { actorCount },
     );
-    const content = toPushContent([
-      {
-        ...notification,
-        id: `${record.id}:summary`,
-        title: actorCount > 1 ? summaryTitle : notification.title,
-      },
-    ]);
+    const content = {
+      ...latestPush,
+      title: actorCount > 1 ? summaryTitle : latestPush.title,
+      data: { ...latestPush.data, notificationId: `${record.id}:summary` },
+    };
     await sendPushes(context, [{ readerId: record.readerId, content }]);
   },
 });
@@ -82,10 +82,16 @@ export async function deferToBurstSummary(
   if (rowCount <= MAX_SINGLE_PUSHES) {
     return false;
   }
-  await enqueueJob(context.db, pushBurstSummaryJob, getKey(record), {
-    delayMs: SUMMARY_INTERVAL_MS,
-    jobKey: `burst:${record.kind}:${record.targetId}`,
-    preserveRunAt: true,
-  });
+  const { userId, kind, targetId } = record;
+  await enqueueJob(
+    context.db,
+    pushBurstSummaryJob,
+    { userId, kind, targetId },
+    {
+      delayMs: SUMMARY_INTERVAL_MS,
+      jobKey: `burst:${kind}:${targetId}`,
+      preserveRunAt: true,
+    },
+  );
   return true;
 }

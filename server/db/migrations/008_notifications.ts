@@ -19,8 +19,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create unique index on notifications (target_id, user_id)
       where kind = 'nearby_event';
-    create unique index on notifications (target_id, user_id)
-      where kind = 'followed';
     create index on notifications (actor_id) where actor_id is not null;
     create index on notifications (minor_id) where minor_id is not null;
 

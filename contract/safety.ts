@@ -31,7 +31,10 @@ export const REPORT_REASONS = [
 ] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-export const MODERATION_ACTIONS = [
+export const REPORT_STATUSES = ['open', 'resolved'] as const;
+export type ReportStatus = (typeof REPORT_STATUSES)[number];
+
+const MODERATION_ACTIONS = [
   'dismiss',
   'remove_content',
   'suspend',
@@ -40,19 +43,20 @@ export const MODERATION_ACTIONS = [
 ] as const;
 export type ModerationActionKind = (typeof MODERATION_ACTIONS)[number];
 
-export const CIRCLE_REASONS = [
-  'guardian',
-  'followed',
-  'messaged',
-  'host',
-] as const;
+const CIRCLE_REASONS = ['guardian', 'followed', 'messaged', 'host'] as const;
 
 export const blockSchema = v.object({ blockedId: idSchema });
 
-export const circleQuerySchema = v.object({
+export const circleOwnerSchema = v.object({
   /** A minor whose guardian is asking. Defaults to the actor. */
   minorId: v.optional(idSchema),
 });
+
+export const circleQuerySchema = v.object({
+  ...pageQuerySchema.entries,
+  ...circleOwnerSchema.entries,
+});
+export type CircleQuery = v.InferOutput<typeof circleQuerySchema>;
 
 export const circleMemberSchema = v.object({
   ...userSummarySchema.entries,
@@ -75,10 +79,9 @@ export type ReportTarget = Pick<NewReport, 'targetKind' | 'targetId'>;
 
 export const reportQuerySchema = v.object({
   ...pageQuerySchema.entries,
-  status: v.optional(v.picklist(['open', 'resolved']), 'open'),
+  status: v.optional(v.picklist(REPORT_STATUSES), 'open'),
 });
 export type ReportQuery = v.InferOutput<typeof reportQuerySchema>;
-export type ReportStatus = ReportQuery['status'];
 
 export const moderationRequestSchema = v.variant('action', [
   v.object({

@@ -1,3 +1,12 @@
 import type { Domain } from '../domain';
+import { chatRoutes } from './routes';
+import {
+  mailUnreadMessageJob,
+  pushUnreadMessagesJob,
+  queueUnreadMailJob,
+} from './unreadAlerts';
 
-export const chatDomain: Domain = { routes: [], jobs: [] };
+export const chatDomain: Domain = {
+  routes: chatRoutes,
+  jobs: [pushUnreadMessagesJob, queueUnreadMailJob, mailUnreadMessageJob],
+};

@@ -30,7 +30,7 @@ export interface ChatTables {
     requestStatus: 'open' | 'declined' | null;
     readSequence: Generated<number>;
     unreadCount: Generated<number>;
-    /** When to push and mail word of the unread messages. Reading them clears both. */
+    /** When to push and to mail, if a message is still unread then. */
     pushDueAt: Date | null;
     mailDueAt: Date | null;
   };

@@ -9,10 +9,13 @@ import {
 } from '@contract/socket';
 import { hasProfile, type Actor } from '../auth/actor';
 import { findSession } from '../auth/sessions';
+import { markRead } from '../chat/markRead';
+import { sendMessage } from '../chat/sendMessage';
 import type { Context } from '../context';
 import { describeError } from '../http/errorResponse';
 import { ApiError } from '../http/errors';
 import { parseInput } from '../http/parseInput';
+import { countWrite } from '../http/writeLimit';
 import { sendFrame } from './sendFrame';
 
 export const AUTH_TIMEOUT_MS = 10_000;
@@ -122,13 +125,27 @@ export class Connection {
     await this.requireActor(frame.data.token);
   }
 
-  private async dispatchFrame(
-    _actor: Actor,
-    frame: ClientFrame,
-  ): Promise<void> {
-    if (frame.type !== 'ping') {
-      throw new ApiError(400, 'http.errors.malformed');
+  private async dispatchFrame(actor: Actor, frame: ClientFrame): Promise<void> {
+    switch (frame.type) {
+      case 'auth':
+        throw new ApiError(409, 'chat.errors.already_authenticated');
+      case 'ping':
+        return sendFrame(this.socket, { type: 'pong', data: {} });
+      case 'message.read':
+        // Counted apart, so that reading a flood of messages cannot use up the reader's writes.
+        await countWrite(`${actor.accountId}:read`);
+        return markRead(this.context, actor, frame.data);
+      case 'message.send': {
+        await countWrite(actor.accountId);
+        const { message, isDuplicate } = await sendMessage(
+          this.context,
+          actor,
+          frame.data,
+        );
+        if (isDuplicate) {
+          sendFrame(this.socket, { type: 'message.new', data: message });
+        }
+      }
     }
-    sendFrame(this.socket, { type: 'pong', data: {} });
   }
 }

@@ -43,7 +43,9 @@ export interface SafetyTables {
   reports: ReportsTable;
   moderationActions: {
     id: Generated<string>;
-    reportId: string;
+    /** Null once the report has expired. The record of the action stays. */
+    reportId: string | null;
+    authorId: string | null;
     moderatorId: string | null;
     action: ModerationActionKind;
     birthYear: number | null;

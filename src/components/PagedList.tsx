@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import QueryFallback from '@/components/QueryFallback';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { loadNextPage, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { spacing } from '@/style/theme';
 import { isUnavailableError } from '@/utils/requestError';
@@ -44,23 +44,13 @@ function PagedList<Item, Row = Item>({
     setIsRefreshing(false);
   };
 
-  const onEndReached = async () => {
-    // A refetch that is in flight would discard the new page, so it finishes first.
-    if (query.isRefetching) {
-      await query.refetch({ cancelRefetch: false });
-    }
-    if (query.hasNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage({ cancelRefetch: false });
-    }
-  };
-
   return (
     <FlatList
       windowSize={RENDER_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       refreshing={isRefreshing && isOnline}
       onRefresh={onRefresh}
-      onEndReached={onEndReached}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       {...listProps}
       data={hasData ? rows : []}

@@ -16,6 +16,7 @@ import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
 import Icon from '@/components/Icon';
 import Touchable from '@/components/Touchable';
+import { useUnreadMessageCount } from '@/hooks/chat';
 import { colors, radii, shadows, sizes, spacing } from '@/style/theme';
 import type { TabParams } from '@/type/navigation';
 
@@ -38,7 +39,7 @@ function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const unreadMessageCount = 0;
+  const unreadMessageCount = useUnreadMessageCount();
 
   const tabs = state.routes.map((route, index) => (
     <TabButton

@@ -41,3 +41,16 @@ export function usePagedQuery<Item>({
   );
   return { ...query, items };
 }
+
+/** For a list's `onEndReached`. After a failed page it waits for the user's retry. */
+export async function loadNextPage<Item>(
+  query: PagedQuery<Item>,
+): Promise<void> {
+  // A refetch that is in flight would discard the new page, so it finishes first.
+  if (query.isRefetching) {
+    await query.refetch({ cancelRefetch: false });
+  }
+  if (query.hasNextPage && !query.isFetchNextPageError) {
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+}

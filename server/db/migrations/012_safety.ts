@@ -60,13 +60,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create table moderation_actions (
       id bigint generated always as identity primary key,
-      report_id uuid not null references reports on delete cascade,
+      report_id uuid references reports on delete set null,
+      author_id uuid references users on delete set null,
       moderator_id uuid references users on delete set null,
       action text not null,
       birth_year integer,
       created_at timestamptz not null
     );
     create index on moderation_actions (report_id);
+    create index on moderation_actions (author_id);
     create index on moderation_actions (moderator_id);
   `.execute(db);
 }

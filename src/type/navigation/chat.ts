@@ -1,3 +1,4 @@
 export type ChatParams = {
   Thread: { conversationId: string };
+  TeenConversations: { minorId: string };
 };

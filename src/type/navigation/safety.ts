@@ -1,5 +1,5 @@
 export type SafetyParams = {
   BlockedPeople: undefined;
-  Circle: undefined;
+  Circle: { minorId?: string } | undefined;
   Reports: undefined;
 };

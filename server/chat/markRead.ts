@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+
+import type { ReadMarker } from '@contract/chat';
+import type { Actor } from '../auth/actor';
+import type { Context } from '../context';
+import { createForbiddenError } from '../http/errors';
+import { requireConversationAccess } from './conversationAccess';
+import { getMessageSequence } from './listMessages';
+
+/** Marks every message up to `messageId` as read. The read position never moves back. */
+export async function markRead(
+  context: Context,
+  actor: Actor,
+  { conversationId, messageId }: ReadMarker,
+): Promise<void> {
+  const { ownerId, otherId, viewerRole, audienceIds } =
+    await requireConversationAccess(context, actor, conversationId);
+  if (viewerRole === 'guardian') {
+    throw createForbiddenError();
+  }
+  const sequence = await getMessageSequence(context, conversationId, messageId);
+  const { numUpdatedRows } = await context.preparedDb
+    .updateTable('conversationMembers as member')
+    .set({
+      readSequence: sequence,
+      // Subtracting, unlike recounting, keeps a message that commits meanwhile.
+      unreadCount: sql`member.unread_count - (
+        select count(*) from messages
+        where conversation_id = ${conversationId} and sender_id = ${otherId}
+          and sequence > member.read_sequence and sequence <= ${sequence})`,
+    })
+    .where('conversationId', '=', conversationId)
+    .where('userId', '=', ownerId)
+    .where('readSequence', '<', sequence)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0n) {
+    context.realtime.publish(audienceIds, {
+      type: 'message.read',
+      data: { conversationId, messageId, sequence, readerId: ownerId },
+    });
+  }
+}

@@ -1,3 +1,14 @@
+// Browsers have these and Hermes does not. The phone entry polyfills Intl.PluralRules.
+const INTL_APIS_ABSENT_FROM_HERMES = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -16,6 +27,29 @@ module.exports = {
       files: ['*.ts', '*.tsx'],
       excludedFiles: ['test/**'],
       rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+    },
+    {
+      // This code runs on Hermes, so it may use only the globals that React Native defines.
+      files: ['App.tsx', 'src/**', 'contract/**'],
+      globals: { AbortSignal: 'readonly' },
+      rules: {
+        'no-undef': 'error',
+        'no-restricted-globals': [
+          'error',
+          '__DEV__',
+          'document',
+          'navigator',
+          'process',
+          'window',
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...INTL_APIS_ABSENT_FROM_HERMES.map(property => ({
+            object: 'Intl',
+            property,
+          })),
+        ],
+      },
     },
   ],
 };

@@ -238,6 +238,10 @@ export interface SectionPreview<Item> {
   totalCount: number;
 }
 
+export type SectionPreviews = {
+  [Name in ResumeSectionName]: SectionPreview<ResumeItems[Name]>;
+};
+
 function createPreviewSchema<Item>(
   itemSchema: v.GenericSchema<unknown, Item>,
 ): v.GenericSchema<unknown, SectionPreview<Item>> {

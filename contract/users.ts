@@ -36,6 +36,9 @@ const MAX_SCHOOL_LENGTH = 80;
 const PHONE_PATTERN =
   /^[(+]*(?:[\s().\u2010-\u2015/-]*\d){7,15}(?:,?\s*(?:x|ext\.?)\s*\d{1,6})?$/i;
 
+export const MIN_HEIGHT_INCHES = 36;
+export const MAX_HEIGHT_INCHES = 90;
+
 export const BATTING_SIDES = ['right', 'left', 'switch'] as const;
 export type BattingSide = (typeof BATTING_SIDES)[number];
 
@@ -91,7 +94,9 @@ export const profileFactsSchema = v.object({
 export const recruitingFactsSchema = v.object({
   graduationYear: v.nullable(createIntegerSchema(1950, 2100)),
   school: v.nullable(createTextSchema(1, MAX_SCHOOL_LENGTH)),
-  heightInches: v.nullable(createIntegerSchema(36, 90)),
+  heightInches: v.nullable(
+    createIntegerSchema(MIN_HEIGHT_INCHES, MAX_HEIGHT_INCHES),
+  ),
   weightPounds: v.nullable(createIntegerSchema(30, 400)),
   gpa: v.nullable(v.pipe(v.number(), v.minValue(0), v.maxValue(6))),
 });

@@ -10,7 +10,7 @@ import { showToast } from '@/utils/toast';
 
 type FieldName<Values> = keyof Values & string;
 
-interface SchemaFormOptions<Values, Output> {
+export interface SchemaFormOptions<Values, Output> {
   schema: v.GenericSchema<unknown, Output>;
   initialValues: Values;
   /** Maps the fields' values to the schema's input, where the two differ. */

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { gameInputSchema, type Game } from '@contract/resume';
+import type { GameDraft } from '@contract/scheduleImport';
+import GameFields from './GameFields';
+import ItemFormPage, { type ItemFormProps } from './ItemFormPage';
+
+function GameForm({ itemId }: ItemFormProps): ReactElement {
+  return (
+    <ItemFormPage
+      section="games"
+      itemId={itemId}
+      schema={gameInputSchema}
+      getInitialValues={getInitialValues}>
+      {form => <GameFields form={form} />}
+    </ItemFormPage>
+  );
+}
+
+function getInitialValues(game?: Game): GameDraft {
+  return {
+    opponent: game?.opponent ?? '',
+    startAt: game?.startLocal ?? game?.date ?? '',
+    placeName: game?.placeName ?? '',
+    homeAway: game?.homeAway ?? 'home',
+    lat: game?.lat ?? null,
+    lng: game?.lng ?? null,
+  };
+}
+
+export default GameForm;

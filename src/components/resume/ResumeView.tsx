@@ -1,0 +1,88 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useQueryClient } from '@tanstack/react-query';
+
+import HighlightsSection from '@/components/highlights/HighlightsSection';
+import OfflineBanner from '@/components/OfflineBanner';
+import Page from '@/components/Page';
+import FactsCard from '@/components/people/FactsCard';
+import { useTabBarInset } from '@/hooks/useTabBarInset';
+import { personalColors, spacing } from '@/style/theme';
+import { SECTION_ORDER_BY_ROLE, type Resume } from '@contract/resume';
+import ResumeSection from './ResumeSection';
+
+interface ResumeViewProps {
+  resume: Resume;
+  hero: ReactNode;
+  /** The buttons of the facts card. */
+  actions: ReactNode;
+  /** Shown between the facts card and the sections. */
+  children?: ReactNode;
+}
+
+/** The page of a profile, own or another's. */
+function ResumeView({
+  resume,
+  hero,
+  actions,
+  children,
+}: ResumeViewProps): ReactElement {
+  const { profile } = resume;
+  const queryClient = useQueryClient();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(useTabBarInset(), insets.bottom) + spacing.lg;
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  // Keeps the light status bar readable once the hero has scrolled away.
+  const statusBarStyle = {
+    height: insets.top,
+    backgroundColor: personalColors[profile.color],
+  };
+
+  const refreshResume = async () => {
+    setIsRefreshing(true);
+    // The highlights and the family switcher have queries of their own.
+    await queryClient.refetchQueries({ type: 'active' });
+    setIsRefreshing(false);
+  };
+
+  return (
+    <Page edges={[]}>
+      <ScrollView
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshResume}
+            progressViewOffset={insets.top}
+          />
+        }>
+        {hero}
+        <View style={[styles.content, { paddingBottom }]}>
+          <FactsCard resume={resume} actions={actions} />
+          <OfflineBanner style={styles.banner} />
+          {children}
+          {SECTION_ORDER_BY_ROLE[profile.role].map(section =>
+            section === 'highlights' ? (
+              <HighlightsSection
+                key={section}
+                ownerId={profile.id}
+                isOwn={profile.isSelf}
+              />
+            ) : (
+              <ResumeSection key={section} section={section} resume={resume} />
+            ),
+          )}
+        </View>
+      </ScrollView>
+      <View style={[styles.statusBar, statusBarStyle]} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  banner: { marginHorizontal: 0, marginVertical: 0 },
+  statusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
+});
+
+export default ResumeView;

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '@/components/Button';
+import IconButton from '@/components/IconButton';
+import ListRow from '@/components/ListRow';
+import { useAnswerTrainingSuggestion } from '@/hooks/resume';
+import { spacing } from '@/style/theme';
+import type { TrainingSuggestion } from '@contract/resume';
+
+interface TrainingSuggestionRowProps {
+  suggestion: TrainingSuggestion;
+}
+
+function TrainingSuggestionRow({
+  suggestion,
+}: TrainingSuggestionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const answer = useAnswerTrainingSuggestion(suggestion.id);
+  const { name, kind, year } = suggestion;
+
+  return (
+    <ListRow
+      variant="tint"
+      title={name}
+      subtitle={t(`resume.training.attended.${kind}`, { year })}
+      trailing={
+        <View style={styles.buttons}>
+          <Button
+            isCompact
+            label={t('common.add')}
+            aria-label={t('resume.training.acceptSuggestion', { name })}
+            isDisabled={answer.isPending}
+            onPress={() => answer.mutate('accept')}
+          />
+          <IconButton
+            icon="x"
+            color="muted"
+            label={t('resume.training.dismissSuggestion', { name })}
+            isDisabled={answer.isPending}
+            onPress={() => answer.mutate('dismiss')}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', marginRight: -spacing.md },
+});
+
+export default TrainingSuggestionRow;

@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AppText from '@/components/AppText';
+import Button from '@/components/Button';
+import Card from '@/components/Card';
+import FieldRow from '@/components/FieldRow';
+import { spacing } from '@/style/theme';
+import {
+  DATE_ORDERS,
+  type ImportOptions,
+  type ImportProblem,
+  type ImportProblemCode,
+} from '@contract/scheduleImport';
+
+const MIN_ANSWER_WIDTH = 70;
+
+interface ImportQuestionProps {
+  problems: ImportProblem[];
+  onAnswer: (options: ImportOptions) => void;
+  onAcceptMissingTimes: () => void;
+}
+
+/** Asks the one question whose answer corrects many rows at once, if there is one. */
+function ImportQuestion({
+  problems,
+  onAnswer,
+  onAcceptMissingTimes,
+}: ImportQuestionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const countProblems = (code: ImportProblemCode) =>
+    problems.filter(problem => problem.code === code).length;
+  const currentYear = new Date().getFullYear();
+
+  if (countProblems('ambiguous_date') > 0) {
+    const answers = DATE_ORDERS.map(dateOrder => ({
+      label: t(`resume.import.dateOrder.${dateOrder}`),
+      onPress: () => onAnswer({ dateOrder }),
+    }));
+    return (
+      <QuestionCard
+        question={t('resume.import.dateOrderQuestion')}
+        answers={answers}
+      />
+    );
+  }
+  if (countProblems('missing_year') > 0) {
+    const answers = [currentYear - 1, currentYear, currentYear + 1].map(
+      year => ({
+        label: String(year),
+        onPress: () => onAnswer({ year }),
+      }),
+    );
+    return (
+      <QuestionCard
+        question={t('resume.import.yearQuestion')}
+        answers={answers}
+      />
+    );
+  }
+  const count = countProblems('missing_time');
+  if (count > 0) {
+    const answers = [
+      {
+        label: t('resume.import.acceptMissingTimes'),
+        onPress: onAcceptMissingTimes,
+      },
+    ];
+    return (
+      <QuestionCard
+        question={t('resume.import.missingTimes', { count })}
+        answers={answers}
+      />
+    );
+  }
+  return null;
+}
+
+interface QuestionCardProps {
+  question: string;
+  answers: { label: string; onPress: () => void }[];
+}
+
+function QuestionCard({ question, answers }: QuestionCardProps): ReactElement {
+  return (
+    <Card variant="tint" style={styles.card}>
+      <AppText variant="bodyStrong">{question}</AppText>
+      <FieldRow minColumnWidth={MIN_ANSWER_WIDTH}>
+        {answers.map(answer => (
+          <Button
+            key={answer.label}
+            variant="secondary"
+            isCompact
+            {...answer}
+          />
+        ))}
+      </FieldRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+});
+
+export default ImportQuestion;

@@ -1,0 +1,167 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+
+import ActionBar from '@/components/ActionBar';
+import Button from '@/components/Button';
+import ListRow from '@/components/ListRow';
+import Sheet from '@/components/Sheet';
+import { useConfirm, useDiscardGuard } from '@/hooks/confirm';
+import { useSaveImportedGames } from '@/hooks/scheduleImport';
+import { spacing } from '@/style/theme';
+import { joinDetails } from '@/utils/format';
+import { correctRow, isSkipped, type ImportRow } from '@/utils/importRows';
+import { showToast } from '@/utils/toast';
+import type { ImportOptions } from '@contract/scheduleImport';
+import CorrectionForm from './CorrectionForm';
+import ImportQuestion from './ImportQuestion';
+import ImportRowView from './ImportRowView';
+
+interface ImportReviewProps {
+  fileName: string;
+  rows: ImportRow[];
+  onChangeRows: (update: (rows: ImportRow[]) => ImportRow[]) => void;
+  isReading: boolean;
+  onAnswer: (options: ImportOptions) => void;
+  onPressChangeFile: () => void;
+}
+
+/** The games of a file, to select, correct and save. */
+function ImportReview({
+  fileName,
+  rows,
+  onChangeRows,
+  isReading,
+  onAnswer,
+  onPressChangeFile,
+}: ImportReviewProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const saveGames = useSaveImportedGames();
+  const [editedRow, setEditedRow] = useState<ImportRow | null>(null);
+  const selectedGames = rows.filter(row => row.isSelected).map(row => row.game);
+  const problems = rows.flatMap(row => row.problem ?? []);
+  const unfixedCount = problems.filter(problem => !isSkipped(problem)).length;
+  const allowLeaving = useDiscardGuard(selectedGames.length > 0);
+
+  const replaceRow = useCallback(
+    (nextRow: ImportRow) =>
+      onChangeRows(currentRows =>
+        currentRows.map(row => (row.key === nextRow.key ? nextRow : row)),
+      ),
+    [onChangeRows],
+  );
+
+  const onSubmitCorrection = (correctedRow: ImportRow) => {
+    replaceRow(correctedRow);
+    setEditedRow(null);
+  };
+
+  const onAcceptMissingTimes = () =>
+    onChangeRows(currentRows =>
+      currentRows.map(row =>
+        row.problem?.code === 'missing_time' ? correctRow(row) : row,
+      ),
+    );
+
+  const confirmLeavingOut = () =>
+    confirm({
+      title: t('resume.import.leaveOutTitle', { count: unfixedCount }),
+      message: t('resume.import.leaveOutMessage'),
+      confirmLabel: t('resume.import.leaveOutConfirm'),
+    });
+
+  const onPressSave = async () => {
+    if (unfixedCount > 0 && !(await confirmLeavingOut())) {
+      return;
+    }
+    saveGames.mutate(selectedGames, {
+      onSuccess(count) {
+        showToast(t('resume.import.saved', { count }), 'success');
+        allowLeaving();
+        navigation.goBack();
+      },
+    });
+  };
+
+  const header = (
+    <>
+      <ListRow
+        icon="file-text"
+        title={fileName}
+        subtitle={joinDetails([
+          t('resume.import.gameCount', {
+            count: rows.length - problems.length,
+          }),
+          unfixedCount > 0 &&
+            t('resume.import.unfixedCount', { count: unfixedCount }),
+        ])}
+        hasDivider={false}
+        trailing={
+          <Button
+            variant="link"
+            isCompact
+            label={t('resume.import.changeFile')}
+            isLoading={isReading}
+            onPress={onPressChangeFile}
+          />
+        }
+      />
+      <ImportQuestion
+        problems={problems}
+        onAnswer={onAnswer}
+        onAcceptMissingTimes={onAcceptMissingTimes}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <FlatList
+        data={rows}
+        renderItem={({ item }) => (
+          <ImportRowView
+            row={item}
+            onChange={replaceRow}
+            onPressEdit={setEditedRow}
+          />
+        )}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.list}
+      />
+      <ActionBar isRaised>
+        <Button
+          label={
+            selectedGames.length > 0
+              ? t('resume.import.save', { count: selectedGames.length })
+              : t('resume.import.nothingToSave')
+          }
+          isDisabled={selectedGames.length === 0 || isReading}
+          isLoading={saveGames.isPending}
+          onPress={onPressSave}
+        />
+      </ActionBar>
+      <Sheet
+        title={t('resume.games.edit')}
+        isTall
+        isOpen={editedRow !== null}
+        onClose={() => setEditedRow(null)}>
+        {editedRow && (
+          <CorrectionForm
+            key={editedRow.key}
+            row={editedRow}
+            onSubmit={onSubmitCorrection}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+});
+
+export default ImportReview;

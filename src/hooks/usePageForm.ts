@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useNavigation } from '@react-navigation/native';
+
+import { showToast } from '@/utils/toast';
+import { useDiscardGuard } from './confirm';
+import { useSchemaForm, type SchemaForm, type SchemaFormOptions } from './form';
+
+/** A form that fills a page. It asks before changes are discarded, and closes the page once `onSubmit` resolves. */
+export function usePageForm<Values extends object, Output>(
+  options: SchemaFormOptions<Values, Output>,
+): SchemaForm<Values> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useSchemaForm({
+    ...options,
+    async onSubmit(output, values) {
+      await options.onSubmit(output, values);
+      showToast(t('people.saved'), 'success');
+      allowLeaving();
+      // The user can leave while the request is in flight.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  });
+  const allowLeaving = useDiscardGuard(form.isDirty);
+  return form;
+}

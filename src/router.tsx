@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
@@ -8,9 +8,11 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import ActingProfileFrame from '@/components/family/ActingProfileFrame';
 import ProfileScope, { renderInProfileScope } from '@/components/ProfileScope';
 import SessionServices from '@/components/SessionServices';
 import { stackRoutes } from '@/routes';
+import AuthStack from '@/routes/AuthStack';
 import { linking } from '@/routes/linking';
 import Tabs from '@/routes/Tabs';
 import { selectOwnProfileId, useSessionStore } from '@/stores/session';
@@ -35,7 +37,7 @@ function Router(): ReactElement {
       documentTitle={DOCUMENT_TITLE}
       linking={ownProfileId ? linking : undefined}>
       <BottomSheetModalProvider>
-        {ownProfileId ? <SignedInStack /> : null}
+        {ownProfileId ? <SignedInStack /> : <AuthStack />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );
@@ -45,7 +47,9 @@ function SignedInStack(): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        layout={renderStackLayout}
+        screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(stackRoutes).map(
           ([name, { component, isForm, options }]) => {
@@ -71,6 +75,17 @@ function SignedInStack(): ReactElement {
         <SessionServices />
       </ProfileScope>
     </>
+  );
+}
+
+function renderStackLayout({
+  state,
+  children,
+}: PropsWithChildren<{ state: { index: number } }>): ReactElement {
+  return (
+    <ActingProfileFrame canSwitch={state.index === 0}>
+      {children}
+    </ActingProfileFrame>
   );
 }
 

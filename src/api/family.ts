@@ -1,13 +1,10 @@
-import { useSessionStore } from '@/stores/session';
+import type { UnreadSummary } from '@contract/chat';
 import type { Page } from '@contract/common';
 import type { Family, FamilyInvitation, NewChild } from '@contract/family';
+import type { UnreadCount } from '@contract/notifications';
 import type { OwnUser } from '@contract/users';
 import { apiClient } from '.';
-
-/** Request config that acts as the account holder, whichever profile is active. */
-export function getAccountHolderConfig(): { profileId: string | null } {
-  return { profileId: useSessionStore.getState().ownProfileId };
-}
+import { getAccountHolderConfig } from './session';
 
 export async function getFamily(): Promise<Family> {
   const { data } = await apiClient.get<Family>(
@@ -91,4 +88,14 @@ export async function deleteFamilyLink(userId: string): Promise<void> {
 
 export async function deleteChild(childId: string): Promise<void> {
   await apiClient.delete('/me', { profileId: childId });
+}
+
+/** Unread notifications plus unread conversations. */
+export async function getChildUnreadCount(childId: string): Promise<number> {
+  const config = { profileId: childId };
+  const [notifications, messages] = await Promise.all([
+    apiClient.get<UnreadCount>('/notifications/unread-count', config),
+    apiClient.get<UnreadSummary>('/conversations/unread', config),
+  ]);
+  return notifications.data.count + messages.data.conversationCount;
 }

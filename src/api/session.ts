@@ -45,3 +45,8 @@ export async function switchProfile(profileId: string): Promise<void> {
     activeChildId: profileId in childTokens ? profileId : null,
   }));
 }
+
+/** Request config that acts as the account holder, whichever profile is active. */
+export function getAccountHolderConfig(): { profileId: string | null } {
+  return { profileId: useSessionStore.getState().ownProfileId };
+}

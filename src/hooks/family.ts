@@ -7,21 +7,30 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { getFamily } from '@/api/family';
+import { getChildUnreadCount, getFamily } from '@/api/family';
 import { switchProfile } from '@/api/session';
+import { useSocketFrame } from '@/hooks/useSocket';
 import { getQueryClient } from '@/stores/queryCaches';
 import { selectOwnProfileId, useSessionStore } from '@/stores/session';
 import { getErrorMessage } from '@/utils/requestError';
 import { showToast } from '@/utils/toast';
 import type { UserSummary } from '@contract/common';
 import type { Family } from '@contract/family';
+import { MINUTE_MS } from '@contract/time';
 
 export const FAMILY_KEY = ['family'];
 
 /** Every profile sees the same family, so it is cached once, with the account holder. */
-export function useFamily(): UseQueryResult<Family> {
+export function useFamily(
+  options: { refetchOnMount?: 'always' } = {},
+): UseQueryResult<Family> {
   return useQuery(
-    { queryKey: FAMILY_KEY, queryFn: getFamily },
+    {
+      queryKey: FAMILY_KEY,
+      queryFn: getFamily,
+      staleTime: MINUTE_MS,
+      ...options,
+    },
     useAccountQueryClient(),
   );
 }
@@ -46,9 +55,34 @@ export function useFamilyProfiles(): UserSummary[] {
 }
 
 /** Not guarded: a profile whose token is stored can be opened offline. */
-export function useSwitchProfile(): UseMutationResult<void, Error, string> {
+export function useSwitchProfile(
+  onSwitched?: () => void,
+): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: switchProfile,
+    onSuccess: onSwitched,
     onError: error => showToast(getErrorMessage(error), 'error'),
   });
+}
+
+/** Fetched each time `isVisible` becomes true, and kept current while it is. */
+export function useChildUnreadCount(
+  childId: string,
+  isVisible: boolean,
+): number {
+  const queryClient = useAccountQueryClient();
+  const queryKey = ['childUnreadCount', childId];
+  const invalidateCount = () => queryClient.invalidateQueries({ queryKey });
+  useSocketFrame('notification.new', invalidateCount);
+  useSocketFrame('message.new', invalidateCount);
+  const { data = 0 } = useQuery(
+    {
+      queryKey,
+      queryFn: () => getChildUnreadCount(childId),
+      enabled: isVisible,
+      staleTime: 0,
+    },
+    queryClient,
+  );
+  return data;
 }

@@ -1,6 +1,7 @@
 import common from './common.json';
 import events from './events.json';
 import highlights from './highlights.json';
+import family from './family.json';
 import labels from './labels.json';
 import places from './places.json';
 import resume from './resume.json';
@@ -8,5 +9,5 @@ import users from './users.json';
 
 export default {
   labels,
-  validation: { common, events, highlights, places, resume, users },
+  validation: { common, events, family, highlights, places, resume, users },
 };

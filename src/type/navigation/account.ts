@@ -1,5 +1,8 @@
 export type AccountParams = {
   Settings: undefined;
+  Credits: undefined;
   Family: undefined;
+  FamilyMember: { userId: string };
+  AddChild: undefined;
   DeleteAccount: undefined;
 };

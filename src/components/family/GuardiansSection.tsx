@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/AppText';
+import Avatar from '@/components/Avatar';
+import Button from '@/components/Button';
+import ListRow from '@/components/ListRow';
+import SectionHeader from '@/components/SectionHeader';
+import { useInviteGuardian } from '@/hooks/familyChanges';
+import { spacing } from '@/style/theme';
+import type { Family } from '@contract/family';
+import InvitationSheet from './InvitationSheet';
+import UnlinkButton from './UnlinkButton';
+
+function GuardiansSection({ family }: { family: Family }): ReactElement {
+  const { t } = useTranslation();
+  const [isInviting, setIsInviting] = useState(false);
+  const inviteGuardian = useInviteGuardian();
+  const hasGuardian = family.guardians.length > 0;
+
+  return (
+    <View style={styles.section}>
+      <View>
+        <SectionHeader title={t('family.guardians.title')} />
+        <AppText color="muted">{t('family.guardians.explanation')}</AppText>
+      </View>
+      {family.guardians.map(guardian => (
+        <ListRow
+          key={guardian.id}
+          variant="card"
+          title={guardian.displayName}
+          leading={<Avatar user={guardian} />}
+          trailing={
+            <UnlinkButton
+              person={guardian}
+              message={t('family.unlink.guardianMessage')}
+              isCompact
+            />
+          }
+        />
+      ))}
+      {family.canInviteGuardian && (
+        <Button
+          variant={hasGuardian ? 'tint' : 'primary'}
+          icon="user-plus"
+          label={t('family.guardians.invite')}
+          onPress={() => setIsInviting(true)}
+        />
+      )}
+      <InvitationSheet
+        title={t('family.guardians.invite')}
+        explanation={
+          hasGuardian
+            ? t('family.guardians.needsApproval')
+            : t('family.guardians.howItWorks')
+        }
+        emailLabel={t('family.guardians.email')}
+        isOpen={isInviting}
+        onClose={() => setIsInviting(false)}
+        onSend={inviteGuardian.mutateAsync}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+});
+
+export default GuardiansSection;

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import AppText from '@/components/AppText';
+import Avatar from '@/components/Avatar';
+import Badge from '@/components/Badge';
+import Icon from '@/components/Icon';
+import Touchable from '@/components/Touchable';
+import {
+  useChildUnreadCount,
+  useFamilyProfiles,
+  useSwitchProfile,
+} from '@/hooks/family';
+import {
+  selectActiveProfileId,
+  selectOwnProfileId,
+  useSessionStore,
+} from '@/stores/session';
+import { colors, personalColors, radii, spacing } from '@/style/theme';
+import type { UserSummary } from '@contract/common';
+
+/** Renders nothing for an account that manages no child. */
+function ProfileSwitcher({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const profiles = useFamilyProfiles();
+  if (profiles.length < 2) {
+    return null;
+  }
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('family.switchProfile')}
+      style={[styles.grid, style]}>
+      {profiles.map(profile => (
+        <ProfileTile key={profile.id} profile={profile} />
+      ))}
+    </View>
+  );
+}
+
+function ProfileTile({ profile }: { profile: UserSummary }): ReactElement {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const isActive = useSessionStore(selectActiveProfileId) === profile.id;
+  const isChild = useSessionStore(selectOwnProfileId) !== profile.id;
+  const unreadCount = useChildUnreadCount(profile.id, isChild && isFocused);
+  const switchProfile = useSwitchProfile();
+  const name = profile.displayName;
+  const color = personalColors[profile.color];
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isActive}
+      aria-label={
+        unreadCount > 0
+          ? t('family.profileWithUnread', { name, unreadCount })
+          : name
+      }
+      onPress={() => switchProfile.mutate(profile.id)}
+      style={[
+        styles.tile,
+        { borderColor: color },
+        isActive && { backgroundColor: color },
+      ]}>
+      <Avatar user={profile} size={40} isOnHero={isActive} />
+      <AppText
+        variant="captionStrong"
+        color={isActive ? 'white' : 'ink'}
+        numberOfLines={2}
+        isCentered>
+        {name}
+      </AppText>
+      <View style={styles.status}>
+        {isActive && <Icon name="check" size={16} color="white" />}
+        {switchProfile.isPending && !isActive && (
+          <ActivityIndicator aria-hidden color={color} />
+        )}
+      </View>
+      <Badge count={unreadCount} style={styles.badge} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 80,
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderWidth: 1.5,
+    borderRadius: radii.button,
+    backgroundColor: colors.white,
+  },
+  status: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+  badge: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+});
+
+export default ProfileSwitcher;

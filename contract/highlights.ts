@@ -72,10 +72,3 @@ export const highlightSchema = v.object({
   createdAt: v.string(),
 });
 export type Highlight = v.InferOutput<typeof highlightSchema>;
-
-/** "1:48" */
-export function formatClipTime(timeSec: number): string {
-  const wholeSeconds = Math.round(timeSec);
-  const seconds = String(wholeSeconds % 60).padStart(2, '0');
-  return `${Math.floor(wholeSeconds / 60)}:${seconds}`;
-}

@@ -9,6 +9,11 @@ export interface ServerConfig {
   contactEmail: string;
   /** Addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
+  /** Prefix of links that open the app. Defaults to its `fullnine://` scheme. */
+  appLinkPrefix?: string;
+  /** Store listings that a public event page offers to someone without the app. */
+  appStoreUrl?: string;
+  playStoreUrl?: string;
   ffmpegPath: string;
   ffprobePath: string;
 }

@@ -6,6 +6,10 @@ const FONT_DIRECTORY = 'src/assets/fonts';
 
 export const ASSET_NAMES = [
   'base.css',
+  'event.css',
+  'resume.css',
+  'resume_print.css',
+  'event_preview.svg',
   'logo.svg',
   'Kanit-Bold.ttf',
   'Kanit-Medium.ttf',

@@ -11,8 +11,10 @@ import VideoPlayer from '@/components/highlights/VideoPlayer';
 import Page from '@/components/Page';
 import PageHeader from '@/components/PageHeader';
 import QueryFallback from '@/components/QueryFallback';
+import ReportButton from '@/components/safety/ReportButton';
 import Touchable from '@/components/Touchable';
 import { useHighlights } from '@/hooks/highlights';
+import { selectActiveProfileId, useSessionStore } from '@/stores/session';
 import { sizes, spacing } from '@/style/theme';
 import type { PageProps } from '@/type/navigation';
 import { isUnavailableError } from '@/utils/requestError';
@@ -25,6 +27,7 @@ function HighlightPlayer({
   const { t } = useTranslation();
   const { ownerId, highlightId } = route.params;
   const isFocused = useIsFocused();
+  const isOwn = useSessionStore(selectActiveProfileId) === ownerId;
   const query = useHighlights(ownerId);
   const highlights = query.data ?? [];
   const index = highlights.findIndex(({ id }) => id === highlightId);
@@ -70,6 +73,13 @@ function HighlightPlayer({
             </AppText>
           </View>
         </Touchable>
+        {!isOwn && (
+          <ReportButton
+            targetKind="highlight"
+            targetId={highlightId}
+            color="white"
+          />
+        )}
       </View>
       <VideoPlayer
         key={highlightId}

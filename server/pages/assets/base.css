@@ -129,6 +129,10 @@ ul {
   font-weight: 400;
 }
 
+.user-text {
+  white-space: pre-line;
+}
+
 .note {
   width: fit-content;
   max-width: 28rem;

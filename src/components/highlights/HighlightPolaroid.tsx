@@ -8,7 +8,8 @@ import Icon from '@/components/Icon';
 import Polaroid from '@/components/Polaroid';
 import Touchable from '@/components/Touchable';
 import { colors, radii, spacing } from '@/style/theme';
-import { formatClipTime, type Highlight } from '@contract/highlights';
+import { formatClipTime } from '@contract/formatting';
+import type { Highlight } from '@contract/highlights';
 import HighlightThumbnail from './HighlightThumbnail';
 
 const TILTS = [-2, 1.5, -1, 2, -1.5];

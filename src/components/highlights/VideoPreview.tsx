@@ -9,7 +9,7 @@ import Polaroid from '@/components/Polaroid';
 import Touchable from '@/components/Touchable';
 import { colors, radii, spacing } from '@/style/theme';
 import type { PickedVideo } from '@/type/device';
-import { formatClipTime } from '@contract/highlights';
+import { formatClipTime } from '@contract/formatting';
 
 interface VideoPreviewProps {
   video: PickedVideo;

@@ -1,0 +1,34 @@
+const INCHES_PER_FOOT = 12;
+
+/** Joins the non-empty `details` with a middle dot. */
+export function joinDetails(
+  details: readonly (string | false | null | undefined)[],
+): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** "14–16", or "14" when the bounds are equal. */
+export function formatRange(min: number, max: number): string {
+  return min === max ? String(min) : `${min}–${max}`;
+}
+
+/** "5′ 7″" */
+export function formatHeight(heightInches: number): string {
+  return `${Math.floor(heightInches / INCHES_PER_FOOT)}′ ${heightInches % INCHES_PER_FOOT}″`;
+}
+
+/** "1:48" */
+export function formatClipTime(timeSec: number): string {
+  const wholeSeconds = Math.round(timeSec);
+  const seconds = String(wholeSeconds % 60).padStart(2, '0');
+  return `${Math.floor(wholeSeconds / 60)}:${seconds}`;
+}
+
+export function buildMailUrl(email: string): string {
+  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+}
+
+/** A comma makes the dialer pause before the extension. */
+export function buildPhoneUrl(phone: string): string {
+  return `tel:${phone.replace(/[^\d+x]/gi, '').replace(/x/i, ',')}`;
+}

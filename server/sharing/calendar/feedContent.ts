@@ -1,0 +1,129 @@
+import type { TFunction } from 'i18next';
+import { ICalEventStatus, type ICalEventData } from 'ical-generator';
+import { sql } from 'kysely';
+
+import { addDuration, DAY_MS, HOUR_MS } from '@contract/time';
+import { isAvailableTo } from '../../access';
+import type { Context } from '../../context';
+import {
+  buildCalendarEntry,
+  formatCalendarFile,
+} from '../../events/calendarFile';
+import { selectFamilyIds } from '../../events/permissions';
+import { selectEventLinks } from '../../events/scheduleEntries';
+import { createNotFoundError } from '../../http/errors';
+import { getTranslator } from '../../i18n';
+import { describeGameStart } from '../../resume/gameRows';
+
+const HISTORY_MS = 90 * DAY_MS;
+const GAME_DURATION_MS = 2 * HOUR_MS;
+
+interface FeedScope {
+  /** The account holder's profile. */
+  userId: string;
+  now: Date;
+  t: TFunction;
+}
+
+/** "Cancelled: Anika, Rohan: Summer camp" */
+function joinTitleParts(...parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(': ');
+}
+
+async function listEventEntries(
+  context: Context,
+  { userId, now, t }: FeedScope,
+): Promise<ICalEventData[]> {
+  const events = await context.db
+    .selectFrom(selectEventLinks(userId).as('link'))
+    .innerJoin('events', 'events.id', 'link.eventId')
+    .innerJoin('users as host', 'host.id', 'events.hostId')
+    .innerJoin('users as member', 'member.id', 'link.userId')
+    .selectAll('events')
+    .select([
+      sql<
+        string | null
+      >`string_agg(member.display_name, ', ' order by member.display_name)
+        filter (where member.id <> ${userId})`.as('childNames'),
+      sql<boolean>`bool_and(link.relation in ('pending', 'waitlisted'))`.as(
+        'isWaiting',
+      ),
+    ])
+    .where('events.endAt', '>', addDuration(now, -HISTORY_MS))
+    .where(isAvailableTo({ userId }, 'host'))
+    .groupBy('events.id')
+    .orderBy('events.startAt')
+    .execute();
+  return events.map(event => {
+    const entry = buildCalendarEntry(event, now);
+    const isTentative = event.isWaiting && !event.cancelledAt;
+    return {
+      ...entry,
+      status: isTentative ? ICalEventStatus.TENTATIVE : entry.status,
+      // The title repeats the status, which some calendar apps do not show.
+      summary: joinTitleParts(
+        event.cancelledAt && t('sharing.event.cancelled'),
+        isTentative && t('sharing.feed.unconfirmed'),
+        event.childNames,
+        event.title,
+      ),
+    };
+  });
+}
+
+async function listGameEntries(
+  context: Context,
+  { userId, now, t }: FeedScope,
+): Promise<ICalEventData[]> {
+  const games = await context.db
+    .selectFrom('games')
+    .innerJoin('users', 'users.id', 'games.ownerId')
+    .selectAll('games')
+    .select('users.displayName')
+    .where('ownerId', '=', sql<string>`any(${selectFamilyIds(userId)})`)
+    .where('dayEndAt', '>', addDuration(now, -HISTORY_MS))
+    .orderBy('startAt')
+    .execute();
+  return games.map(game => ({
+    id: game.id,
+    stamp: now,
+    allDay: !game.hasTime,
+    start: game.hasTime ? game.startAt : new Date(describeGameStart(game).date),
+    end: game.hasTime ? addDuration(game.startAt, GAME_DURATION_MS) : null,
+    location: game.placeName || null,
+    summary: joinTitleParts(
+      game.ownerId !== userId && game.displayName,
+      t(
+        game.homeAway === 'away'
+          ? 'sharing.feed.awayGame'
+          : 'sharing.feed.game',
+        { opponent: game.opponent },
+      ),
+    ),
+  }));
+}
+
+/** Reads the family at each request, so a teen's entries leave the feed when the link to the guardian ends. */
+export async function renderCalendarFeed(
+  context: Context,
+  token: string,
+): Promise<string> {
+  const { userId, language } = await context.db
+    .selectFrom('calendarFeeds')
+    .innerJoin('accounts', 'accounts.id', 'calendarFeeds.accountId')
+    .innerJoin('users', 'users.accountId', 'accounts.id')
+    .select(['users.id as userId', 'accounts.language'])
+    .where('token', '=', token)
+    .where('suspendedAt', 'is', null)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  const scope = {
+    userId,
+    now: context.clock.now(),
+    t: getTranslator(language),
+  };
+  const entries = await Promise.all([
+    listEventEntries(context, scope),
+    listGameEntries(context, scope),
+  ]);
+  return formatCalendarFile(entries.flat(), scope.t('pages.appName'));
+}

@@ -15,7 +15,7 @@ export const HOSTING_LIMITS = {
   announcementsPerEvent: 50,
   invitationsPerEvent: 200,
   /** Invitations from one host that one person has not taken up, within `invitationWindowDays`. */
-  invitationsPerPair: 3,
+  invitationsPerPair: 5,
   invitationWindowDays: 7,
   candidateRadiusKm: 80,
 } as const;
@@ -74,6 +74,8 @@ export type CandidateReason = (typeof CANDIDATE_REASONS)[number];
 
 export const candidateSchema = v.object({
   ...personEntries,
+  /** The person is a parent who posted for an unnamed child, whom the other fields describe. */
+  isForChild: v.boolean(),
   age: v.nullable(v.number()),
   classLevel: v.nullable(v.picklist(CLASS_LEVELS)),
   positions: v.array(v.picklist(POSITIONS)),
@@ -91,7 +93,8 @@ export const invitationRequestSchema = v.object({ inviteeId: idSchema });
 
 export const invitationSchema = v.object({
   ...personEntries,
-  status: v.picklist(INVITATION_STATUSES),
+  /** Null after a removal. */
+  status: v.nullable(v.picklist(INVITATION_STATUSES)),
   invitedAt: v.string(),
 });
 export type Invitation = v.InferOutput<typeof invitationSchema>;

@@ -7,6 +7,7 @@ import {
   type JoinState,
 } from '@contract/eventRules';
 import type { Actor } from '../auth/actor';
+import { requestConversation } from '../chat/openConversation';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { ApiError } from '../http/errors';
@@ -97,5 +98,13 @@ export async function joinEvent(
       return;
     }
     await addAttendee(transaction, context, actor.userId, newDates);
+    if (locked.event.type === 'sub_available') {
+      await requestConversation(
+        transaction,
+        context,
+        actor,
+        locked.event.hostId,
+      );
+    }
   });
 }

@@ -2,11 +2,15 @@ import { sql } from 'kysely';
 
 import { getAge } from '@contract/age';
 import type { Participant } from '@contract/events';
+import { addDuration, HOUR_MS } from '@contract/time';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { selectFamilyIds } from './permissions';
 import { isCommitment, listScheduleEntries } from './scheduleEntries';
 import type { EventRow } from './tables';
+
+/** A scheduled game has only a start. */
+const GAME_DURATION_MS = 2 * HOUR_MS;
 
 /** Describes where `actor` and each minor in their care stand on `event`. */
 export async function listParticipants(
@@ -40,7 +44,11 @@ export async function listParticipants(
         select from invitations where event_id = ${event.id} and invitee_id = users.id)`.as(
         'isInvited',
       ),
-      sql<null>`null`.as('overlappingOpponent'),
+      sql<string | null>`(
+        select opponent from games
+        where owner_id = users.id and has_time and start_at < ${event.endAt}
+          and start_at > ${addDuration(event.startAt, -GAME_DURATION_MS)}
+        order by start_at limit 1)`.as('overlappingOpponent'),
     ])
     .where(sql<boolean>`users.id = any(${selectFamilyIds(actor.userId)})`)
     .orderBy(sql`users.id <> ${actor.userId}`)

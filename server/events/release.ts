@@ -5,6 +5,7 @@ import { isBlockedBetween, selectHouseholdIds } from '../access';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { acquireAdvisoryLock } from '../db/locks';
+import { deleteNearbyAlerts } from '../notifications/deleteNotifications';
 import { IS_ACTIVE_ATTENDANCE } from './attendances';
 import { cancelLockedEvents } from './cancelEvent';
 import { lockEvents, lockSeries } from './locks';
@@ -102,6 +103,9 @@ export async function removeEvent(
     context,
     filterMutableEvents(context, events),
   );
+  for (const event of events) {
+    await deleteNearbyAlerts(transaction, event.id);
+  }
   await sql`delete from events where id = any(${events.map(event => event.id)})`.execute(
     transaction,
   );

@@ -13,6 +13,7 @@ import {
   eventSchema,
   scheduledEventSchema,
 } from '@contract/events';
+import { getIdempotencyKey } from '../http/idempotencyKey';
 import { defineRoute } from '../http/route';
 import { buildCalendarEntry, formatCalendarFile } from './calendarFile';
 import { getCalendarMonth } from './calendarMonth';
@@ -46,7 +47,7 @@ export const eventRoutes = [
     response: eventDetailSchema,
     status: 201,
     async handle({ context, actor, body, request }) {
-      const idempotencyKey = request.headers['idempotency-key']?.toString();
+      const idempotencyKey = getIdempotencyKey(request);
       const eventId = await createEvent(context, actor, body, idempotencyKey);
       return getEventDetail(context, actor, eventId);
     },

@@ -46,12 +46,15 @@ function hasChanged(
 }
 
 function toSchedule(event: EventRow): EventSchedule {
-  const { startAt, endAt, timeZone, placeName } = event;
+  const { startAt, endAt, timeZone, placeName, address, lat, lng } = event;
   return {
     startAt: startAt.toISOString(),
     endAt: endAt.toISOString(),
     timeZone,
     placeName,
+    address,
+    lat,
+    lng,
   };
 }
 

@@ -1,3 +1,4 @@
 import type { Domain } from '../domain';
+import { hostingRoutes } from './routes';
 
-export const hostingDomain: Domain = { routes: [], jobs: [] };
+export const hostingDomain: Domain = { routes: hostingRoutes, jobs: [] };

@@ -1,0 +1,90 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import * as v from 'valibot';
+
+import type { Page } from '@contract/common';
+import type { Position } from '@contract/enums';
+import type { ActiveAttendanceStatus } from '@contract/events';
+import type { Attendee, AttendeeQuery } from '@contract/hosting';
+import { isAvailableTo } from '../access';
+import type { Actor } from '../auth/actor';
+import type { Context } from '../context';
+import type { Tables } from '../db/tables';
+import { getPlayerAge } from '../events/participants';
+import { requireHostedEvent } from '../events/permissions';
+import { buildPage, decodeCursor } from '../http/cursor';
+import { USER_SUMMARY_COLUMNS, type UserSummaryRow } from '../users/summary';
+import { toPerson } from './person';
+
+const sortKeySchema = v.tuple([v.pipe(v.string(), v.regex(/^\d{1,18}$/))]);
+
+type AttendeeRow = UserSummaryRow &
+  Pick<Attendee, 'tryoutNumber' | 'isCheckedIn' | 'guardian'> & {
+    birthYear: number | null;
+    positions: Position[];
+    queueNumber: string;
+    requestedAt: Date;
+  };
+
+/** The caller checks that `actor` hosts the event. */
+export function selectAttendees(
+  context: Context,
+  actor: Actor,
+  eventId: string,
+  status: ActiveAttendanceStatus,
+): SelectQueryBuilder<Tables, 'attendances' | 'users', AttendeeRow> {
+  return context.db
+    .selectFrom('attendances')
+    .innerJoin('users', 'users.id', 'attendances.userId')
+    .select([
+      ...USER_SUMMARY_COLUMNS,
+      'users.birthYear',
+      'users.positions',
+      'attendances.queueNumber',
+      'attendances.tryoutNumber',
+      'attendances.isCheckedIn',
+      'attendances.requestedAt',
+      sql<Attendee['guardian']>`(
+        select json_build_object('id', guardian.id, 'displayName', guardian.display_name)
+        from users as guardian where guardian.id = users.manager_id)`.as(
+        'guardian',
+      ),
+    ])
+    .where('attendances.eventId', '=', eventId)
+    .where('attendances.status', '=', status)
+    .where(isAvailableTo(actor, 'users'));
+}
+
+/** Lists the attendees with one status, in the order in which they signed up. */
+export async function listAttendees(
+  context: Context,
+  actor: Actor,
+  eventId: string,
+  { status, q, cursor, limit }: AttendeeQuery,
+): Promise<Page<Attendee>> {
+  await requireHostedEvent(context.db, actor, eventId);
+  const [afterQueueNumber] = decodeCursor(cursor, sortKeySchema) ?? ['0'];
+  const rows = await selectAttendees(context, actor, eventId, status)
+    .where('attendances.queueNumber', '>', afterQueueNumber)
+    .$if(Boolean(q), query =>
+      query.where(sql<boolean>`(strpos(users.search_name, trim(fold_name(${q}))) > 0
+        or attendances.tryout_number::text = ltrim(${q}, '#0'))`),
+    )
+    .orderBy('attendances.queueNumber')
+    .limit(limit + 1)
+    .execute();
+  return buildPage(
+    rows,
+    limit,
+    row => [row.queueNumber],
+    row => ({
+      ...toPerson(context, row),
+      status,
+      joinedAt: row.requestedAt.toISOString(),
+      age: getPlayerAge(row, context.clock.now()),
+      positions: row.positions,
+      tryoutNumber: status === 'joined' ? row.tryoutNumber : null,
+      isCheckedIn: row.isCheckedIn,
+      guardian: row.guardian,
+    }),
+  );
+}

@@ -1,0 +1,152 @@
+import { sql, type RawBuilder } from 'kysely';
+import * as v from 'valibot';
+
+import { idSchema, type Page, type PageQuery } from '@contract/common';
+import type { Position } from '@contract/enums';
+import { getAgeWarning, isSeekingPlayer } from '@contract/eventRules';
+import {
+  CANDIDATE_REASONS,
+  type Candidate,
+  type CandidateReason,
+} from '@contract/hosting';
+import { listMatchingPositions } from '@contract/positions';
+import { canViewProfile } from '../access';
+import type { Actor } from '../auth/actor';
+import type { Context } from '../context';
+import { requireHostedEvent, requireMutableEvent } from '../events/permissions';
+import type { EventRow } from '../events/tables';
+import { buildPage, decodeCursor } from '../http/cursor';
+import { ApiError } from '../http/errors';
+import { USER_SUMMARY_COLUMNS } from '../users/summary';
+import { selectCandidatePool } from './candidatePool';
+import { selectInvitationStatus } from './invitations';
+import { toPerson } from './person';
+
+const sortKeySchema = v.tupleWithRest(
+  [idSchema],
+  v.pipe(v.number(), v.finite()),
+);
+
+type RankedCandidate = Pick<
+  Candidate,
+  | 'userId'
+  | 'isForChild'
+  | 'age'
+  | 'classLevel'
+  | 'positions'
+  | 'placeName'
+  | 'distanceKm'
+> &
+  Pick<EventRow, 'level' | 'pitchStyle'> & {
+    isAvailable: boolean;
+    rank: number[];
+  };
+
+/** A utility player covers any position but pitcher and catcher. */
+function listRelatedPositions({ position }: EventRow): Position[] {
+  if (position === null || position === 'pitcher' || position === 'catcher') {
+    return [];
+  }
+  return [...listMatchingPositions(position), 'utility'];
+}
+
+/** `rank` compares element by element, lowest first: availability, position, age, kind of play, distance. */
+function selectRankedCandidates(
+  event: EventRow,
+  now: Date,
+): RawBuilder<RankedCandidate> {
+  return sql`(
+    select pool.*, array[
+      (not is_available)::integer,
+      case
+        when ${event.position} = any(positions) then 0
+        when positions && ${listRelatedPositions(event)} then 1
+        else 2
+      end,
+      greatest(0, ${event.ageMin} - age, age - ${event.ageMax}),
+      ((pitch_style = ${event.pitchStyle}) is not true)::integer,
+      ((level = ${event.level}) is not true)::integer,
+      distance_km
+    ] as rank
+    from ${selectCandidatePool(event, now)} as pool
+    order by rank, user_id)`;
+}
+
+function listReasons(
+  event: EventRow,
+  candidate: RankedCandidate,
+): CandidateReason[] {
+  const { age, positions } = candidate;
+  const playsPosition =
+    event.position !== null && positions.includes(event.position);
+  const applies: Record<CandidateReason, boolean> = {
+    available: candidate.isAvailable,
+    open_to_sub: !candidate.isAvailable,
+    position: playsPosition,
+    related_position:
+      !playsPosition &&
+      listRelatedPositions(event).some(position =>
+        positions.includes(position),
+      ),
+    age: age !== null && getAgeWarning(event, age) === null,
+    plays_up: getAgeWarning(event, age) === 'younger',
+    level: event.level !== null && candidate.level === event.level,
+    pitch_style:
+      event.pitchStyle !== null && candidate.pitchStyle === event.pitchStyle,
+  };
+  return CANDIDATE_REASONS.filter(reason => applies[reason]);
+}
+
+export async function listCandidates(
+  context: Context,
+  actor: Actor,
+  eventId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Candidate>> {
+  const now = context.clock.now();
+  const event = await requireHostedEvent(context.db, actor, eventId);
+  requireMutableEvent(event, now);
+  if (!isSeekingPlayer(event.type)) {
+    throw new ApiError(409, 'hosting.errors.no_candidates_for_type');
+  }
+  let query = context.db
+    .selectFrom(selectRankedCandidates(event, now).as('candidate'))
+    .innerJoin('users', 'users.id', 'candidate.userId')
+    .selectAll('candidate')
+    .select([
+      ...USER_SUMMARY_COLUMNS,
+      selectInvitationStatus(eventId, sql.ref('users.id')).as('status'),
+      sql<string | null>`(
+        select id from highlights where owner_id = users.id
+        order by created_at desc limit 1)`.as('latestHighlightId'),
+    ])
+    .where('users.id', '<>', event.hostId)
+    .where(canViewProfile({ userId: event.hostId }, 'users', now))
+    .orderBy('candidate.rank')
+    .orderBy('candidate.userId')
+    .limit(limit + 1);
+  const after = decodeCursor(cursor, sortKeySchema);
+  if (after) {
+    const [userId, ...rank] = after;
+    query = query.where(
+      sql<boolean>`(candidate.rank, candidate.user_id) > (${rank}, ${userId})`,
+    );
+  }
+  return buildPage(
+    await query.execute(),
+    limit,
+    row => [row.userId, ...row.rank],
+    row => ({
+      ...toPerson(context, row),
+      isForChild: row.isForChild,
+      age: row.age,
+      classLevel: row.classLevel,
+      positions: row.positions,
+      placeName: row.placeName,
+      distanceKm: row.distanceKm,
+      reasons: listReasons(event, row),
+      latestHighlightId: row.latestHighlightId,
+      status: row.status,
+    }),
+  );
+}

@@ -1,0 +1,74 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { HOSTING_LIMITS } from '@contract/hosting';
+import { DAY_MS } from '@contract/time';
+import { requireSuccess } from '../support/apiClient';
+import { createEvent, findNotifications, joinEvent } from '../support/events';
+import { linkGuardian } from '../support/family';
+import { setUpTestServer } from '../support/setUpTestServer';
+import { createUser, type TestUser } from '../support/users';
+
+const server = setUpTestServer();
+let host: TestUser;
+let teen: TestUser;
+let event: { id: string };
+
+beforeEach(async () => {
+  host = await createUser(server);
+  teen = await createUser(server, { age: 15 });
+  event = await joinEvent(teen, await createEvent(server, host));
+});
+
+function postAnnouncement(text: string) {
+  return host.post(`/events/${event.id}/announcements`, { text });
+}
+
+async function listTexts(reader: TestUser) {
+  const { items } = await requireSuccess(
+    reader.get(`/events/${event.id}/announcements`),
+  );
+  return items.map((item: { text: string }) => item.text);
+}
+
+describe('an announcement', () => {
+  it('notifies an attendee once when it is retried', async () => {
+    await postAnnouncement('Use lot B');
+    await postAnnouncement('Use lot B');
+    expect(await findNotifications(server, teen, 'announcement')).toMatchObject(
+      [{ targetId: event.id, details: { text: 'Use lot B' } }],
+    );
+  });
+
+  it('stays on the event for those who join later', async () => {
+    await postAnnouncement('Use lot B');
+    await postAnnouncement('Bring water');
+    const latecomer = await createUser(server);
+    await joinEvent(latecomer, event);
+    expect(await listTexts(latecomer)).toEqual(['Bring water', 'Use lot B']);
+  });
+
+  it('is hidden from someone who has not joined', async () => {
+    const stranger = await createUser(server);
+    expect(
+      (await stranger.get(`/events/${event.id}/announcements`)).status,
+    ).toBe(403);
+  });
+
+  it('is shown to a guardian from the time of the link', async () => {
+    await postAnnouncement('Before the link');
+    server.clock.advanceTime(DAY_MS);
+    const guardian = await createUser(server, { role: 'parent' });
+    await linkGuardian(teen, guardian);
+    await postAnnouncement('After the link');
+    expect(await listTexts(guardian)).toEqual(['After the link']);
+  });
+
+  it('is refused past the limit for an event', async () => {
+    for (let index = 0; index < HOSTING_LIMITS.announcementsPerEvent; index++) {
+      await requireSuccess(postAnnouncement(`Update ${index}`));
+    }
+    expect((await postAnnouncement('One more')).body.code).toBe(
+      'too_many_announcements',
+    );
+  });
+});

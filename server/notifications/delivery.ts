@@ -11,7 +11,7 @@ import type { NotificationKey } from './tables';
 import { renderNotification } from './text';
 
 /** Bounds how long one delivery job occupies the event loop. */
-const FAMILIES_PER_JOB = 250;
+const FAMILIES_PER_JOB = 100;
 
 /** Sends each row to its sockets, and one push and one mail to each family for each target. */
 export const deliverNotificationsJob = defineJob<{ keys: NotificationKey[] }>({
@@ -66,20 +66,19 @@ export const splitNearbyAlertsJob = defineJob<AlertRange>({
   name: 'split_nearby_alerts',
   queue: 'default',
   async run(context, { eventId, firstId, lastId }) {
-    const { rows } = await sql<NotificationKey & { readerId: string }>`
-      select user_id, notifications.id, coalesce(users.manager_id, users.id) as reader_id
-      from notifications join users on users.id = user_id
-      where kind = 'nearby_event' and target_id = ${eventId}
-        and notifications.id between ${firstId} and ${lastId}`.execute(
+    const { rows: batches } = await sql<{ keys: NotificationKey[] }>`
+      select json_agg(json_build_object('userId', user_id, 'id', id::text)) as keys
+      from (
+        select user_id, notifications.id,
+          dense_rank() over (order by coalesce(users.manager_id, users.id)) as family_number
+        from notifications join users on users.id = user_id
+        where kind = 'nearby_event' and target_id = ${eventId}
+          and notifications.id between ${firstId} and ${lastId}) as alerts
+      group by family_number / ${sql.lit(FAMILIES_PER_JOB)}`.execute(
       context.db,
     );
-    const families = [...groupBy(rows, row => row.readerId).values()];
     await context.db.transaction().execute(async transaction => {
-      for (let start = 0; start < families.length; start += FAMILIES_PER_JOB) {
-        const keys = families
-          .slice(start, start + FAMILIES_PER_JOB)
-          .flat()
-          .map(getKey);
+      for (const { keys } of batches) {
         await enqueueJob(transaction, deliverNotificationsJob, { keys });
       }
     });

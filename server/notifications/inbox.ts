@@ -15,6 +15,8 @@ import { buildPage, decodeCursor } from '../http/cursor';
 import { isListedNotification, loadRecords } from './records';
 import { renderNotification } from './text';
 
+/** The unread count covers each profile's newest rows, which needs no index on `is_read`. */
+const MAX_COUNTED_ROWS = 1000;
 const MAX_BIGINT = '9223372036854775807';
 
 /** Array of the actor's profile and those that it runs. */
@@ -54,9 +56,11 @@ export async function countUnreadNotifications(
 ): Promise<UnreadCount> {
   const { rows } = await sql<UnreadCount>`
     select count(*)::integer from (
-      select from notifications
-      where user_id = any(${selectInboxUserIds(actor)}) and not is_read
-        and ${isListedNotification(context.clock.now())}
+      select from unnest(${selectInboxUserIds(actor)}) as member (id),
+        lateral (
+          select * from notifications where user_id = member.id
+          order by notifications.id desc limit ${sql.lit(MAX_COUNTED_ROWS)}) as notifications
+      where not is_read and ${isListedNotification(context.clock.now())}
       limit ${sql.lit(MAX_UNREAD_COUNT)}) as unread`.execute(
     context.preparedDb,
   );

@@ -63,11 +63,12 @@ async function findRegions(
   return rows;
 }
 
-/** Without an `origin`, North America ranks first. */
+/** The US and Canada get a bonus, which is larger when there is no `origin`. */
 function buildNearnessScore(origin: Point | undefined): RawBuilder<number> {
+  const countryScore = sql`case left(region_code, 2) when 'US' then 1.5 when 'CA' then 1 else 0 end::float8`;
   return origin
-    ? sql`-1.5 * log(${buildRowDistanceKm('town', origin)} + 30)`
-    : sql`case left(region_code, 2) when 'US' then 1.5 when 'CA' then 1 else 0 end`;
+    ? sql`${countryScore} / 3 - 1.5 * log(${buildRowDistanceKm('town', origin)} + 30)`
+    : sql`${countryScore}`;
 }
 
 function isWorthRanking(

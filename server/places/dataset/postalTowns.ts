@@ -27,6 +27,21 @@ async function readZipCodes(): Promise<ZipCodeInfo[]> {
   );
 }
 
+/** A point that several towns share is a default, such as their county's center. */
+function findCodesWithSharedPoint(entries: ZipCodeInfo[]): Set<string> {
+  const entriesByPoint = groupBy(
+    entries,
+    entry => `${entry.latitude},${entry.longitude}`,
+  );
+  return new Set(
+    [...entriesByPoint.values()]
+      .filter(group =>
+        group.some(entry => entry.placeName !== group[0].placeName),
+      )
+      .flatMap(group => group.map(entry => entry.zipCode)),
+  );
+}
+
 function findNamesake(
   stateTowns: SourceTown[],
   searchKey: string,
@@ -52,8 +67,10 @@ export async function readPostalTowns(
   towns: SourceTown[],
 ): Promise<PostalTown[]> {
   const townsByRegion = groupBy(towns, town => town.regionCode);
+  const allEntries = await readZipCodes();
+  const sharedCodes = findCodesWithSharedPoint(allEntries);
   const entriesByName = groupBy(
-    await readZipCodes(),
+    allEntries,
     entry => `${entry.placeName}, ${entry.stateCode}`,
   );
   return [...entriesByName].map(([name, entries]) => {
@@ -75,6 +92,12 @@ export async function readPostalTowns(
       population: 0,
       areaWeight: getAreaWeight(0),
     };
-    return { town, zipCodes };
+    const center = { lat: town.lat, lng: town.lng };
+    return {
+      town,
+      zipCodes: zipCodes.map(zip =>
+        sharedCodes.has(zip.code) ? { ...zip, ...center } : zip,
+      ),
+    };
   });
 }

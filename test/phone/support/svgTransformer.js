@@ -1,0 +1,4 @@
+/** Each SVG file becomes an empty host component. */
+module.exports = {
+  process: () => ({ code: "module.exports = 'SvgFile';" }),
+};

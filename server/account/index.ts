@@ -1,3 +1,4 @@
 import type { Domain } from '../domain';
+import { accountRoutes } from './routes';
 
-export const accountDomain: Domain = { routes: [], jobs: [] };
+export const accountDomain: Domain = { routes: accountRoutes, jobs: [] };

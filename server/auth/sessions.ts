@@ -3,6 +3,7 @@ import type { Language } from '@contract/enums';
 import { addDuration, DAY_MS } from '@contract/time';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { revokeCalendarFeed } from '../sharing/calendar/feeds';
 import type { Session } from './actor';
 import { generateToken, hashToken } from './secrets';
 
@@ -85,12 +86,17 @@ export async function endSession(
   session: Session,
   { allDevices }: SignOutRequest,
 ): Promise<void> {
+  if (!allDevices) {
+    await context.db
+      .deleteFrom('sessions')
+      .where('id', '=', session.sessionId)
+      .execute();
+    return;
+  }
+  // A lost device's calendar app would otherwise keep reading the family's schedule.
+  await revokeCalendarFeed(context, session);
   await context.db
     .deleteFrom('sessions')
-    .where(eb =>
-      allDevices
-        ? eb('accountId', '=', session.accountId)
-        : eb('id', '=', session.sessionId),
-    )
+    .where('accountId', '=', session.accountId)
     .execute();
 }

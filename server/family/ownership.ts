@@ -3,17 +3,6 @@ import type { Transaction } from '../db/database';
 import { ApiError, createNotFoundError } from '../http/errors';
 import { listGuardianIds } from './guardianships';
 
-/** Ends every credential that the previous holder of the profile has for it. */
-async function revokeProfileCredentials(
-  transaction: Transaction,
-  userId: string,
-): Promise<void> {
-  await transaction
-    .deleteFrom('sessions')
-    .where('userId', '=', userId)
-    .execute();
-}
-
 /** Makes the managed profile `minorId` the own profile of `accountId`. The parent stays a guardian. */
 export async function transferToAccount(
   transaction: Transaction,
@@ -40,7 +29,10 @@ export async function transferToAccount(
     .set({ accountId, managerId: null })
     .where('id', '=', minorId)
     .execute();
-  await revokeProfileCredentials(transaction, minorId);
+  await transaction
+    .deleteFrom('sessions')
+    .where('userId', '=', minorId)
+    .execute();
   await transaction
     .updateTable('sessions')
     .set({ userId: minorId })
@@ -74,7 +66,11 @@ export async function transferToGuardian(
     .set({ accountId: null, managerId: guardianId })
     .where('id', '=', minorId)
     .execute();
-  await revokeProfileCredentials(transaction, minorId);
+  // Only a guardian may publish a child's resume.
+  await transaction
+    .deleteFrom('resumeLinks')
+    .where('ownerId', '=', minorId)
+    .execute();
   await transaction
     .deleteFrom('accounts')
     .where('id', '=', accountId)

@@ -10,7 +10,6 @@ const resumeLinkOptionsSchema = v.object({
   /** Adds hours and places to a minor's schedule. Only a guardian can turn it on. */
   showGameDetails: v.boolean(),
 });
-export type ResumeLinkOptions = v.InferOutput<typeof resumeLinkOptionsSchema>;
 
 export const resumeLinkPatchSchema = v.partial(resumeLinkOptionsSchema);
 export type ResumeLinkPatch = v.InferOutput<typeof resumeLinkPatchSchema>;

@@ -94,7 +94,10 @@ export function toGameRow(
       : formatCalendarDate(date, language);
   return {
     id,
-    title: `${homeAway === 'away' ? '@' : 'vs.'} ${opponent}`,
+    title: t(
+      homeAway === 'away' ? 'sharing.resume.awayGame' : 'sharing.resume.game',
+      { opponent },
+    ),
     detail: joinDetails([start, placeName]),
   };
 }

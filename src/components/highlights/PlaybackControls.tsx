@@ -8,7 +8,7 @@ import IconButton from '@/components/IconButton';
 import Touchable from '@/components/Touchable';
 import type { Playback } from '@/hooks/usePlayback';
 import { colors, radii, sizes, spacing } from '@/style/theme';
-import { formatClipTime } from '@contract/highlights';
+import { formatClipTime } from '@contract/formatting';
 
 const PLAYBACK_RATES = [1, 0.5, 0.25];
 

@@ -1,4 +1,5 @@
 export type SharingParams = {
-  ShareResume: undefined;
+  /** With `minorId`, a guardian's controls for the link of a teen. */
+  ShareResume: { minorId?: string } | undefined;
   CalendarFeed: undefined;
 };

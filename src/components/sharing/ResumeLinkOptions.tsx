@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import AppText from '@/components/AppText';
+import SectionHeader from '@/components/SectionHeader';
+import Toggle from '@/components/Toggle';
+import { useUpdateResumeLink } from '@/hooks/sharing';
+import type { ResumeLink, ResumeLinkPatch } from '@contract/sharing';
+
+interface ResumeLinkOptionsProps {
+  ownerId: string;
+  isOwn: boolean;
+  link: ResumeLink;
+}
+
+function ResumeLinkOptions({
+  ownerId,
+  isOwn,
+  link,
+}: ResumeLinkOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const updateLink = useUpdateResumeLink(ownerId);
+  const options = {
+    ...link,
+    ...(updateLink.isPending && updateLink.variables),
+  };
+
+  const renderToggle = (name: keyof ResumeLinkPatch, isEditable: boolean) => (
+    <Toggle
+      label={t(`sharing.options.${name}.label`)}
+      hint={t(`sharing.options.${name}.hint`)}
+      value={options[name]}
+      isDisabled={!isEditable}
+      hasDivider
+      onChange={value => updateLink.mutate({ [name]: value })}
+    />
+  );
+
+  return (
+    <View>
+      <SectionHeader title={t('sharing.link.contents')} />
+      <AppText variant="small" color="muted">
+        {t('sharing.link.alwaysShown')}
+      </AppText>
+      {renderToggle('showSchool', isOwn)}
+      {renderToggle('showContact', isOwn)}
+      {renderToggle('showSchedule', isOwn)}
+      {link.isOwnerMinor &&
+        renderToggle(
+          'showGameDetails',
+          link.isGuardian || link.showGameDetails,
+        )}
+    </View>
+  );
+}
+
+export default ResumeLinkOptions;

@@ -6,7 +6,7 @@ import { defineJob, enqueueJob } from '../jobs/job';
 import { deferToBurstSummary } from './joinBursts';
 import { scheduleMail } from './notificationMail';
 import { sendPushes, type ReaderPush } from './push';
-import { getKey, loadRecordsByKey } from './records';
+import { loadRecordsByKey } from './records';
 import type { NotificationKey } from './tables';
 import { renderNotification } from './text';
 

@@ -1,4 +1,5 @@
 import { LANGUAGES, type DistanceUnit, type Language } from '@contract/enums';
+import { joinDetails } from '@contract/formatting';
 import { KM_PER_MILE } from '@contract/geo';
 import { describeLocalTime } from '../places/timeZones';
 
@@ -23,10 +24,6 @@ const DAY_FORMATS = createFormats({
 });
 const TIME_FORMATS = createFormats({ hour: 'numeric', minute: '2-digit' });
 
-export function joinParts(...parts: (string | null | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** Formats `instant` as venue time: "Sat, Apr 10 · 9:00 AM CDT". */
 export function formatVenueTime(
   instant: string,
@@ -36,10 +33,10 @@ export function formatVenueTime(
   const { local, zoneLabel } = describeLocalTime(new Date(instant), timeZone);
   const wallClock = new Date(`${local}Z`);
   const time = TIME_FORMATS[language].format(wallClock).replace(/\s/g, ' ');
-  return joinParts(
+  return joinDetails([
     DAY_FORMATS[language].format(wallClock),
     `${time} ${zoneLabel}`,
-  );
+  ]);
 }
 
 export function formatDistance(distanceKm: number, unit: DistanceUnit): string {

@@ -1,8 +1,9 @@
+import { joinDetails } from '@contract/formatting';
 import { toPushContent, type NotificationKind } from '@contract/notifications';
 import { MINUTE_MS } from '@contract/time';
 import type { Context } from '../context';
 import { defineJob, enqueueJob } from '../jobs/job';
-import { joinParts } from './formatting';
+import { findEventPageUrl } from '../sharing/event/publicEvent';
 import {
   getKey,
   isMuted,
@@ -56,12 +57,13 @@ export const mailNotificationsJob = defineJob<{ keys: NotificationKey[] }>({
       renderNotification(context, record),
     );
     const { title, body } = toPushContent(notifications);
+    const pageUrl = await findEventPageUrl(context, mailed[0].targetId);
     await sendListMail(context, {
       readerId: mailed[0].readerId,
       kind: mailed[0].kind,
       mailKey: keys[0].id,
-      subject: joinParts(title, notifications[0].body),
-      text: `${title}\n${body}`,
+      subject: joinDetails([title, notifications[0].body]),
+      text: [title, body, pageUrl].filter(Boolean).join('\n'),
     });
   },
 });

@@ -1,9 +1,10 @@
 import type { Language } from '@contract/enums';
+import { joinDetails } from '@contract/formatting';
 import type { Notification } from '@contract/notifications';
 import type { Context } from '../context';
 import { getTranslator } from '../i18n';
 import { toUserSummary } from '../users/summary';
-import { formatDistance, formatVenueTime, joinParts } from './formatting';
+import { formatDistance, formatVenueTime } from './formatting';
 import { isMuted, type EventFacts, type NotificationRecord } from './records';
 import { describeUpdate } from './updateText';
 
@@ -59,23 +60,23 @@ function getEventDetail(
   const { attendeeCount: count, capacity } = event;
   switch (record.kind) {
     case 'nearby_event':
-      return joinParts(
+      return joinDetails([
         time,
         formatDistance(event.distanceKm, record.distanceUnit),
-      );
+      ]);
     case 'joined':
     case 'left':
-      return joinParts(
+      return joinDetails([
         time,
         event.type !== 'sub_available' &&
           (capacity === null
             ? t('notifications.going', { count })
             : t('notifications.goingOfCapacity', { count, capacity })),
-      );
+      ]);
     case 'cancelled':
       return t('notifications.was', { value: time });
     default:
-      return joinParts(time, event.placeName);
+      return joinDetails([time, event.placeName]);
   }
 }
 
@@ -88,11 +89,11 @@ function getText(
     previous && current && describeUpdate(previous, current, language);
   return {
     title: update?.title ?? getTitle(record, language),
-    body: joinParts(
+    body: joinDetails([
       getBody(record, language),
       dateCount > 1 &&
         getTranslator(language)('notifications.dates', { dateCount }),
-    ),
+    ]),
     detail:
       update?.detail ??
       text ??

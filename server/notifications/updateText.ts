@@ -1,6 +1,7 @@
 import type { Language } from '@contract/enums';
+import { joinDetails } from '@contract/formatting';
 import { getTranslator } from '../i18n';
-import { formatVenueTime, joinParts } from './formatting';
+import { formatVenueTime } from './formatting';
 import type { EventSchedule } from './tables';
 
 function formatPlace({ placeName, address }: EventSchedule): string {
@@ -22,7 +23,7 @@ export function describeUpdate(
   const hasNewTime = hasNewStart || hasNewEnd;
 
   const describeSchedule = (schedule: EventSchedule): string =>
-    joinParts(
+    joinDetails([
       hasNewStart &&
         formatVenueTime(schedule.startAt, schedule.timeZone, language),
       !hasNewStart &&
@@ -31,7 +32,7 @@ export function describeUpdate(
           time: formatVenueTime(schedule.endAt, schedule.timeZone, language),
         }),
       hasNewPlaceText && formatPlace(schedule),
-    );
+    ]);
   const lines: string[] = [];
   if (hasNewTime || hasNewPlaceText) {
     lines.push(

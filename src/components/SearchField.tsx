@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, TextInput, View, type ViewStyle } from 'react-native';
 
@@ -14,6 +14,7 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
   placeholder?: string;
   autoFocus?: boolean;
+  ref?: Ref<TextInput>;
   maxLength?: number;
   style?: StyleProp<ViewStyle>;
 }

@@ -36,6 +36,8 @@ interface SheetProps extends SheetControlProps {
   isTall?: boolean;
   /** Leaves drags on the content to a picker wheel or slider inside it. */
   hasDraggableContent?: boolean;
+  /** Called once the sheet has slid in, which is when an input inside it can take focus. */
+  onOpened?: () => void;
   children: ReactNode;
 }
 
@@ -46,6 +48,7 @@ function Sheet({
   onClose,
   isTall = false,
   hasDraggableContent = false,
+  onOpened,
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -86,6 +89,7 @@ function Sheet({
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={snapIndex => snapIndex === 0 && onOpened?.()}
       onDismiss={onDismiss}>
       <SheetContent title={title} onClose={onClose}>
         {children}

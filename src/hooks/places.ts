@@ -24,6 +24,7 @@ import type { Point } from '@contract/geo';
 import type { NewVenue, Place } from '@contract/places';
 
 const PLACES_KEY = ['places'];
+const RESULT_COUNT = 7;
 /** An approximate position would put a public pin on the wrong field. */
 const MAX_PIN_ERROR_METERS = 500;
 
@@ -60,7 +61,9 @@ async function findPlaces(
     return { places: [], problem };
   }
   const scope = rules.hasVenues ? 'all' : 'towns';
-  return { places: await searchPlaces({ q: text, scope }, signal) };
+  return {
+    places: await searchPlaces({ q: text, scope, limit: RESULT_COUNT }, signal),
+  };
 }
 
 /** `text` is a name, a ZIP code, coordinates or a maps link. Empty text lists saved fields. */

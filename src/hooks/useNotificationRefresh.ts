@@ -4,7 +4,7 @@ import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { EVENTS_KEY } from '@/hooks/events';
 import { FAMILY_KEY, useAccountQueryClient } from '@/hooks/family';
 import { NOTIFICATIONS_KEY } from '@/hooks/notifications';
-import { OWN_USER_KEY } from '@/hooks/users';
+import { OWN_USER_KEY, RESUME_KEY } from '@/hooks/users';
 import type { NotificationKind } from '@contract/notifications';
 
 /** A burst of notifications causes one refetch in each interval. */
@@ -17,7 +17,7 @@ function listAffectedKeys(kind: NotificationKind | undefined): QueryKey[] {
     case undefined:
       return [];
     case 'followed':
-      return [OWN_USER_KEY];
+      return [OWN_USER_KEY, RESUME_KEY];
     case 'family_request':
     case 'guardian_linked':
     case 'guardian_unlinked':

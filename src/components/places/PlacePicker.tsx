@@ -1,15 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
-import Button from '@/components/Button';
 import PlaceSearch from '@/components/places/PlaceSearch';
 import VenueForm, { type VenueValues } from '@/components/places/VenueForm';
 import Sheet, { type SheetControlProps } from '@/components/Sheet';
 import { useConfirmDiscard } from '@/hooks/confirm';
 import { useSchemaForm } from '@/hooks/form';
 import { useSaveVenue } from '@/hooks/places';
-import { PLACE_RULES, type PlacePurpose } from '@/utils/placePurposes';
+import type { PlacePurpose } from '@/utils/placePurposes';
 import { newVenueSchema, type Place } from '@contract/places';
 
 const EMPTY_VENUE: VenueValues = {
@@ -36,6 +35,7 @@ function PlacePicker({
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
   const saveVenue = useSaveVenue();
+  const searchInputRef = useRef<TextInput>(null);
   const [isAddingVenue, setIsAddingVenue] = useState(false);
 
   const selectPlace = (place: Place) => {
@@ -54,16 +54,16 @@ function PlacePicker({
     }),
     async onSubmit(venue) {
       selectPlace(await saveVenue.mutateAsync(venue));
-      closeForm();
+      setIsAddingVenue(false);
     },
   });
-  const closeForm = () => {
-    setIsAddingVenue(false);
-    form.reset(EMPTY_VENUE);
+  const openForm = (name: string) => {
+    form.reset({ ...EMPTY_VENUE, name });
+    setIsAddingVenue(true);
   };
   const onCancelForm = async () => {
     if (!form.isDirty || (await confirmDiscard())) {
-      closeForm();
+      setIsAddingVenue(false);
     }
   };
 
@@ -72,23 +72,17 @@ function PlacePicker({
       isTall
       title={isAddingVenue ? t('places.venue.add') : title}
       isOpen={isOpen}
+      onOpened={() => searchInputRef.current?.focus()}
       onClose={onClose}>
       {isAddingVenue ? (
         <VenueForm form={form} onCancel={onCancelForm} />
       ) : (
         <PlaceSearch
           purpose={purpose}
-          autoFocus={isOpen}
-          onSelect={selectPlace}>
-          {PLACE_RULES[purpose].hasVenues && (
-            <Button
-              variant="tint"
-              icon="plus"
-              label={t('places.venue.add')}
-              onPress={() => setIsAddingVenue(true)}
-            />
-          )}
-        </PlaceSearch>
+          inputRef={searchInputRef}
+          onSelect={selectPlace}
+          onAddVenue={openForm}
+        />
       )}
     </Sheet>
   );

@@ -42,7 +42,11 @@ function PlaceResultList({
   }
   if (places.length === 0) {
     return query.isSuccess && !query.isPlaceholderData ? (
-      <EmptyState isCompact icon="map-pin" message={t('places.noMatch')} />
+      <EmptyState
+        isCompact
+        icon="map-pin"
+        message={t(rules.hasVenues ? 'places.venue.noMatch' : 'places.noMatch')}
+      />
     ) : (
       <QueryFallback isCompact query={query} />
     );

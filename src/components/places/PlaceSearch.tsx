@@ -1,30 +1,35 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import AppText from '@/components/AppText';
+import Button from '@/components/Button';
 import Notice from '@/components/Notice';
 import DeviceLocationRow from '@/components/places/DeviceLocationRow';
 import PlaceResultList from '@/components/places/PlaceResultList';
 import SearchField from '@/components/SearchField';
 import { useOwnUser } from '@/hooks/users';
+import { inputStyles } from '@/style/input';
 import { spacing } from '@/style/theme';
 import { PLACE_RULES, type PlacePurpose } from '@/utils/placePurposes';
+import { parseCoordinates } from '@contract/coordinates';
 import type { Place } from '@contract/places';
 
 interface PlaceSearchProps {
   purpose: PlacePurpose;
   onSelect: (place: Place) => void;
-  autoFocus?: boolean;
-  /** Shown below the results. */
-  children?: ReactNode;
+  /** Receives the typed text, as a name for the new field. */
+  onAddVenue?: (name: string) => void;
+  inputRef?: Ref<TextInput>;
+  error?: string;
 }
 
 function PlaceSearch({
   purpose,
   onSelect,
-  autoFocus,
-  children,
+  onAddVenue,
+  inputRef,
+  error,
 }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
@@ -32,6 +37,7 @@ function PlaceSearch({
   const labelKey = rules.hasVenues
     ? 'places.search.fields'
     : 'places.search.towns';
+  const isName = parseCoordinates(text).problem === 'unreadable';
   const LocationOption = rules.isPublic
     ? PublicLocationOption
     : DeviceLocationRow;
@@ -42,11 +48,24 @@ function PlaceSearch({
         label={t(purpose === 'venue' ? 'places.search.point' : labelKey)}
         value={text}
         onChangeText={setText}
-        autoFocus={autoFocus}
+        ref={inputRef}
+        style={Boolean(error) && inputStyles.invalid}
       />
+      {error ? (
+        <AppText role="alert" variant="small" color="red">
+          {error}
+        </AppText>
+      ) : null}
       {text === '' && <LocationOption purpose={purpose} onSelect={onSelect} />}
       <PlaceResultList text={text.trim()} rules={rules} onSelect={onSelect} />
-      {children}
+      {rules.hasVenues && (
+        <Button
+          variant="tint"
+          icon="plus"
+          label={t('places.venue.add')}
+          onPress={() => onAddVenue?.(isName ? text.trim() : '')}
+        />
+      )}
       <AppText variant="caption" color="muted" isCentered>
         {t('places.credit')}
       </AppText>

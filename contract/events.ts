@@ -127,6 +127,8 @@ export const eventDetailSchema = v.object({
   /** Both are 0 for anyone but the host. */
   pendingCount: v.number(),
   checkedInCount: v.number(),
+  /** Null for an event that has no public page. */
+  shareUrl: v.nullable(v.string()),
 });
 export type EventDetail = v.InferOutput<typeof eventDetailSchema>;
 

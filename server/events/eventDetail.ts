@@ -6,6 +6,7 @@ import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { createNotFoundError } from '../http/errors';
 import { describeLocalTime } from '../places/timeZones';
+import { findEventPageUrl } from '../sharing/event/publicEvent';
 import { IS_ACTIVE_ATTENDANCE } from './attendances';
 import { getHomePoint, selectVisibleEvents, toSportEvent } from './eventQuery';
 import { listParticipants } from './participants';
@@ -70,19 +71,22 @@ export async function getEventDetail(
   const row = await selectVisibleEvents(context, actor)
     .where('events.id', '=', eventId)
     .executeTakeFirstOrThrow(createNotFoundError);
-  const [home, participants, seriesDates, hostCounts] = await Promise.all([
-    getHomePoint(context, actor),
-    listParticipants(context, actor, row),
-    row.seriesId ? listSeriesDates(context, actor, row.seriesId) : [],
-    isHostOf(actor, row)
-      ? getHostCounts(context, eventId)
-      : { pendingCount: 0, checkedInCount: 0 },
-  ]);
+  const [home, participants, seriesDates, hostCounts, shareUrl] =
+    await Promise.all([
+      getHomePoint(context, actor),
+      listParticipants(context, actor, row),
+      row.seriesId ? listSeriesDates(context, actor, row.seriesId) : [],
+      isHostOf(actor, row)
+        ? getHostCounts(context, eventId)
+        : { pendingCount: 0, checkedInCount: 0 },
+      findEventPageUrl(context, eventId),
+    ]);
   return {
     ...toSportEvent(context, actor, row, home),
     ...hostCounts,
     attendanceStatus: participants.find(({ isSelf }) => isSelf)?.status ?? null,
     participants,
     seriesDates,
+    shareUrl,
   };
 }

@@ -145,7 +145,7 @@ export async function listCandidates(
       placeName: row.placeName,
       distanceKm: row.distanceKm,
       reasons: listReasons(event, row),
-      latestHighlightId: row.latestHighlightId,
+      latestHighlightId: row.isForChild ? null : row.latestHighlightId,
       status: row.status,
     }),
   );

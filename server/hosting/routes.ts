@@ -4,7 +4,6 @@ import {
   pageQuerySchema,
 } from '@contract/common';
 import { scopeRequestSchema } from '@contract/eventRequests';
-import { eventDetailSchema } from '@contract/events';
 import {
   announcementInputSchema,
   announcementSchema,
@@ -18,7 +17,6 @@ import {
   invitationRequestSchema,
   invitationSchema,
 } from '@contract/hosting';
-import { getEventDetail } from '../events/eventDetail';
 import { defineRoute } from '../http/route';
 import { createAnnouncement, listAnnouncements } from './announcements';
 import { listAttendees } from './attendees';
@@ -65,10 +63,8 @@ export const hostingRoutes = [
     access: 'user',
     params: attendeeParamsSchema,
     body: scopeRequestSchema,
-    response: eventDetailSchema,
     async handle({ context, actor, params: { id: eventId, userId }, body }) {
       await approveAttendee(context, actor, { eventId, userId }, body.scope);
-      return getEventDetail(context, actor, eventId);
     },
   }),
   defineRoute({
@@ -78,10 +74,8 @@ export const hostingRoutes = [
     access: 'user',
     params: attendeeParamsSchema,
     query: scopeRequestSchema,
-    response: eventDetailSchema,
     async handle({ context, actor, params: { id: eventId, userId }, query }) {
       await removeAttendee(context, actor, { eventId, userId }, query.scope);
-      return getEventDetail(context, actor, eventId);
     },
   }),
   defineRoute({
@@ -91,10 +85,8 @@ export const hostingRoutes = [
     access: 'user',
     params: attendeeParamsSchema,
     body: checkInSchema,
-    response: eventDetailSchema,
     async handle({ context, actor, params: { id: eventId, userId }, body }) {
       await setCheckedIn(context, actor, { eventId, userId }, body.isCheckedIn);
-      return getEventDetail(context, actor, eventId);
     },
   }),
   defineRoute({

@@ -49,7 +49,7 @@ import type {
 export const EVENTS_KEY = ['events'];
 const EVENT_LISTS_KEY = [...EVENTS_KEY, 'list'];
 
-function getEventKey(eventId: string): string[] {
+export function getEventKey(eventId: string): string[] {
   return [...EVENTS_KEY, 'detail', eventId];
 }
 
@@ -74,6 +74,7 @@ function findListedEvent(
       seriesDates: [],
       pendingCount: 0,
       checkedInCount: 0,
+      shareUrl: null,
     }
   );
 }

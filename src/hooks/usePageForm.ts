@@ -7,7 +7,7 @@ import { useSchemaForm, type SchemaForm, type SchemaFormOptions } from './form';
 
 /** A form that fills a page. It asks before changes are discarded, and closes the page once `onSubmit` resolves. */
 export function usePageForm<Values extends object, Output>(
-  options: SchemaFormOptions<Values, Output>,
+  options: SchemaFormOptions<Values, Output> & { successMessage?: string },
 ): SchemaForm<Values> {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -15,7 +15,7 @@ export function usePageForm<Values extends object, Output>(
     ...options,
     async onSubmit(output, values) {
       await options.onSubmit(output, values);
-      showToast(t('people.saved'), 'success');
+      showToast(options.successMessage ?? t('people.saved'), 'success');
       allowLeaving();
       // The user can leave while the request is in flight.
       if (navigation.isFocused()) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import BackButton from '@/components/BackButton';
 import MessageButton from '@/components/chat/MessageButton';
 import FieldRow from '@/components/FieldRow';
+import InviteButton from '@/components/hosting/InviteButton';
 import FollowButton from '@/components/people/FollowButton';
 import OwnProfileActions from '@/components/people/OwnProfileActions';
 import ProfileHero from '@/components/people/ProfileHero';
@@ -65,6 +66,7 @@ function VisitorActions({ profile }: { profile: Profile }): ReactElement {
         )}
         <MessageButton userId={profile.id} name={profile.displayName} />
       </FieldRow>
+      <InviteButton userId={profile.id} name={profile.displayName} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 export type HostingParams = {
   Attendees: { eventId: string };
   Candidates: { eventId: string };
+  AnnouncementForm: { eventId: string };
 };

@@ -112,10 +112,10 @@ it('refuses every host route to an attendee', async () => {
 describe('check-in', () => {
   it('counts who is checked in', async () => {
     const { path } = await createJoinedEvent();
-    const { body } = await host.patch(`${path}/attendees/${jose.id}`, {
+    await host.patch(`${path}/attendees/${jose.id}`, {
       isCheckedIn: true,
     });
-    expect(body.checkedInCount).toBe(1);
+    expect((await host.get(path)).body.checkedInCount).toBe(1);
   });
 
   it('refuses someone on the waitlist', async () => {
@@ -189,7 +189,8 @@ describe('approval', () => {
       capacity: 1,
     });
     await host.post(`${path}/attendees/${casey.id}/approve`);
-    const { body } = await host.post(`${path}/attendees/${jose.id}/approve`);
+    await host.post(`${path}/attendees/${jose.id}/approve`);
+    const { body } = await host.get(path);
     expect(body).toMatchObject({ attendeeCount: 1, waitlistCount: 1 });
   });
 

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/AppText';
+import Note from '@/components/Note';
+import { colors, radii, spacing } from '@/style/theme';
+import { formatVenueTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/format';
+import type { SportEvent } from '@contract/events';
+
+interface EventBannerProps {
+  event: SportEvent;
+  noteHeadline: string;
+  noteText: string;
+}
+
+/** Names the event that a host's page is about, beside one figure on a sticky note. */
+function EventBanner({
+  event,
+  noteHeadline,
+  noteText,
+}: EventBannerProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.banner}>
+      <View style={styles.text}>
+        <AppText variant="overline" color="deepGreen">
+          {joinDetails([
+            t(`labels.eventType.${event.type}`),
+            event.classLevel !== 'Open' &&
+              t(`labels.classLevel.${event.classLevel}`),
+            event.position && t(`labels.position.${event.position}`),
+          ])}
+        </AppText>
+        <AppText variant="heading" numberOfLines={2}>
+          {event.title}
+        </AppText>
+        <AppText variant="small">
+          {formatVenueTime(event.startLocal, event.zoneLabel)}
+        </AppText>
+      </View>
+      <Note
+        isCompact
+        headline={noteHeadline}
+        text={noteText}
+        style={styles.note}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.welcome,
+  },
+  text: { flex: 1 },
+  note: { maxWidth: '45%' },
+});
+
+export default EventBanner;

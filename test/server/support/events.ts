@@ -84,11 +84,7 @@ export async function listAttendeeIds(
 }
 
 /** Creates and signs in `count` players without the cost of mailed codes. */
-export function createPlayers(
-  server: TestServer,
-  count: number,
-  getFields: (index: number) => object = () => ({}),
-) {
+export function createPlayers(server: TestServer, count: number) {
   return Promise.all(
     Array.from({ length: count }, async (_, index) => {
       const { token } = await signInAccount(
@@ -106,7 +102,6 @@ export function createPlayers(
           homeLat: PLANO.lat,
           homeLng: PLANO.lng,
           alertRadiusKm: 40,
-          ...getFields(index),
         }),
       );
       return { ...client, id: id as string };

@@ -23,7 +23,7 @@ import {
   getBattingSideOptions,
   getThrowingSideOptions,
 } from '@/utils/peopleOptions';
-import { formatHeight } from '@/utils/profileText';
+import { formatHeight } from '@contract/formatting';
 import {
   MAX_HEIGHT_INCHES,
   MIN_HEIGHT_INCHES,

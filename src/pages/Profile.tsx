@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 
+import ProfileSwitcher from '@/components/family/ProfileSwitcher';
 import IconButton from '@/components/IconButton';
 import Page from '@/components/Page';
 import OwnProfileActions from '@/components/people/OwnProfileActions';
@@ -39,8 +40,9 @@ function Profile(): ReactElement {
           trailing={<SettingsButton color="white" />}
         />
       }
-      actions={<OwnProfileActions profile={resume.profile} />}
-    />
+      actions={<OwnProfileActions profile={resume.profile} />}>
+      <ProfileSwitcher />
+    </ResumeView>
   );
 }
 

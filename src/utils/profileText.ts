@@ -1,14 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { formatHeight, joinDetails } from '@contract/formatting';
 import type { Person, Profile } from '@contract/people';
-import { joinDetails } from './format';
-
-const INCHES_PER_FOOT = 12;
-
-/** "5′ 7″" */
-export function formatHeight(heightInches: number): string {
-  return `${Math.floor(heightInches / INCHES_PER_FOOT)}′ ${heightInches % INCHES_PER_FOOT}″`;
-}
 
 function describeSports(t: TFunction, { sports }: Person): string {
   return sports.length > 1

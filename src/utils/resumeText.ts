@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { formatRange, joinDetails } from '@contract/formatting';
 import {
   MEASUREMENT_SCALES,
   type Experience,
@@ -11,7 +12,6 @@ import {
   type TrainingInput,
 } from '@contract/resume';
 import { formatDate, formatTime } from './dates';
-import { formatRange, joinDetails } from './format';
 
 export interface ItemText {
   title: string;

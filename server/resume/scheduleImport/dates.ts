@@ -15,45 +15,55 @@ const SPANISH_MONTHS: Record<string, string> = {
 const SPREADSHEET_EPOCH = '1899-12-30';
 /** A spreadsheet's day number, for the years 2009 to 2064. */
 const SPREADSHEET_SERIAL = /^[45]\d{4}$/;
+/** Such as "April 10-11", whose last day would pass for a year. */
+const DAY_RANGE = /\w\.?[ /]\d\d? ?[-–&] ?\d\d?$/;
 
-const YEAR_FIRST_FORMATS = ['YYYY M D', 'YYYY MMM D', 'YYYYMMDD'];
+const YEAR_FIRST_FORMATS = ['YYYY MM DD', 'YYYY MMM DD', 'YYYYMMDD'];
 const DAY_FORMATS: Record<DateOrder, string[]> = {
-  month_first: ['M D', 'MMM D', 'D MMM'],
-  day_first: ['D M', 'MMM D', 'D MMM'],
+  month_first: ['MM DD', 'MMM DD', 'DD MMM'],
+  day_first: ['DD MM', 'MMM DD', 'DD MMM'],
 };
 
-/** Reduces "Sat., April 10th, 2027" to "apr 10 2027". */
+/** Reduces "April 3rd, 2027" to "apr 03 2027". */
 function normalizeDate(text: string): string {
-  const words =
-    text
-      .replace(WEEKDAY, '')
-      .toLowerCase()
-      .match(/\d+|\p{L}+/gu) ?? [];
+  const words = text.toLowerCase().match(/\d+|\p{L}+/gu) ?? [];
   return words
     .filter(word => !/^(st|nd|rd|th|of|de)$/.test(word))
-    .map(word => (/^\d/.test(word) ? word : word.slice(0, 3)))
+    .map(word => (/^\d/.test(word) ? word.padStart(2, '0') : word.slice(0, 3)))
     .map(word => SPANISH_MONTHS[word] ?? word)
     .join(' ');
 }
 
+/** Every format has a fixed width, so only those as long as `text` are tried. */
+function parseFormats(text: string, formats: string[]): Moment[] {
+  return formats
+    .filter(format => format.length === text.length)
+    .map(format => moment.utc(text, format, true))
+    .filter(date => date.isValid());
+}
+
 /** Returns every valid date that `text` can mean in `order`: one, or one for each of `years` if it has no year. */
 function listDates(text: string, order: DateOrder, years: number[]): Moment[] {
-  const normalizedText = normalizeDate(text);
+  const dateText = text.replace(WEEKDAY, '');
+  if (DAY_RANGE.test(dateText)) {
+    return [];
+  }
+  const normalizedText = normalizeDate(dateText);
   if (SPREADSHEET_SERIAL.test(normalizedText)) {
     return [moment.utc(SPREADSHEET_EPOCH).add(normalizedText, 'days')];
   }
   const longYearFormats = DAY_FORMATS[order].map(format => `${format} YYYY`);
   const shortYearFormats = DAY_FORMATS[order].map(format => `${format} YY`);
   return [
-    moment.utc(
-      normalizedText,
-      [...longYearFormats, ...shortYearFormats, ...YEAR_FIRST_FORMATS],
-      true,
+    ...parseFormats(normalizedText, [
+      ...longYearFormats,
+      ...shortYearFormats,
+      ...YEAR_FIRST_FORMATS,
+    ]),
+    ...years.flatMap(year =>
+      parseFormats(`${normalizedText} ${year}`, longYearFormats),
     ),
-    ...years.map(year =>
-      moment.utc(`${normalizedText} ${year}`, longYearFormats, true),
-    ),
-  ].filter(date => date.isValid());
+  ];
 }
 
 function listCandidateYears({ year, now }: ReadSettings): number[] {

@@ -1,6 +1,11 @@
 import type { ImportItem } from '@contract/scheduleImport';
+import { DAY_MS } from '@contract/time';
 import { describeGameStart, type GameColumns, type GameRow } from '../gameRows';
+import { isSameEntry } from './importKey';
 import type { CheckedEntry } from './readSchedule';
+
+/** Beyond this, an entry with a known UID is taken to be a game of another season. */
+const MAX_POSTPONEMENT_MS = 90 * DAY_MS;
 
 type ReadableEntry = CheckedEntry & { columns: GameColumns };
 
@@ -43,8 +48,14 @@ function isEarlierVersion(
   const isSameDayAndOpponent =
     game.dayEndAt.getTime() === columns.dayEndAt.getTime() &&
     game.opponent.toLowerCase() === columns.opponent.toLowerCase();
+  const isRescheduled =
+    isSameEntry(importKey, game.importKey) &&
+    Math.abs(game.startAt.getTime() - columns.startAt.getTime()) <=
+      MAX_POSTPONEMENT_MS;
   return (
-    game.importKey === importKey || (!game.hasTime && isSameDayAndOpponent)
+    game.importKey === importKey ||
+    isRescheduled ||
+    (!game.hasTime && isSameDayAndOpponent)
   );
 }
 
@@ -62,9 +73,11 @@ function compareWithStoredGame(
     homeAway: game.homeAway,
     placeName: entry.columns.placeName || game.placeName,
   };
+  // With an equal key the file has not changed, so any difference is the user's own edit.
   const isUnchanged =
-    getIdentity(columns) === getIdentity(game) &&
-    columns.placeName === game.placeName;
+    game.importKey === entry.importKey ||
+    (getIdentity(columns) === getIdentity(game) &&
+      columns.placeName === game.placeName);
   return isUnchanged
     ? toImportItem(entry, game, 'saved')
     : toImportItem(entry, columns, 'changed', game.id);

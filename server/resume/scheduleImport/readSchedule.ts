@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import * as v from 'valibot';
 
 import { gameInputSchema } from '@contract/resume';
@@ -8,8 +7,8 @@ import { toGameColumns, type GameColumns } from '../gameRows';
 import { readCsvSchedule } from './csvSchedule';
 import type { Parsed, Problem, ReadSettings, ScheduleEntry } from './entry';
 import { readIcsSchedule } from './icsSchedule';
+import { buildImportKey } from './importKey';
 
-const IMPORT_KEY_LENGTH = 16;
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 export interface CheckedEntry extends ScheduleEntry {
@@ -66,10 +65,7 @@ function checkEntry(entry: ScheduleEntry, homeTimeZone: string): CheckedEntry {
   return {
     ...entry,
     columns,
-    importKey: createHash('sha256')
-      .update(entry.identity)
-      .digest('base64url')
-      .slice(0, IMPORT_KEY_LENGTH),
+    importKey: buildImportKey(entry),
     // `missing_time` comes last, since it promises a draft that can be saved as it is.
     problem:
       problems.find(({ code }) => code !== 'missing_time') ?? problems[0],

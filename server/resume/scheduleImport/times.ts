@@ -16,11 +16,12 @@ const TIME_IN_DATE_CELL =
 const ISO_TIME_WITH_OFFSET =
   /^(\d\d:\d\d)(?::\d\d(?:\.\d+)?)? ?(Z|[+-]\d\d:?\d\d)$/;
 const ZONES_BY_LABEL: [string, RegExp][] = [
-  ['America/New_York', /^(e[sd]?t$|eastern)/i],
-  ['America/Chicago', /^(c[sd]?t$|central( standard| daylight)?( time|$))/i],
-  ['America/Denver', /^(m[sd]?t$|mountain)/i],
-  ['America/Los_Angeles', /^(p[sd]?t$|pacific)/i],
+  ['America/New_York', /^(e[sd]?t|eastern)$/i],
+  ['America/Chicago', /^(c[sd]?t|central)$/i],
+  ['America/Denver', /^(m[sd]?t|mountain)$/i],
+  ['America/Los_Angeles', /^(p[sd]?t|pacific)$/i],
 ];
+const ZONE_LABEL_SUFFIX = /( standard| daylight)? time( \(US & Canada\))?$/i;
 
 /** Games start at 7, 8 and 9 both in the morning and in the evening. */
 const FIRST_AMBIGUOUS_HOUR = 7;
@@ -115,8 +116,9 @@ export function parseTime(
 
 /** Returns the IANA zone for its own name, or for a US label such as "CT" or "Central Time". */
 export function findNamedTimeZone(text: string): string | undefined {
+  const label = text.replace(ZONE_LABEL_SUFFIX, '');
   return (
-    ZONES_BY_LABEL.find(([, pattern]) => pattern.test(text))?.[0] ??
+    ZONES_BY_LABEL.find(([, pattern]) => pattern.test(label))?.[0] ??
     moment.tz.zone(text)?.name
   );
 }

@@ -13,6 +13,7 @@ import {
   describeSchooling,
 } from '@/utils/profileText';
 import { showToast } from '@/utils/toast';
+import { buildMailUrl, buildPhoneUrl } from '@contract/formatting';
 import type { Profile } from '@contract/people';
 
 const ICON_SIZE = 16;
@@ -107,15 +108,6 @@ function ContactLink({
       </AppText>
     </Touchable>
   );
-}
-
-function buildMailUrl(email: string): string {
-  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
-}
-
-/** A comma makes the dialer pause before the extension. */
-function buildPhoneUrl(phone: string): string {
-  return `tel:${phone.replace(/[^\d+x]/gi, '').replace(/x/i, ',')}`;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,24 @@
+import { createHash } from 'node:crypto';
+
+import type { ScheduleEntry } from './entry';
+
+const HASH_LENGTH = 12;
+
+function hashText(text: string): string {
+  return createHash('sha256')
+    .update(text)
+    .digest('base64url')
+    .slice(0, HASH_LENGTH);
+}
+
+/** The first half identifies the entry, and the second half changes with its start or place. */
+export function buildImportKey({ identity, draft }: ScheduleEntry): string {
+  return hashText(identity) + hashText(`${draft.startAt} ${draft.placeName}`);
+}
+
+export function isSameEntry(
+  importKey: string,
+  otherKey: string | null,
+): boolean {
+  return importKey.slice(0, HASH_LENGTH) === otherKey?.slice(0, HASH_LENGTH);
+}

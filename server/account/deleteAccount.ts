@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { releaseUsers } from '../events/release';
 import { endGuardianship } from '../family/guardianships';
+import { removeOwnedJobs } from '../jobs/job';
 import { enqueueUserMediaDeletion } from '../media/deletion';
 import { deleteUserNotifications } from '../notifications/deleteNotifications';
 import { listAccountProfileIds } from './profiles';
@@ -42,6 +43,7 @@ async function deleteProfiles(
     .forUpdate()
     .execute();
   await deleteUserNotifications(transaction, userIds);
+  await removeOwnedJobs(transaction, userIds);
   await enqueueUserMediaDeletion(transaction, userIds);
   await transaction.deleteFrom('users').where('id', 'in', userIds).execute();
 }

@@ -28,7 +28,6 @@ const OWNER_COLUMNS: { [Table in keyof Tables]?: keyof Tables[Table] } = {
   notificationMails: 'userId',
   blocks: 'blockerId',
   circleGrants: 'minorId',
-  circleRemovals: 'minorId',
 };
 
 function buildOwnedRowQueries(db: Database, userIds: string[]): ExportQueries {
@@ -95,6 +94,14 @@ function buildSharedRowQueries(
     follows: selectFollows('followerId', 'followeeId').unionAll(
       selectFollows('followeeId', 'followerId'),
     ),
+    circleRemovals: db
+      .selectFrom('circleRemovals')
+      .innerJoin('users', 'users.id', 'circleRemovals.memberId')
+      .selectAll('circleRemovals')
+      .where('minorId', 'in', userIds)
+      .where(
+        isAvailableTo({ userId: sql.ref('circleRemovals.minorId') }, 'users'),
+      ),
     attendances: db
       .selectFrom('attendances')
       .innerJoin('events', 'events.id', 'attendances.eventId')

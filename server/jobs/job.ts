@@ -25,6 +25,8 @@ interface EnqueueOptions {
   jobKey?: string;
   /** Keeps the run time of the replaced job, which throttles instead of debouncing. */
   preserveRunAt?: boolean;
+  /** The profile whose deletion removes the job. Set it on a delayed job whose payload names one. */
+  ownerId?: string;
 }
 
 export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
@@ -43,7 +45,18 @@ export async function enqueueJob<Payload>(
     payload => ${JSON.stringify(payload)}::json,
     run_at => now() + make_interval(secs => ${(options.delayMs ?? 0) / 1000}),
     max_attempts => ${job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS},
+    flags => ${options.ownerId ? [options.ownerId] : null}::text[],
     job_key => ${options.jobKey ?? null},
     job_key_mode => ${options.preserveRunAt ? 'preserve_run_at' : 'replace'}
   )`.execute(db);
+}
+
+export async function removeOwnedJobs(
+  db: Database,
+  ownerIds: string[],
+): Promise<void> {
+  await sql`select 1 from graphile_worker.complete_jobs(array(
+    select id from graphile_worker.jobs where flags ?| ${ownerIds}::text[]))`.execute(
+    db,
+  );
 }

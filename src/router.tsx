@@ -1,5 +1,4 @@
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -11,6 +10,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import ActingProfileFrame from '@/components/family/ActingProfileFrame';
 import ProfileScope, { renderInProfileScope } from '@/components/ProfileScope';
 import SessionServices from '@/components/SessionServices';
+import SheetHost from '@/components/SheetHost';
 import { stackRoutes } from '@/routes';
 import AuthStack from '@/routes/AuthStack';
 import { linking } from '@/routes/linking';
@@ -36,9 +36,7 @@ function Router(): ReactElement {
       theme={THEME}
       documentTitle={DOCUMENT_TITLE}
       linking={ownProfileId ? linking : undefined}>
-      <BottomSheetModalProvider>
-        {ownProfileId ? <SignedInStack /> : <AuthStack />}
-      </BottomSheetModalProvider>
+      <SheetHost>{ownProfileId ? <SignedInStack /> : <AuthStack />}</SheetHost>
     </NavigationContainer>
   );
 }

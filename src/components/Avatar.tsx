@@ -24,7 +24,7 @@ function Avatar({
   const discStyle = {
     width: size,
     height: size,
-    backgroundColor: isOnHero ? colors.welcome : personalColor,
+    backgroundColor: isOnHero ? colors.tint : personalColor,
   };
   const initialsStyle = {
     fontSize: size * INITIALS_SIZE_RATIO,

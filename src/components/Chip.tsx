@@ -35,7 +35,12 @@ function Chip({
       aria-checked={isButton ? undefined : isSelected}
       onPress={() => onPress()}
       style={styles.target}>
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          isButton && styles.withChevron,
+          isSelected && styles.selected,
+        ]}>
         {leadingIcon && <Icon name={leadingIcon} size={15} color="deepGreen" />}
         <AppText variant="label" numberOfLines={1} style={styles.label}>
           {label}
@@ -65,6 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.white,
   },
+  withChevron: { gap: 2, paddingRight: spacing.sm },
   selected: { borderColor: colors.grass, backgroundColor: colors.tint },
   label: { flexShrink: 1 },
 });

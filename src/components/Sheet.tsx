@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '@/components/AppText';
 import IconButton from '@/components/IconButton';
 import { useKeyboardHeight } from '@/hooks/keyboard';
+import { registerOpenSheet } from '@/stores/sheets';
 import { colors, radii, spacing } from '@/style/theme';
 
 const TALL_SNAP_POINTS = ['100%'];
@@ -41,7 +42,7 @@ interface SheetProps extends SheetControlProps {
   children: ReactNode;
 }
 
-/** `children` mount only while open, under `BottomSheetModalProvider`, outside the page's contexts. */
+/** `children` mount only while open, under `SheetHost`, outside the page's contexts. */
 function Sheet({
   title,
   isOpen,
@@ -106,6 +107,8 @@ function SheetContent({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const paddingBottom = useKeyboardHeight() + insets.bottom + spacing.lg;
+
+  useEffect(registerOpenSheet, []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') {

@@ -76,7 +76,7 @@ function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 88, maxHeight: 220, textAlignVertical: 'top' },
+  multiline: { minHeight: 72, maxHeight: 220, textAlignVertical: 'top' },
 });
 
 export default memo(TextField);

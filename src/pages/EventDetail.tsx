@@ -12,6 +12,7 @@ import EventOverview from '@/components/events/detail/EventOverview';
 import HostCard from '@/components/events/detail/HostCard';
 import HostTools from '@/components/events/detail/HostTools';
 import SeriesDates from '@/components/events/detail/SeriesDates';
+import AnnouncementsSection from '@/components/hosting/AnnouncementsSection';
 import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
 import QueryPage from '@/components/QueryPage';
@@ -45,6 +46,7 @@ function EventDetail({
           <Page
             key={event.id}
             background={isFrozen(event.status) ? 'cancelled' : 'welcome'}>
+            <View style={styles.overscrollBackground} />
             <EventHeader event={event} />
             <OfflineBanner />
             <ScrollView
@@ -59,6 +61,7 @@ function EventDetail({
               <EventOverview event={event} />
               <View style={styles.body}>
                 <AttendanceNotices event={event} />
+                {!event.isHost && <AnnouncementsSection event={event} />}
                 <EventFacts event={event} />
                 {event.description !== '' && (
                   <AppText selectable>{event.description}</AppText>
@@ -69,6 +72,7 @@ function EventDetail({
                   event={event}
                   onSelectDate={eventId => navigation.setParams({ eventId })}
                 />
+                {event.isHost && <AnnouncementsSection event={event} />}
                 {event.isHost && <HostTools event={event} />}
               </View>
             </ScrollView>
@@ -83,6 +87,15 @@ function EventDetail({
 const styles = StyleSheet.create({
   // Extends behind the rounded corners of the action bar.
   scroll: { marginBottom: -radii.sheet },
+  // Shows below the content when iOS bounces past its end.
+  overscrollBackground: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: '35%',
+    backgroundColor: colors.white,
+  },
   content: { flexGrow: 1 },
   body: {
     flexGrow: 1,

@@ -2,7 +2,10 @@ import { t } from 'i18next';
 
 import { getBirthYear } from '@contract/age';
 import type { DistanceUnit } from '@contract/enums';
+import { formatRange, joinDetails } from '@contract/formatting';
 import { KM_PER_MILE } from '@contract/geo';
+
+export { formatRange, joinDetails };
 
 const MIN_WHOLE_DISTANCE = 10;
 
@@ -16,11 +19,6 @@ export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
 /** "25 km · 16 mi" */
 export function formatRadius(radiusKm: number): string {
   return `${radiusKm} km · ${Math.round(radiusKm / KM_PER_MILE)} mi`;
-}
-
-/** "14–16", or "14" when the bounds are equal. */
-export function formatRange(min: number, max: number): string {
-  return min === max ? String(min) : `${min}–${max}`;
 }
 
 /** "born 2011–2013" */
@@ -45,13 +43,6 @@ export function formatAges(ageMin: number, ageMax: number = ageMin): string {
     formatAgeRange(ageMin, ageMax),
     formatBirthYears(ageMin, ageMax),
   ]);
-}
-
-/** Joins the non-empty `details` with a middle dot. */
-export function joinDetails(
-  details: readonly (string | false | null | undefined)[],
-): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 /** The first letter or digit of the first two words that have one. */

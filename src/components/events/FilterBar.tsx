@@ -26,6 +26,7 @@ function FilterBar(): ReactElement {
   const filters = useEventFilters();
   const fields = useEventFilterFields();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const criteriaCount = countCriteria(filters);
 
   return (
     <View>
@@ -42,8 +43,12 @@ function FilterBar(): ReactElement {
       <ChipRow isScrollable>
         <IconButton
           icon="sliders-horizontal"
-          label={t('events.filters.title')}
-          badgeCount={countCriteria(filters)}
+          label={
+            criteriaCount > 0
+              ? t('events.filters.titleWithCount', { total: criteriaCount })
+              : t('events.filters.title')
+          }
+          badgeCount={criteriaCount}
           onPress={() => setIsSheetOpen(true)}
           style={styles.sheetButton}
         />

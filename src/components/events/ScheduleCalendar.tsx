@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { BallArt, DayRingArt } from '@/assets/svg';
 import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
+import IconButton from '@/components/IconButton';
 import MonthCalendar, { type DayMark } from '@/components/MonthCalendar';
 import { useCalendarMonth } from '@/hooks/events';
 import { useFamily } from '@/hooks/family';
@@ -27,6 +29,7 @@ function ScheduleCalendar({
   onSelectDate,
 }: ScheduleCalendarProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [visibleDate, setVisibleDate] = useState(getToday);
   const query = useCalendarMonth(visibleDate.slice(0, 'YYYY-MM'.length));
   useRefetchOnFocus(query);
@@ -62,29 +65,37 @@ function ScheduleCalendar({
         onChangeMonth={setVisibleDate}
         getMark={getMark}
       />
-      <View aria-hidden style={styles.legend}>
-        {hasFamily ? (
-          [...family.children, family.accountHolder].map(member => (
-            <LegendItem key={member.id} label={member.displayName}>
-              <ColorDot color={member.color} />
+      <View style={styles.footer}>
+        <View aria-hidden style={styles.legend}>
+          {hasFamily ? (
+            [...family.children, family.accountHolder].map(member => (
+              <LegendItem key={member.id} label={member.displayName}>
+                <ColorDot color={member.color} />
+              </LegendItem>
+            ))
+          ) : (
+            <LegendItem label={t('events.schedule.attending')}>
+              <BallArt width={15} height={15} />
             </LegendItem>
-          ))
-        ) : (
-          <LegendItem label={t('events.schedule.attending')}>
-            <BallArt width={15} height={15} />
+          )}
+          <LegendItem label={t('events.schedule.hosting')}>
+            <DayRingArt width={20} height={17} color={colors.deepGreen} />
           </LegendItem>
-        )}
-        <LegendItem label={t('events.schedule.hosting')}>
-          <DayRingArt width={20} height={17} color={colors.deepGreen} />
-        </LegendItem>
-        <LegendItem label={t('common.today')}>
-          <View style={styles.todaySwatch} />
-        </LegendItem>
-        {days.some(day => day.hasClash) && (
-          <LegendItem label={t('events.schedule.clash')}>
-            <Icon name="triangle-alert" size={14} color="red" />
+          <LegendItem label={t('common.today')}>
+            <View style={styles.todaySwatch} />
           </LegendItem>
-        )}
+          {days.some(day => day.hasClash) && (
+            <LegendItem label={t('events.schedule.clash')}>
+              <Icon name="triangle-alert" size={14} color="red" />
+            </LegendItem>
+          )}
+        </View>
+        <IconButton
+          icon="calendar-sync"
+          color="deepGreen"
+          label={t('events.schedule.subscribe')}
+          onPress={() => navigation.navigate('CalendarFeed')}
+        />
       </View>
     </View>
   );
@@ -181,16 +192,21 @@ const styles = StyleSheet.create({
   },
   ring: { position: 'absolute', top: -3 },
   clashIcon: { position: 'absolute', top: -2, right: 0 },
-  legend: {
+  footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.lg,
-    rowGap: spacing.xs,
-    marginHorizontal: spacing.md,
-    paddingVertical: 10,
+    alignItems: 'center',
+    marginHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
+  },
+  legend: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.sm,
   },
   legendItem: {
     maxWidth: '100%',

@@ -6,6 +6,7 @@ import ActionBar from '@/components/ActionBar';
 import Button from '@/components/Button';
 import AttendanceButtons from '@/components/events/detail/AttendanceButtons';
 import FieldRow from '@/components/FieldRow';
+import ShareEventButton from '@/components/sharing/ShareEventButton';
 import { useAddToCalendar } from '@/hooks/events';
 import { isFrozen, isSeekingPlayer } from '@contract/eventRules';
 import type { EventDetail } from '@contract/events';
@@ -38,6 +39,9 @@ function HostActions({ event }: { event: EventDetail }): ReactElement {
             label={t('common.edit')}
             onPress={() => navigation.navigate('EventForm', params)}
           />
+          {event.shareUrl !== null && (
+            <ShareEventButton title={event.title} url={event.shareUrl} />
+          )}
         </FieldRow>
       )}
       <FieldRow>
@@ -92,6 +96,9 @@ function GuestActions({ event }: { event: EventDetail }): ReactElement {
           isLoading={addToCalendar.isPending}
           onPress={addToCalendar.mutate}
         />
+        {event.shareUrl !== null && (
+          <ShareEventButton title={event.title} url={event.shareUrl} />
+        )}
       </FieldRow>
       <AttendanceButtons event={event} />
     </>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import BackButton from '@/components/BackButton';
 import Icon from '@/components/Icon';
+import ReportButton from '@/components/safety/ReportButton';
 import { colors, radii, sizes, spacing } from '@/style/theme';
 import { joinDetails } from '@/utils/format';
 import { EVENT_TYPE_ICONS } from '@/utils/options';
@@ -34,6 +35,11 @@ function EventHeader({ event }: { event: SportEvent }): ReactElement {
           ])}
         </AppText>
       </View>
+      {!event.isHost && (
+        <View style={styles.report}>
+          <ReportButton targetKind="event" targetId={event.id} />
+        </View>
+      )}
     </View>
   );
 }
@@ -45,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.gutter,
   },
+  report: { marginRight: -spacing.sm },
   pill: {
     marginLeft: 'auto',
     flexShrink: 1,

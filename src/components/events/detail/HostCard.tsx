@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Avatar from '@/components/Avatar';
 import Card from '@/components/Card';
+import MessageButton from '@/components/chat/MessageButton';
 import Icon from '@/components/Icon';
 import Touchable from '@/components/Touchable';
 import { spacing } from '@/style/theme';
@@ -35,6 +36,13 @@ function HostCard({ event }: { event: SportEvent }): ReactElement {
         </View>
         <Icon name="chevron-right" size={18} color="muted" />
       </Touchable>
+      {!event.isHost && (
+        <MessageButton
+          variant="icon"
+          userId={host.id}
+          name={host.displayName}
+        />
+      )}
     </Card>
   );
 }

@@ -18,7 +18,7 @@ import { getEventTypeOptions, getSportOptions } from '@/utils/options';
 import { clearFieldsOutsideSport } from '@/utils/sportFields';
 import type { EventType, Sport } from '@contract/enums';
 import { EVENT_LIMITS } from '@contract/eventRequests';
-import { getEventTypesForRole } from '@contract/eventRules';
+import { getEventTypesForRole, hasPosition } from '@contract/eventRules';
 import type { OwnUser } from '@contract/users';
 
 interface EventFieldsProps {
@@ -63,6 +63,18 @@ function EventFields({
     [setValues],
   );
 
+  // Keeps the position of a sub or roster post on the first screen.
+  const isDescriptionLast = hasPosition(values.type);
+  const descriptionField = (
+    <TextField
+      label={t('events.fields.description')}
+      placeholder={t('common.optional')}
+      characterLimit={EVENT_LIMITS.descriptionLength}
+      multiline
+      {...form.getTextProps('description')}
+    />
+  );
+
   return (
     <>
       {!(isEditing && isAvailability) && (
@@ -89,15 +101,10 @@ function EventFields({
         enterKeyHint="done"
         {...form.getTextProps('title')}
       />
-      <TextField
-        label={t('events.fields.description')}
-        placeholder={t('common.optional')}
-        characterLimit={EVENT_LIMITS.descriptionLength}
-        multiline
-        {...form.getTextProps('description')}
-      />
+      {!isDescriptionLast && descriptionField}
       <TimeAndPlaceFields form={form} />
       <AudienceFields form={form} />
+      {isDescriptionLast && descriptionField}
       <MoreOptions form={form} canRepeat={!isEditing} />
     </>
   );

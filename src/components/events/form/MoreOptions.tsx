@@ -70,7 +70,6 @@ function MoreOptions({ form, canRepeat }: MoreOptionsProps): ReactElement {
   return (
     <>
       <Touchable
-        aria-label={t('events.form.moreOptions')}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}>

@@ -1,7 +1,6 @@
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import AppText from '@/components/AppText';
 import DateTimeField from '@/components/DateTimeField';
 import FieldRow from '@/components/FieldRow';
 import PlaceField from '@/components/places/PlaceField';
@@ -47,12 +46,12 @@ function TimeAndPlaceFields({ form }: TimeAndPlaceFieldsProps): ReactElement {
         purpose={isAvailability ? 'town' : 'event'}
         {...form.getFieldProps('place')}
         error={errors.placeName ?? errors.address ?? errors.lat ?? errors.lng}
+        hint={
+          isAvailability
+            ? t('events.form.townHint')
+            : t('events.form.venueTimeHint')
+        }
       />
-      <AppText variant="caption" color="muted">
-        {isAvailability
-          ? t('events.form.townHint')
-          : t('events.form.venueTimeHint')}
-      </AppText>
     </>
   );
 }

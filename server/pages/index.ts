@@ -1,4 +1,9 @@
 import type { Domain } from '../domain';
 import { assetRoute } from './assetRoute';
+import { deleteAccountRoutes } from './deleteAccount/routes';
+import { policyRoutes } from './policyRoutes';
 
-export const pagesDomain: Domain = { routes: [assetRoute], jobs: [] };
+export const pagesDomain: Domain = {
+  routes: [assetRoute, ...policyRoutes, ...deleteAccountRoutes],
+  jobs: [],
+};

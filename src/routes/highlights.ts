@@ -10,7 +10,7 @@ export const highlightRoutes: RouteGroup = {
   },
   HighlightPlayer: {
     component: HighlightPlayer,
-    path: 'users/:ownerId/highlights/:highlightId',
+    path: 'people/:ownerId/highlights/:highlightId',
     // The full-screen back swipe of iOS would take drags from the scrubber.
     options: { fullScreenGestureEnabled: false },
   },

@@ -17,7 +17,7 @@ import {
 } from './support/highlights';
 
 function getPlayerPath(ownerId: string, highlightId: string) {
-  return `/users/${ownerId}/highlights/${highlightId}`;
+  return `/people/${ownerId}/highlights/${highlightId}`;
 }
 
 test('a broken upload creates nothing until Retry succeeds', async ({

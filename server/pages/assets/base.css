@@ -26,14 +26,13 @@
   --grass: #7bc158;
   --deep-green: #2f6b1c;
   --welcome: #d5e2ab;
-  --tint: #e6f3dd;
   --ink: #1c2419;
   --muted: #5f665c;
   --card: #f5f5f5;
   --divider: #e6e6e6;
   --rule: #c8c8c8;
   --note: #feff9c;
-  --paper: #fef9f4;
+  --urgent: #fdf0ec;
   --red: #c62f28;
   --shadow: 0 2px 8px rgb(28 36 25 / 18%);
 }
@@ -172,6 +171,14 @@ input[aria-invalid='true'] {
   border: 2px solid var(--red);
 }
 
+.warning {
+  margin-top: 16px;
+  padding: 12px 16px;
+  border-radius: 8px;
+  background: var(--urgent);
+  font-weight: 500;
+}
+
 .error {
   color: var(--red);
   font-size: 0.875rem;
@@ -206,6 +213,11 @@ input[aria-invalid='true'] {
 .button.destructive {
   color: #fff;
   background: var(--red);
+}
+
+.button.standalone {
+  max-width: 26rem;
+  margin-top: 16px;
 }
 
 form .button {

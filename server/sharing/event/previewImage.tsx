@@ -48,13 +48,17 @@ const TEXT_BOXES = [
 ] as const;
 type TextBox = (typeof TEXT_BOXES)[number];
 
+/** Pango has the escapes of HTML. libvips rejects text with no glyph, so a transparent period follows it. */
+function buildPangoMarkup(text: string, color: string): string {
+  const line = text.replace(/[\s\p{Cc}]+/gu, ' ');
+  const markup = renderToStaticMarkup(<span color={color}>{line}</span>);
+  return `${markup}<span alpha="1">.</span>`;
+}
+
 /** Shrinks text that overflows `box`, and centers it vertically. */
 async function renderText(text: string, box: TextBox): Promise<OverlayOptions> {
   const options = {
-    // Pango markup has the same escapes as HTML.
-    text: renderToStaticMarkup(
-      <span color={box.color}>{text.replace(/[\s\p{Cc}]+/gu, ' ')}</span>,
-    ),
+    text: buildPangoMarkup(text, box.color),
     font: `Kanit ${box.weight} ${box.fontSize}`,
     fontfile: getAssetPath(`Kanit-${box.weight}.ttf`),
     width: TEXT_WIDTH,

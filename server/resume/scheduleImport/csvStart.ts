@@ -75,17 +75,17 @@ export function parseStarts(rows: CsvRow[], settings: ReadSettings): Start[] {
       zoneText,
       problem: timeProblem,
     } = parseTime(timeText, isTwentyFourHourFile);
-    const problem = dateProblem ?? timeProblem;
-    if (problem) {
-      return { startAt: date, problem };
+    if (!date || !time) {
+      return { startAt: date, problem: dateProblem ?? timeProblem };
     }
     const local = `${date}T${time}`;
-    return utcOffset
+    const start: Start = utcOffset
       ? { startAt: local + utcOffset }
       : applyTimeZone(
           local,
           zoneText || rows[index].cells.timeZone,
           settings.homeTimeZone,
         );
+    return { problem: timeProblem, ...start };
   });
 }

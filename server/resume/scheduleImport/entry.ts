@@ -6,6 +6,9 @@ import type {
 } from '@contract/scheduleImport';
 import { ApiError } from '../../http/errors';
 
+/** Above the limit of every field, so that a cut text is still reported as too long. */
+const MAX_TEXT_LENGTH = 500;
+
 export interface ReadSettings extends ImportOptions {
   homeTimeZone: string;
   now: Date;
@@ -35,7 +38,8 @@ export function cleanText(text: string): string {
     .normalize()
     .replace(/[\u200b\u200e\u200f]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+    .trim()
+    .slice(0, MAX_TEXT_LENGTH);
 }
 
 export function assertEntryCount(entryCount: number): void {

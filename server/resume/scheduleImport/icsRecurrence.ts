@@ -3,6 +3,7 @@ import ICAL from 'ical.js';
 import { assertEntryCount, type Problem } from './entry';
 
 const MAX_INTERVAL = 52;
+const MAX_SERIES_YEARS = 5;
 
 /**
  * ical.js searches without end for an occurrence of a rule that has none, such
@@ -56,6 +57,9 @@ export function listOccurrences(
   });
   const starts: ICAL.Time[] = [];
   for (let start = expansion.next(); start; start = expansion.next()) {
+    if (start.year > firstStart.year + MAX_SERIES_YEARS) {
+      throw new RangeError(`Series spans more than ${MAX_SERIES_YEARS} years`);
+    }
     starts.push(start);
     assertEntryCount(starts.length);
   }

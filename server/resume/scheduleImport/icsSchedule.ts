@@ -29,9 +29,20 @@ type Occurrence = Parsed<{
   recurrenceId?: string;
 }>;
 
+/** Trailing spaces stay only before a folded line, where they belong to the value. */
+function trimLines(text: string): string {
+  return text
+    .trim()
+    .split(/\r\n?|\n/)
+    .map((line, index, lines) =>
+      /^[ \t]+\S/.test(lines[index + 1] ?? '') ? line : line.trimEnd(),
+    )
+    .join('\r\n');
+}
+
 function parseCalendars(text: string): ICAL.Component[] {
   try {
-    const parsed = ICAL.parse(text.trim());
+    const parsed = ICAL.parse(trimLines(text));
     const calendars = typeof parsed[0] === 'string' ? [parsed] : parsed;
     return calendars.map((calendar: unknown[]) => new ICAL.Component(calendar));
   } catch {

@@ -5,6 +5,8 @@ import type { Problem } from './entry';
 import { findNamedTimeZone } from './times';
 
 const TIME_PROPERTIES = ['dtstart', 'recurrence-id', 'exdate', 'rdate'];
+const MAX_ZONE_RULES = 12;
+const MAX_ZONE_YEAR = 2099;
 
 /** An ical.js zone with the server's own rules. Exports often omit their VTIMEZONE or carry a stale one. */
 class NamedTimeZone extends ICAL.Timezone {
@@ -18,6 +20,35 @@ class NamedTimeZone extends ICAL.Timezone {
       60
     );
   }
+}
+
+function isYearlyClockChange({ freq, parts }: ICAL.Recur): boolean {
+  return (
+    freq === 'YEARLY' &&
+    Object.keys(parts).length === 2 &&
+    parts.BYMONTH?.length === 1 &&
+    /^(-1|[1-4])[A-Z]{2}$/.test(String(parts.BYDAY))
+  );
+}
+
+/** ical.js expands every rule of a VTIMEZONE up to the year in question, with no bound on the work. */
+function hasSupportedZoneRules(calendar: ICAL.Component): boolean {
+  const rules = calendar
+    .getAllSubcomponents('vtimezone')
+    .flatMap(zone => zone.getAllSubcomponents())
+    .flatMap(observance => observance.getAllProperties('rrule'));
+  return (
+    rules.length <= MAX_ZONE_RULES &&
+    rules.every(rule => isYearlyClockChange(rule.getFirstValue() as ICAL.Recur))
+  );
+}
+
+function hasUsableZone(time: ICAL.Time, calendar: ICAL.Component): boolean {
+  return (
+    time.zone !== ICAL.Timezone.localTimezone &&
+    time.year <= MAX_ZONE_YEAR &&
+    hasSupportedZoneRules(calendar)
+  );
 }
 
 /**
@@ -44,7 +75,7 @@ export function assignTimeZones(
     for (const time of localTimes) {
       if (timeZone) {
         time.zone = new NamedTimeZone(timeZone);
-      } else if (time.zone === ICAL.Timezone.localTimezone) {
+      } else if (!hasUsableZone(time, event.parent)) {
         return { code: 'unknown_time_zone', value: tzid };
       }
     }

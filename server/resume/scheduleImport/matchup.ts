@@ -11,8 +11,11 @@ export type Matchup = Parsed<{
 const VERSUS = /(?:^|\s)(?:vs\.\s?|(?:vs|v\.?|versus)\s)/i;
 const AT = /\s?@\s?|(?:^|\s)at\s/i;
 const SIDE_SUFFIX = /\s?[([](home|away|neutral|h|a|n)[)\]]$/i;
-const NON_GAME =
-  /\b(practices?|pr[aá]ctica|workouts?|meeting|party|pictures?|tryouts?|fundraiser|banquet|lessons?|bye|no games?)\b/i;
+const NON_GAME_WORD =
+  /\b(practices?|pr[aá]ctica|workouts?|meeting|tryouts?|fundraiser|banquet|no games?)\b/i;
+/** These also occur in team names, such as "Party Animals". */
+const NON_GAME_LAST_WORD =
+  /\b(party|dinner|pictures?|photos?|lessons?|camp|clinic|cages?|tournament|bye)( day| week)?$/i;
 const CANCELLED = /\b(cancell?ed|cancelado|postponed|ppd|rain(ed)? ?out)\b/i;
 
 const HOME_AWAY_SPELLINGS: [HomeAway, RegExp][] = [
@@ -31,7 +34,7 @@ export function isCancelled(text: string): boolean {
 }
 
 export function isNonGame(text: string): boolean {
-  return NON_GAME.test(text);
+  return NON_GAME_WORD.test(text) || NON_GAME_LAST_WORD.test(text);
 }
 
 export function parseHomeAway(text: string): HomeAway | undefined {

@@ -9,6 +9,11 @@ import type { Parsed, Problem, ReadSettings, ScheduleEntry } from './entry';
 import { readIcsSchedule } from './icsSchedule';
 import { buildImportKey } from './importKey';
 
+/** These promise a draft that can be saved as it is, so any other problem takes precedence. */
+const COMPLETE_DRAFT_CODES: Problem['code'][] = [
+  'missing_time',
+  'ambiguous_time',
+];
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 export interface CheckedEntry extends ScheduleEntry {
@@ -66,9 +71,9 @@ function checkEntry(entry: ScheduleEntry, homeTimeZone: string): CheckedEntry {
     ...entry,
     columns,
     importKey: buildImportKey(entry),
-    // `missing_time` comes last, since it promises a draft that can be saved as it is.
     problem:
-      problems.find(({ code }) => code !== 'missing_time') ?? problems[0],
+      problems.find(({ code }) => !COMPLETE_DRAFT_CODES.includes(code)) ??
+      problems[0],
   };
 }
 

@@ -105,13 +105,24 @@ export function parseTime(
   const hour = resolveHour(match, isTwentyFourHourFile);
   const minute = Number(match[2] ?? 0);
   const zoneText = match[7].replace(/[()]/g, '').trim();
-  if (hour === undefined) {
-    return { time: '', problem: { code: 'ambiguous_time', value: text } };
-  }
-  if (hour > 23 || minute > 59 || (zoneText && !findNamedTimeZone(zoneText))) {
+  // An ambiguous time is drafted as the evening one, for the user to confirm.
+  const clock = moment.utc({
+    hour: hour ?? applyMeridiem(Number(match[1]), 'p'),
+    minute,
+  });
+  if (
+    !clock.isValid() ||
+    hour === 24 ||
+    (zoneText && !findNamedTimeZone(zoneText))
+  ) {
     return unreadableTime;
   }
-  return { time: moment.utc({ hour, minute }).format('HH:mm'), zoneText };
+  return {
+    time: clock.format('HH:mm'),
+    zoneText,
+    problem:
+      hour === undefined ? { code: 'ambiguous_time', value: text } : undefined,
+  };
 }
 
 /** Returns the IANA zone for its own name, or for a US label such as "CT" or "Central Time". */

@@ -3,12 +3,13 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useQueryClient } from '@tanstack/react-query';
 
+import Hero from '@/components/Hero';
 import HighlightsSection from '@/components/highlights/HighlightsSection';
 import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
 import FactsCard from '@/components/people/FactsCard';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
-import { personalColors, spacing } from '@/style/theme';
+import { spacing } from '@/style/theme';
 import { SECTION_ORDER_BY_ROLE, type Resume } from '@contract/resume';
 import ResumeSection from './ResumeSection';
 
@@ -33,11 +34,6 @@ function ResumeView({
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(useTabBarInset(), insets.bottom) + spacing.lg;
   const [isRefreshing, setIsRefreshing] = useState(false);
-  // Keeps the light status bar readable once the hero has scrolled away.
-  const statusBarStyle = {
-    height: insets.top,
-    backgroundColor: personalColors[profile.color],
-  };
 
   const refreshResume = async () => {
     setIsRefreshing(true);
@@ -74,7 +70,12 @@ function ResumeView({
           )}
         </View>
       </ScrollView>
-      <View style={[styles.statusBar, statusBarStyle]} />
+      {/* Keeps the light status bar readable once the hero has scrolled away. */}
+      <Hero
+        color={profile.color}
+        style={[styles.statusBar, { paddingTop: insets.top }]}>
+        {null}
+      </Hero>
     </Page>
   );
 }
@@ -82,7 +83,13 @@ function ResumeView({
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   banner: { marginHorizontal: 0, marginVertical: 0 },
-  statusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
+  statusBar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingBottom: 0,
+  },
 });
 
 export default ResumeView;

@@ -15,18 +15,20 @@ import {
 } from '@contract/scheduleImport';
 
 const MIN_ANSWER_WIDTH = 70;
+const TIME_PROBLEM_CODES = ['missing_time', 'ambiguous_time'] as const;
 
 interface ImportQuestionProps {
   problems: ImportProblem[];
   onAnswer: (options: ImportOptions) => void;
-  onAcceptMissingTimes: () => void;
+  /** Accepts the draft of every row with this problem. */
+  onAcceptDrafts: (code: ImportProblemCode) => void;
 }
 
 /** Asks the one question whose answer corrects many rows at once, if there is one. */
 function ImportQuestion({
   problems,
   onAnswer,
-  onAcceptMissingTimes,
+  onAcceptDrafts,
 }: ImportQuestionProps): ReactElement | null {
   const { t } = useTranslation();
   const countProblems = (code: ImportProblemCode) =>
@@ -59,22 +61,23 @@ function ImportQuestion({
       />
     );
   }
-  const count = countProblems('missing_time');
-  if (count > 0) {
-    const answers = [
-      {
-        label: t('resume.import.acceptMissingTimes'),
-        onPress: onAcceptMissingTimes,
-      },
-    ];
-    return (
-      <QuestionCard
-        question={t('resume.import.missingTimes', { count })}
-        answers={answers}
-      />
-    );
+  const code = TIME_PROBLEM_CODES.find(timeCode => countProblems(timeCode) > 0);
+  if (!code) {
+    return null;
   }
-  return null;
+  return (
+    <QuestionCard
+      question={t(`resume.import.timeQuestion.${code}`, {
+        count: countProblems(code),
+      })}
+      answers={[
+        {
+          label: t(`resume.import.timeAnswer.${code}`),
+          onPress: () => onAcceptDrafts(code),
+        },
+      ]}
+    />
+  );
 }
 
 interface QuestionCardProps {

@@ -13,7 +13,10 @@ import { spacing } from '@/style/theme';
 import { correctRow, isSkipped, type ImportRow } from '@/utils/importRows';
 import { showToast } from '@/utils/toast';
 import { joinDetails } from '@contract/formatting';
-import type { ImportOptions } from '@contract/scheduleImport';
+import type {
+  ImportOptions,
+  ImportProblemCode,
+} from '@contract/scheduleImport';
 import CorrectionForm from './CorrectionForm';
 import ImportQuestion from './ImportQuestion';
 import ImportRowView from './ImportRowView';
@@ -59,10 +62,10 @@ function ImportReview({
     setEditedRow(null);
   };
 
-  const onAcceptMissingTimes = () =>
+  const onAcceptDrafts = (code: ImportProblemCode) =>
     onChangeRows(currentRows =>
       currentRows.map(row =>
-        row.problem?.code === 'missing_time' ? correctRow(row) : row,
+        row.problem?.code === code ? correctRow(row) : row,
       ),
     );
 
@@ -112,7 +115,7 @@ function ImportReview({
       <ImportQuestion
         problems={problems}
         onAnswer={onAnswer}
-        onAcceptMissingTimes={onAcceptMissingTimes}
+        onAcceptDrafts={onAcceptDrafts}
       />
     </>
   );

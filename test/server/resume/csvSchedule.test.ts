@@ -34,6 +34,7 @@ test('the way a file is saved does not change its games', () => {
       'The "A" Team',
       '=1+1',
       'UT at Tyler',
+      'Party Animals',
     ),
     placeName: fc.constantFrom(
       '',

@@ -27,6 +27,15 @@ test('reads the opponent, side and escaped place', () => {
   ]);
 });
 
+test('ignores trailing spaces, except before a folded line', () => {
+  const calendar = buildCalendar([
+    ['SUMMARY:Thunder vs. Allen', ' Storm', MARCH_START],
+  ]);
+  expect(readGames(calendar.replaceAll('\r\n', ' \n'))).toMatchObject([
+    { start: '2027-03-09T18:00', opponent: 'Allen Storm' },
+  ]);
+});
+
 describe('time zones', () => {
   test.each([
     'DTSTART:20270410T210000Z',
@@ -40,22 +49,26 @@ describe('time zones', () => {
     ]);
   });
 
+  function readInCustomZone(daylightRule: string) {
+    const timeZone = `BEGIN:VTIMEZONE TZID:Custom
+      BEGIN:STANDARD DTSTART:16011104T020000 TZOFFSETFROM:-0700 TZOFFSETTO:-0800
+      RRULE:FREQ=YEARLY;BYDAY=1SU;BYMONTH=11 END:STANDARD
+      BEGIN:DAYLIGHT DTSTART:16010311T020000 TZOFFSETFROM:-0800 TZOFFSETTO:-0700
+      RRULE:${daylightRule} END:DAYLIGHT END:VTIMEZONE`;
+    const events = [[...GAME, 'DTSTART;TZID=Custom:20270410T140000']];
+    return readGames(buildCalendar(events, timeZone.split(/\s+/)))[0];
+  }
+
   test('uses the definition in the file for a zone with a custom name', () => {
-    const timeZone = [
-      'BEGIN:VTIMEZONE',
-      'TZID:Custom',
-      'BEGIN:STANDARD',
-      'DTSTART:19700101T000000',
-      'TZOFFSETFROM:-0700',
-      'TZOFFSETTO:-0700',
-      'END:STANDARD',
-      'END:VTIMEZONE',
-    ];
-    const calendar = buildCalendar(
-      [[...GAME, 'DTSTART;TZID=Custom:20270410T140000']],
-      timeZone,
+    expect(readInCustomZone('FREQ=YEARLY;BYDAY=2SU;BYMONTH=3').start).toBe(
+      '2027-04-10T16:00',
     );
-    expect(readGames(calendar)[0].start).toBe('2027-04-10T16:00');
+  });
+
+  test('reports a custom zone whose rule never occurs', () => {
+    expect(readInCustomZone('FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30').problem).toBe(
+      'unknown_time_zone',
+    );
   });
 
   test('shows a game with coordinates in the time of that place', () => {

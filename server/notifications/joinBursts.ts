@@ -91,6 +91,7 @@ export async function deferToBurstSummary(
       delayMs: SUMMARY_INTERVAL_MS,
       jobKey: `burst:${kind}:${targetId}`,
       preserveRunAt: true,
+      ownerId: userId,
     },
   );
   return true;

@@ -78,7 +78,11 @@ export async function scheduleMail(
       context.db,
       mailNotificationsJob,
       { keys: group.map(getKey) },
-      { delayMs: MAIL_DELAY_MS, jobKey: `mail_notification:${group[0].id}` },
+      {
+        delayMs: MAIL_DELAY_MS,
+        ownerId: group[0].readerId,
+        jobKey: `mail_notification:${group[0].id}`,
+      },
     );
   }
 }

@@ -63,11 +63,14 @@ async function findRegions(
   return rows;
 }
 
-/** The US and Canada get a bonus, which is larger when there is no `origin`. */
+/** The US, Canada and the largest cities get a bonus, and distance from `origin` costs points. */
 function buildNearnessScore(origin: Point | undefined): RawBuilder<number> {
-  const countryScore = sql`case left(region_code, 2) when 'US' then 1.5 when 'CA' then 1 else 0 end::float8`;
+  const countryScore = sql`case
+    when starts_with(region_code, 'US') then 1.5
+    when starts_with(region_code, 'CA') or population >= 1000000 then 1
+    else 0 end::float8`;
   return origin
-    ? sql`${countryScore} / 3 - 1.5 * log(${buildRowDistanceKm('town', origin)} + 30)`
+    ? sql`${countryScore} - 1.5 * log(${buildRowDistanceKm('town', origin)} + 30)`
     : sql`${countryScore}`;
 }
 

@@ -44,9 +44,9 @@ function NotificationRow({
     !read && t('notifications.unread'),
     childLabel,
     title,
+    elapsedTime,
     body,
     detail,
-    elapsedTime,
   ]
     .filter(Boolean)
     .join(', ');

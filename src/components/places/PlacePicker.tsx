@@ -72,7 +72,10 @@ function PlacePicker({
       isTall
       title={isAddingVenue ? t('places.venue.add') : title}
       isOpen={isOpen}
-      onOpened={() => searchInputRef.current?.focus()}
+      // The sheet reports its final position one frame before drawing it.
+      onOpened={() =>
+        requestAnimationFrame(() => searchInputRef.current?.focus())
+      }
       onClose={onClose}>
       {isAddingVenue ? (
         <VenueForm form={form} onCancel={onCancelForm} />

@@ -41,9 +41,7 @@ function VenueForm({ form, onCancel }: VenueFormProps): ReactElement {
         label={t('places.venue.address')}
         autoCapitalize="words"
       />
-      <FieldFrame
-        label={t('places.venue.point')}
-        error={form.errors.lat && t('places.venue.pointRequired')}>
+      <FieldFrame label={t('places.venue.point')}>
         {point ? (
           <ListRow
             variant="tint"
@@ -60,6 +58,7 @@ function VenueForm({ form, onCancel }: VenueFormProps): ReactElement {
         ) : (
           <PlaceSearch
             purpose="venue"
+            error={form.errors.lat && t('places.venue.pointRequired')}
             onSelect={place => form.setValue('point', place)}
           />
         )}

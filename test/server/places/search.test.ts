@@ -47,6 +47,7 @@ describe('search', () => {
     ['4525 Hedgcoxe Rd, Plano, TX 75024', 'Plano, TX'],
     ['4525 Hedgcoxe Rd, Plano, TX, USA', 'Plano, TX'],
     ['Montreal', 'Montréal, QC'],
+    ['Paris', 'Paris, Île-de-France, France'],
     ['london ontario', 'London, ON'],
     ['Surrey BC', 'Surrey, BC'],
     ['san juan pr', 'San Juan, PR'],

@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 
 import type { Context } from '../context';
-import { defineJob } from '../jobs/job';
+import { defineJob, enqueueJob } from '../jobs/job';
 import {
-  enqueueMediaDeletion,
+  deleteMediaFilesJob,
   enqueueMediaDirectoryDeletion,
 } from '../media/deletion';
 import { encodeVideo, probeVideo } from '../media/ffmpeg';
@@ -68,10 +68,11 @@ export const encodeHighlightJob = defineJob<{ highlightId: string }>({
         await enqueueMediaDirectoryDeletion(transaction, [directoryKey]);
       } else {
         // Links to the original stay valid until they expire.
-        await enqueueMediaDeletion(
+        await enqueueJob(
           transaction,
-          [originalKey],
-          MAX_MEDIA_URL_LIFETIME_MS,
+          deleteMediaFilesJob,
+          { keys: [originalKey] },
+          { delayMs: MAX_MEDIA_URL_LIFETIME_MS, ownerId },
         );
       }
     });

@@ -26,9 +26,8 @@ export const deleteMediaDirectoriesJob = defineJob<{
 export async function enqueueMediaDeletion(
   db: Database,
   keys: string[],
-  delayMs: number = 0,
 ): Promise<void> {
-  await enqueueJob(db, deleteMediaFilesJob, { keys }, { delayMs });
+  await enqueueJob(db, deleteMediaFilesJob, { keys });
 }
 
 export async function enqueueMediaDirectoryDeletion(

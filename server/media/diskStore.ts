@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-import type { ByteRange, MediaStore } from './store';
+import { FILE_CHUNK_BYTES, type ByteRange, type MediaStore } from './store';
 
 /** No segment starts with a dot, so a key cannot leave the root directory. */
 const KEY_PATTERN = /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/;
@@ -18,13 +18,19 @@ export class DiskMediaStore implements MediaStore {
     // `source` can fail before the pipeline attaches, which then rejects with that error.
     source.once('error', () => {});
     await this.writeAtomically(key, partialPath =>
-      pipeline(source, createWriteStream(partialPath, { flush: true })),
+      pipeline(
+        source,
+        createWriteStream(partialPath, {
+          flush: true,
+          highWaterMark: FILE_CHUNK_BYTES,
+        }),
+      ),
     );
   }
 
   async readFile(key: string, range?: ByteRange): Promise<Readable> {
     const file = await open(this.getPath(key));
-    return file.createReadStream(range);
+    return file.createReadStream({ ...range, highWaterMark: FILE_CHUNK_BYTES });
   }
 
   async getFileSize(key: string): Promise<number | null> {

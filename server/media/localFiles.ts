@@ -5,7 +5,7 @@ import { basename, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import { HOUR_MS } from '@contract/time';
-import type { MediaStore } from './store';
+import { FILE_CHUNK_BYTES, type MediaStore } from './store';
 
 const TEMP_ROOT = join(tmpdir(), `full-nine-media-${process.getuid?.()}`);
 
@@ -54,6 +54,7 @@ export async function copyToStore(
 ): Promise<string> {
   const key = `${directoryKey}/${basename(path)}`;
   const { size } = await stat(path);
-  await mediaStore.writeFile(key, createReadStream(path), size);
+  const source = createReadStream(path, { highWaterMark: FILE_CHUNK_BYTES });
+  await mediaStore.writeFile(key, source, size);
   return key;
 }

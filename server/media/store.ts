@@ -1,5 +1,8 @@
 import type { Readable } from 'node:stream';
 
+/** With the default of 64 KB, thread pool round trips dominate the time to copy a video. */
+export const FILE_CHUNK_BYTES = 512 * 1024;
+
 /** Both offsets are inclusive, as in an HTTP Range header. */
 export interface ByteRange {
   start: number;

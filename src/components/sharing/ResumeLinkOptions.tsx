@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import SectionHeader from '@/components/SectionHeader';
 import Toggle from '@/components/Toggle';
 import { useUpdateResumeLink } from '@/hooks/sharing';
+import { spacing } from '@/style/theme';
 import type { ResumeLink, ResumeLinkPatch } from '@contract/sharing';
 
 interface ResumeLinkOptionsProps {
@@ -40,7 +41,7 @@ function ResumeLinkOptions({
   return (
     <View>
       <SectionHeader title={t('sharing.link.contents')} />
-      <AppText variant="small" color="muted">
+      <AppText variant="small" color="muted" style={styles.introduction}>
         {t('sharing.link.alwaysShown')}
       </AppText>
       {renderToggle('showSchool', isOwn)}
@@ -54,5 +55,9 @@ function ResumeLinkOptions({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { marginBottom: spacing.sm },
+});
 
 export default ResumeLinkOptions;

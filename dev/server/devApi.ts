@@ -27,8 +27,14 @@ export interface DevApi {
 }
 
 /** Builds the API and its jobs with stand-ins, on a migrated database that holds the places. */
-export async function createDevApi(defaultPublicUrl: string): Promise<DevApi> {
-  const config = createDevConfig(process.env.PUBLIC_URL ?? defaultPublicUrl);
+export async function createDevApi(
+  defaultPublicUrl: string,
+  appLinkPrefix?: string,
+): Promise<DevApi> {
+  const config = {
+    ...createDevConfig(process.env.PUBLIC_URL ?? defaultPublicUrl),
+    appLinkPrefix,
+  };
   assertProgramExists(config.ffmpegPath, 'FFMPEG_PATH');
   assertProgramExists(config.ffprobePath, 'FFPROBE_PATH');
   await assertPortIsFree(HOST, API_PORT, 'PORT');

@@ -13,7 +13,7 @@ const APP_URL = `http://${HOST}:${APP_PORT}`;
 
 runEntry(async () => {
   await assertPortIsFree(HOST, APP_PORT, 'APP_PORT');
-  const api = await createDevApi(`${APP_URL}/api`);
+  const api = await createDevApi(`${APP_URL}/api`, `${APP_URL}/`);
   registerDemoSignInRoute(api.server);
   await api.start();
   await loadDemoData(api.server);

@@ -1,13 +1,18 @@
+import type { ReactElement } from 'react';
+
+import OfflinePrefetch from '@/components/OfflinePrefetch';
 import { useChatSync } from '@/hooks/useChatSync';
 import { useNotificationPresenter } from '@/hooks/useNotificationPresenter';
+import { useFamilySync } from '@/hooks/useFamilySync';
 import { useSocketConnection } from '@/hooks/useSocket';
 
 /** Runs the hooks that last as long as the acting profile, whichever page is open. */
-function SessionServices(): null {
+function SessionServices(): ReactElement {
   useSocketConnection();
   useChatSync();
   useNotificationPresenter();
-  return null;
+  useFamilySync();
+  return <OfflinePrefetch />;
 }
 
 export default SessionServices;

@@ -3,9 +3,11 @@ import { useEffect, useState } from 'react';
 import { setApiUrl } from '@/api/address';
 import { monitorConnectivity } from '@/api/connectivity';
 import { resumeSession } from '@/api/session';
+import { clearSession } from '@/api/unauthorized';
+import { useConfirmationStore } from '@/stores/confirmation';
 import { chooseLanguage, initializeLanguage } from '@/stores/language';
 import { captureLinks } from '@/stores/pendingLink';
-import { subscribeToSignOut } from '@/stores/session';
+import { subscribeToProfileChange, subscribeToSignOut } from '@/stores/session';
 import {
   persistSessionChanges,
   readStoredSession,
@@ -22,6 +24,12 @@ async function settleTasks(
       task.catch(error => device.crashReporter.reportError(error)),
     ),
   );
+}
+
+async function restoreSession(device: Device): Promise<void> {
+  const session = await readStoredSession(device);
+  // Without a session, this finishes a sign-out that was interrupted.
+  await (session.accountToken ? resumeSession(session) : clearSession());
 }
 
 /** Clears what a person leaves outside the session and the query caches. */
@@ -43,11 +51,14 @@ export function useStartup(device: Device, apiUrl: string): boolean {
       captureLinks(),
       monitorConnectivity(device.network),
       persistSessionChanges(device),
+      subscribeToProfileChange(() =>
+        useConfirmationStore.getState().answerConfirmation(false),
+      ),
       subscribeToSignOut(() => clearDeviceState(device)),
     ];
     settleTasks(device, [
       initializeLanguage(device),
-      readStoredSession(device).then(resumeSession),
+      restoreSession(device),
     ]).then(() => setIsReady(true));
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [device, apiUrl]);

@@ -8,29 +8,21 @@ import BirthYearField from '@/components/onboarding/BirthYearField';
 import ClassLevelField from '@/components/onboarding/ClassLevelField';
 import SportField from '@/components/onboarding/SportField';
 import TextField from '@/components/TextField';
-import { useDiscardGuard } from '@/hooks/confirm';
 import { useAddChild } from '@/hooks/familyChanges';
-import { useSchemaForm } from '@/hooks/form';
-import type { PageProps } from '@/type/navigation';
+import { usePageForm } from '@/hooks/usePageForm';
 import { INITIAL_PLAYER_VALUES, toPlayerInput } from '@/utils/onboardingForm';
-import { showToast } from '@/utils/toast';
 import { newChildSchema } from '@contract/family';
 
-function AddChild({ navigation }: PageProps<'AddChild'>): ReactElement {
+function AddChild(): ReactElement {
   const { t } = useTranslation();
   const addChild = useAddChild();
-  const form = useSchemaForm({
+  const form = usePageForm({
     schema: newChildSchema,
     initialValues: INITIAL_PLAYER_VALUES,
     toInput: toPlayerInput,
-    async onSubmit(child) {
-      await addChild.mutateAsync(child);
-      showToast(t('family.addChild.done', { name: child.displayName }));
-      allowLeaving();
-      navigation.goBack();
-    },
+    onSubmit: child => addChild.mutateAsync(child),
+    successMessage: t('family.addChild.done'),
   });
-  const allowLeaving = useDiscardGuard(form.isDirty);
 
   return (
     <FormPage

@@ -100,15 +100,6 @@ function GuardianRows({ child }: { child: FamilyChild }): ReactElement {
         title={t('family.member.events')}
         onPress={() => navigation.popTo('Tabs', { screen: 'MyEvents' })}
       />
-      {!child.isManaged && (
-        <ListRow
-          icon="message-circle"
-          title={t('family.member.conversations')}
-          onPress={() =>
-            navigation.navigate('TeenConversations', { minorId: child.id })
-          }
-        />
-      )}
       <ListRow
         icon="shield"
         title={t('settings.circle')}
@@ -125,6 +116,20 @@ function LinkedTeenActions({ child }: { child: FamilyChild }): ReactElement {
     <>
       <View>
         <GuardianRows child={child} />
+        <ListRow
+          icon="message-circle"
+          title={t('family.member.conversations')}
+          onPress={() =>
+            navigation.navigate('TeenConversations', { minorId: child.id })
+          }
+        />
+        <ListRow
+          icon="link"
+          title={t('family.member.resumeLink')}
+          onPress={() =>
+            navigation.navigate('ShareResume', { minorId: child.id })
+          }
+        />
       </View>
       <UnlinkButton
         person={child}

@@ -1,5 +1,11 @@
+import { createEvent } from '../server/support/events';
 import { createUser } from '../server/support/users';
 import { expect, expectAccessible, test } from './support';
+import {
+  signInWithCode,
+  fillPlayerProfile,
+  finishOnboarding,
+} from './support/signUp';
 
 test('a tab opens its page and updates the URL', async ({
   server,
@@ -12,4 +18,18 @@ test('a tab opens its page and updates the URL', async ({
   await expect(page.getByRole('heading', { name: 'Messages' })).toBeVisible();
   await expect(page).toHaveURL('/messages');
   await expectAccessible(page);
+});
+
+test('a link that is opened signed out opens after sign-up', async ({
+  server,
+  openApp,
+}) => {
+  const event = await createEvent(server, await createUser(server));
+  const page = await openApp(null, `/events/${event.id}`);
+
+  await signInWithCode(page, server);
+  await fillPlayerProfile(page, 'Ray Bollinger', 1986);
+  await finishOnboarding(page);
+
+  await expect(page.getByRole('heading', { name: event.title })).toBeVisible();
 });

@@ -5,6 +5,7 @@ import ActionBar from '@/components/ActionBar';
 import AppText from '@/components/AppText';
 import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
+import { ErrorScrollContext, type useErrorScroll } from '@/hooks/errorScroll';
 import { colors, radii, spacing } from '@/style/theme';
 
 interface AuthLayoutProps {
@@ -13,6 +14,8 @@ interface AuthLayoutProps {
   header?: ReactNode;
   /** Buttons that stay above the keyboard. */
   actions: ReactNode;
+  /** Lets a long form scroll to its first error. */
+  errorScroll?: ReturnType<typeof useErrorScroll>;
   children: ReactNode;
 }
 
@@ -21,22 +24,30 @@ function AuthLayout({
   title,
   header,
   actions,
+  errorScroll,
   children,
 }: AuthLayoutProps): ReactElement {
   return (
     <Page background="welcome">
       <ScrollView
+        ref={errorScroll?.scrollViewRef}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
-        <View style={styles.header}>
-          {header}
-          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
-            {title}
-          </AppText>
+        <View ref={errorScroll?.contentRef} style={styles.content}>
+          <View style={styles.header}>
+            {header}
+            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+              {title}
+            </AppText>
+          </View>
+          <OfflineBanner />
+          <View style={styles.sheet}>
+            <ErrorScrollContext value={errorScroll?.scrollToField ?? null}>
+              {children}
+            </ErrorScrollContext>
+          </View>
         </View>
-        <OfflineBanner />
-        <View style={styles.sheet}>{children}</View>
       </ScrollView>
       <ActionBar>{actions}</ActionBar>
     </Page>

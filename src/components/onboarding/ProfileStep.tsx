@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import AuthLayout from '@/components/auth/AuthLayout';
 import Button from '@/components/Button';
@@ -8,6 +9,7 @@ import Notice from '@/components/Notice';
 import PlaceField from '@/components/places/PlaceField';
 import Select from '@/components/Select';
 import TextField from '@/components/TextField';
+import { useErrorScroll } from '@/hooks/errorScroll';
 import { useSchemaForm, type SchemaForm } from '@/hooks/form';
 import { useCreateProfiles } from '@/hooks/onboarding';
 import {
@@ -50,11 +52,19 @@ function ProfileStep({
     onSubmit: submission => createProfiles.mutateAsync(submission),
   });
   const { role } = form.values;
+  const errorScroll = useErrorScroll();
+
+  const onPressContinue = () => {
+    Keyboard.dismiss();
+    errorScroll.requestErrorScroll();
+    form.submit();
+  };
 
   return (
     <AuthLayout
       title={t('onboarding.title')}
       header={<StepLabel step={1} />}
+      errorScroll={errorScroll}
       actions={
         <>
           {form.formError ? (
@@ -63,7 +73,7 @@ function ProfileStep({
           <Button
             label={t('onboarding.continue')}
             isLoading={form.isSubmitting}
-            onPress={form.submit}
+            onPress={onPressContinue}
           />
         </>
       }>

@@ -16,7 +16,7 @@ export async function requestCode(
 }
 
 /** Goes from Welcome through the mailed code. */
-export async function enterWithCode(
+export async function signInWithCode(
   page: Page,
   server: TestServer,
   email = generateEmail(),

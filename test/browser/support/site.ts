@@ -35,6 +35,7 @@ export async function startSite() {
   );
   const url = `http://127.0.0.1:${webServer.httpServer.address().port}`;
   config.publicUrl = `${url}/api`;
+  config.appLinkPrefix = `${url}/`;
 
   /** While `isReachable` is false, every page's API requests and sockets are dropped. */
   async function setApiReachable(isReachable: boolean) {

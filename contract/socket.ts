@@ -12,6 +12,7 @@ import { LANGUAGES } from './enums';
 export const SOCKET_PATH = '/ws';
 
 export const SOCKET_CLOSE_CODES = {
+  frameTooLarge: 1009,
   /** Frames may have been missed. The client reconnects and catches up over REST. */
   serviceRestart: 1012,
   unauthorized: 4401,

@@ -46,3 +46,8 @@ body {
 .inside-phone-frame body > [style*='safe-area-inset'] {
   padding: 47px 0 28px !important;
 }
+
+/* A phone's multiline input grows with its text. */
+#app textarea {
+  field-sizing: content;
+}

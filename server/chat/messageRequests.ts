@@ -3,6 +3,7 @@ import type { Conversation } from '@contract/chat';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
+import { lockUsers } from '../events/locks';
 import { ApiError } from '../http/errors';
 import { createNotifications } from '../notifications/createNotifications';
 import { requireConversationAccess } from './conversationAccess';
@@ -80,7 +81,13 @@ export async function answerMessageRequest(
     actor,
     conversationId,
   );
+  const conversation = await getConversation(context, actor, conversationId);
+  // The answer is a retry, or the minor and a guardian both answered.
+  if (!conversation.pending) {
+    return conversation;
+  }
   await context.db.transaction().execute(async transaction => {
+    await lockUsers(transaction, [ownerId, otherId]);
     await transaction
       .updateTable('conversationMembers')
       .set(
@@ -90,7 +97,7 @@ export async function answerMessageRequest(
       )
       .where('conversationId', '=', conversationId)
       .where('userId', '=', ownerId)
-      .where('requestStatus', 'is not', null)
+      .where('requestStatus', '=', 'open')
       .returning('userId')
       .executeTakeFirstOrThrow(
         () => new ApiError(403, 'chat.errors.no_request'),

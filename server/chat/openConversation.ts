@@ -3,6 +3,7 @@ import { requireProfileAccess, type ProfileAccess } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
+import { lockUsers } from '../events/locks';
 import { ApiError } from '../http/errors';
 import { getConversation } from './listConversations';
 import { sendMessageRequest } from './messageRequests';
@@ -96,6 +97,7 @@ export async function openConversation(
       ) {
         throw new ApiError(400, 'chat.errors.own_profile');
       }
+      await lockUsers(transaction, [actor.userId, recipient.userId]);
       return upsertConversation(transaction, context, actor, recipient);
     });
   return getConversation(context, actor, conversationId);

@@ -2,6 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import * as v from 'valibot';
 
 import type { Language } from '@contract/enums';
+import { LIMITS } from '@contract/limits';
 import {
   clientFrameSchema,
   SOCKET_CLOSE_CODES,
@@ -18,7 +19,7 @@ import { parseInput } from '../http/parseInput';
 import { countWrite } from '../http/writeLimit';
 import { sendFrame } from './sendFrame';
 
-export const AUTH_TIMEOUT_MS = 10_000;
+export const AUTH_TIMEOUT_MS = 8000;
 const MAX_QUEUED_FRAMES = 16;
 
 const jsonSchema = v.pipe(v.string(), v.parseJson());
@@ -43,7 +44,7 @@ export class Connection {
       AUTH_TIMEOUT_MS,
     );
     this.socket.once('close', () => clearTimeout(this.authTimer));
-    this.socket.on('message', data => this.enqueueFrame(data.toString()));
+    this.socket.on('message', data => this.enqueueFrame(data as Buffer));
   }
 
   private get isOpen(): boolean {
@@ -51,7 +52,14 @@ export class Connection {
   }
 
   /** Pausing the socket applies TCP backpressure to a client that writes too fast. */
-  private enqueueFrame(text: string): void {
+  private enqueueFrame(data: Buffer): void {
+    if (data.length > LIMITS.socketFrameBytes) {
+      const limit = `${LIMITS.socketFrameBytes / 1024} KB`;
+      this.sendError(
+        new ApiError(413, 'http.errors.too_large', { values: { limit } }),
+      );
+      this.socket.close(SOCKET_CLOSE_CODES.frameTooLarge);
+    }
     if (!this.isOpen) {
       return;
     }
@@ -60,7 +68,7 @@ export class Connection {
       this.socket.pause();
     }
     this.queueTail = this.queueTail.then(async () => {
-      await this.processFrame(text);
+      await this.processFrame(data.toString());
       this.queuedFrameCount -= 1;
       if (this.queuedFrameCount === 0 && this.socket.isPaused) {
         this.socket.resume();
@@ -84,7 +92,7 @@ export class Connection {
     }
   }
 
-  private sendError(error: unknown, clientId: string | undefined): void {
+  private sendError(error: unknown, clientId?: string): void {
     const { status, body } = describeError(error, this.language);
     sendFrame(this.socket, {
       type: 'error',

@@ -34,6 +34,7 @@ export class Listener {
       handlersByChannel[channel]?.(payload),
     );
     try {
+      await client.query("set application_name = 'full-nine-listener'");
       for (const channel of Object.keys(handlersByChannel)) {
         await client.query(`listen ${client.escapeIdentifier(channel)}`);
       }

@@ -7,11 +7,12 @@ import type { Context } from '../context';
 import { getRequestLanguage } from '../http/language';
 import { Connection } from './connection';
 
-export const HEARTBEAT_INTERVAL_MS = 30_000;
+export const HEARTBEAT_INTERVAL_MS = 20_000;
 
-/** Without a short `closeTimeout`, a client that never answers a close frame delays shutdown by 30 s. */
 const SOCKET_OPTIONS = {
-  maxPayload: LIMITS.socketFrameBytes,
+  // Up to this size, a frame over the limit gets an error that names it. ws drops a larger one unread.
+  maxPayload: 4 * LIMITS.socketFrameBytes,
+  // By default, a client that never answers a close frame delays shutdown by 30 s.
   closeTimeout: 2000,
 };
 

@@ -16,6 +16,7 @@ import { getAccountHolderId, type Actor } from '../auth/actor';
 import { publishConversationChange } from '../chat/conversationChanges';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
+import { lockUsers } from '../events/locks';
 import { releaseBlockedAttendances } from '../events/release';
 import { endGuardianship } from '../family/guardianships';
 import { buildPage, cursorTimeSchema, decodeCursor } from '../http/cursor';
@@ -62,7 +63,7 @@ async function endRelationships(
     .where('requestStatus', '=', 'open')
     .where(sql<boolean>`(user_id, other_id) in ${pairsQuery}`)
     .execute();
-  const pairs = await pairsQuery.execute();
+  const pairs = await pairsQuery.orderBy('userId').orderBy('otherId').execute();
   await recordCircleRemovals(
     transaction,
     context,
@@ -90,6 +91,7 @@ export async function blockUser(
   }
   const block = { blockerId: actor.userId, blockedId };
   await context.db.transaction().execute(async transaction => {
+    await lockUsers(transaction, [actor.userId, blockedId]);
     await transaction
       .insertInto('blocks')
       .values({ ...block, createdAt: context.clock.now() })

@@ -13,6 +13,7 @@ import type { Actor } from '../auth/actor';
 import { publishConversationChange } from '../chat/conversationChanges';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
+import { lockUsers } from '../events/locks';
 import { buildPage, decodeCursor } from '../http/cursor';
 import { ApiError, createNotFoundError } from '../http/errors';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/summary';
@@ -120,6 +121,7 @@ export async function removeCircleMember(
     throw new ApiError(403, 'safety.errors.guardian_stays');
   }
   await context.db.transaction().execute(async transaction => {
+    await lockUsers(transaction, [minorId, memberId]);
     await recordCircleRemovals(transaction, context, [{ minorId, memberId }]);
     await transaction
       .deleteFrom('follows')

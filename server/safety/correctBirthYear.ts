@@ -1,9 +1,11 @@
 import { isChild, isMinor } from '@contract/age';
+import { isMinorUser } from '../access';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { removeEvent } from '../events/release';
 import { endGuardianship } from '../family/guardianships';
 import { transferToGuardian } from '../family/ownership';
+import { createNotFoundError } from '../http/errors';
 import { assertValidAgeAndRole } from '../users/ageRules';
 import { getHousehold, isHolderTooYoung, suspendAccount } from './suspension';
 
@@ -20,6 +22,25 @@ async function endGuardianRoles(
   for (const link of links) {
     await endGuardianship(transaction, context, link);
   }
+}
+
+/** The minors who followed or wrote to `memberId` took them for another minor. */
+async function removeFromCircles(
+  transaction: Transaction,
+  memberId: string,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .deleteFrom('circleGrants')
+    .where('memberId', '=', memberId)
+    .execute();
+  await transaction
+    .deleteFrom('follows')
+    .using('users')
+    .whereRef('users.id', '=', 'follows.followerId')
+    .where('followeeId', '=', memberId)
+    .where(isMinorUser('users', now))
+    .execute();
 }
 
 /** An event shows its host to everyone, which a child must never be. */
@@ -50,6 +71,11 @@ export async function correctBirthYear(
 ): Promise<void> {
   const now = context.clock.now();
   assertValidAgeAndRole({ role: 'player', birthYear, managerId: null }, now);
+  const previous = await transaction
+    .selectFrom('users')
+    .select('birthYear')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(createNotFoundError);
   await transaction
     .updateTable('users')
     .set({ birthYear, role: isMinor(birthYear, now) ? 'player' : undefined })
@@ -57,6 +83,8 @@ export async function correctBirthYear(
     .execute();
   if (isMinor(birthYear, now)) {
     await endGuardianRoles(transaction, context, userId);
+  } else if (isMinor(previous.birthYear, now)) {
+    await removeFromCircles(transaction, userId, now);
   }
   if (isChild(birthYear, now)) {
     await removeHostedEvents(transaction, context, userId);

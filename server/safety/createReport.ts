@@ -5,6 +5,7 @@ import { addDuration, DAY_MS } from '@contract/time';
 import { getAccountHolderId, type Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { acquireAdvisoryLock } from '../db/locks';
+import { lockUsers } from '../events/locks';
 import { ApiError } from '../http/errors';
 import { fileReport } from './fileReport';
 import { readSnapshot } from './snapshots';
@@ -35,6 +36,7 @@ export async function createReport(
   const reporterId = getAccountHolderId(actor);
   const { targetId, reason, details } = request;
   return context.db.transaction().execute(async transaction => {
+    await lockUsers(transaction, [reporterId, snapshot.authorId]);
     await acquireAdvisoryLock(transaction, `reports:${reporterId}`);
     const recentReports = await transaction
       .selectFrom('reports')

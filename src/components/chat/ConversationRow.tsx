@@ -15,6 +15,7 @@ import { getMessageStatus } from '@/utils/threadRows';
 import type { Conversation } from '@contract/chat';
 
 const AVATAR_SIZE = 52;
+const EN_SPACE = '\u2002';
 
 function ConversationRow({
   conversation,
@@ -24,29 +25,17 @@ function ConversationRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, owner, other, lastMessage, request, viewerRole } = conversation;
-  const badgeCount = viewerRole === 'guardian' ? 0 : conversation.unreadCount;
-  const isHighlighted = badgeCount > 0 || request === 'received';
+  const unreadCount = getBadgeCount(conversation);
+  const isHighlighted = unreadCount > 0;
   const role = t(`labels.role.${other.role}`);
   const time = formatTimestamp(conversation.activeAt);
   const preview = getPreview(t, conversation);
   const ownerLabel =
     viewerRole === 'manager' &&
     t('chat.list.forChild', { name: owner.displayName });
-  const unreadLabel =
-    badgeCount > 0 && t('chat.list.unread', { unreadCount: badgeCount });
 
   return (
     <Touchable
-      aria-label={[
-        other.displayName,
-        role,
-        ownerLabel,
-        unreadLabel,
-        preview,
-        time,
-      ]
-        .filter(Boolean)
-        .join(', ')}
       onPress={() => navigation.navigate('Thread', { conversationId: id })}
       style={styles.row}>
       <Avatar user={other} size={AVATAR_SIZE} />
@@ -57,7 +46,9 @@ function ConversationRow({
             numberOfLines={1}
             style={[styles.name, isHighlighted && styles.unreadName]}>
             {other.displayName}
-            <AppText variant="caption" color="muted">{`  ${role}`}</AppText>
+            <AppText variant="caption" color="muted">
+              {EN_SPACE + role}
+            </AppText>
           </AppText>
           <AppText
             variant={isHighlighted ? 'captionStrong' : 'caption'}
@@ -86,14 +77,29 @@ function ConversationRow({
             style={styles.preview}>
             {preview}
           </AppText>
-          <Badge
-            count={isHighlighted ? Math.max(badgeCount, 1) : 0}
-            color="grass"
-          />
+          {isHighlighted && (
+            <View
+              role="img"
+              aria-label={t('chat.list.unread', { unreadCount })}>
+              <Badge count={unreadCount} color="grass" />
+            </View>
+          )}
         </View>
       </View>
     </Touchable>
   );
+}
+
+/** A request counts as one. A guardian's reading clears nothing, so they see no unread count. */
+function getBadgeCount({
+  request,
+  viewerRole,
+  unreadCount,
+}: Conversation): number {
+  if (request === 'received') {
+    return 1;
+  }
+  return viewerRole === 'guardian' ? 0 : unreadCount;
 }
 
 function getPreview(

@@ -30,7 +30,7 @@ function ThreadHeader({
       <View style={styles.header}>
         <BackButton />
         <Touchable
-          aria-label={t('chat.thread.openProfile', { name: other.displayName })}
+          accessibilityHint={t('chat.thread.profileHint')}
           onPress={() =>
             navigation.navigate('UserProfile', { userId: other.id })
           }

@@ -96,6 +96,10 @@ figure {
   list-style: none;
 }
 
+.measurements li {
+  margin: 0;
+}
+
 .measurements strong {
   font-size: 1.75rem;
 }

@@ -5,7 +5,7 @@
 }
 
 html {
-  font-size: 13px;
+  font-size: 12.5px;
 }
 
 body {

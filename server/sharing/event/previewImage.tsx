@@ -23,8 +23,8 @@ const TEXT_BOXES = [
   },
   {
     field: 'title',
-    top: 184,
-    height: 190,
+    top: 188,
+    height: 178,
     fontSize: 80,
     weight: 'Bold',
     color: '#1c2419',
@@ -39,8 +39,8 @@ const TEXT_BOXES = [
   },
   {
     field: 'place',
-    top: 444,
-    height: 76,
+    top: 452,
+    height: 64,
     fontSize: 36,
     weight: 'Regular',
     color: '#5f665c',
@@ -52,7 +52,7 @@ type TextBox = (typeof TEXT_BOXES)[number];
 function buildPangoMarkup(text: string, color: string): string {
   const line = text.replace(/[\s\p{Cc}]+/gu, ' ');
   const markup = renderToStaticMarkup(<span color={color}>{line}</span>);
-  return `${markup}<span alpha="1">.</span>`;
+  return `<span line_height="0.8">${markup}<span alpha="1">.</span></span>`;
 }
 
 /** Shrinks text that overflows `box`, and centers it vertically. */

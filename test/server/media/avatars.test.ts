@@ -2,7 +2,8 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import { requireSuccess, type ApiClient } from '../support/apiClient';
-import { measureColorError } from '../support/clips';
+import { measureColorError, SKY_RGB } from '../support/clips';
+import { createSidewaysHeic } from '../support/heic';
 import { downloadFile, listUserMediaKeys } from '../support/media';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { createUser } from '../support/users';
@@ -37,6 +38,13 @@ test('a photo is rotated by its EXIF orientation', async () => {
   const avatar = await processPhoto(sidewaysPhoto);
   expect(
     await measureColorError(avatar, { x: 0.9, y: 0.9 }, [0, 0, 255]),
+  ).toBeLessThan(20);
+});
+
+test('a HEIC photo is decoded upright', async () => {
+  const avatar = await processPhoto(await createSidewaysHeic());
+  expect(
+    await measureColorError(avatar, { x: 0.9, y: 0.9 }, SKY_RGB),
   ).toBeLessThan(20);
 });
 

@@ -14,7 +14,7 @@ export const HOSTING_LIMITS = {
   announcementLength: 1000,
   announcementsPerEvent: 50,
   invitationsPerEvent: 200,
-  /** Invitations from one host that one person has not taken up, within `invitationWindowDays`. */
+  /** Invitations from one host that one person has not answered, within `invitationWindowDays`. */
   invitationsPerPair: 5,
   invitationWindowDays: 7,
   candidateRadiusKm: 80,

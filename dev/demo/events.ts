@@ -118,6 +118,16 @@ async function seedEvent(demo: Demo, event: DemoEvent): Promise<void> {
 }
 
 export async function seedEvents(demo: Demo): Promise<void> {
+  for (const { placeName, lat, lng } of Object.values(VENUES)) {
+    // The server appends the town and state to a field's name.
+    const name = placeName.split(', ').slice(0, -2).join(', ');
+    await demo.users.dana.post('/places/fields', {
+      name,
+      lat,
+      lng,
+      isPublic: true,
+    });
+  }
   for (const event of DEMO_EVENTS) {
     await seedEvent(demo, event);
   }

@@ -47,16 +47,14 @@ export async function cancelEvent(
   await context.db.transaction().execute(async transaction => {
     const locked = await lockEvent(transaction, actor, eventId);
     requireHost(actor, locked.event);
-    if (locked.event.cancelledAt) {
-      return;
-    }
     const now = context.clock.now();
-    requireMutableEvent(locked.event, now);
-    await cancelLockedEvents(
-      transaction,
-      context,
-      getDatesInScope(locked, scope, now),
+    if (!locked.event.cancelledAt) {
+      requireMutableEvent(locked.event, now);
+    }
+    const dates = getDatesInScope(locked, scope, now).filter(
+      date => !date.cancelledAt,
     );
+    await cancelLockedEvents(transaction, context, dates);
     await refreshListings(transaction, locked.allDates, now);
   });
 }

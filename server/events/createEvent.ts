@@ -84,12 +84,17 @@ export function createEvent(
     const firstTimes = resolveTimes(input, fields.timeZone);
     const seriesDateCount = input.repeatWeeks ?? 1;
     const seriesId = seriesDateCount > 1 ? randomUUID() : null;
+    const weeklyTimes = Array.from(
+      { length: seriesDateCount },
+      (_, weekCount) =>
+        getWeeklyTimes(firstTimes, weekCount, fields.timeZone, now),
+    );
     const dates = await transaction
       .insertInto('events')
       .values(
-        Array.from({ length: seriesDateCount }, (_, seriesIndex) => ({
+        weeklyTimes.map((times, seriesIndex) => ({
           ...fields,
-          ...getWeeklyTimes(firstTimes, seriesIndex, fields.timeZone, now),
+          ...times,
           ...(seriesIndex === 0 && idempotency),
           hostId,
           childId: poster.managerId ? poster.id : null,
@@ -97,9 +102,7 @@ export function createEvent(
           seriesIndex,
           seriesDateCount,
           createdAt: now,
-        })).map(date => ({
-          ...date,
-          isReminderPending: isBeforeReminderTime(date.startAt, now),
+          isReminderPending: isBeforeReminderTime(times.startAt, now),
         })),
       )
       .returningAll()

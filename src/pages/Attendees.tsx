@@ -64,13 +64,17 @@ function LoadedAttendees({ event }: { event: EventDetail }): ReactElement {
     useDebouncedValue(searchText.trim()),
   );
   const exportRoster = useExportRoster(event);
+  const hasNumbers = event.type === 'tryout';
+  const checkInNote = {
+    headline: `${event.checkedInCount}/${event.attendeeCount}`,
+    text: t('hosting.attendees.checkedIn'),
+  };
 
   const header = (
     <View style={styles.header}>
       <EventBanner
         event={event}
-        noteHeadline={`${event.checkedInCount}/${event.attendeeCount}`}
-        noteText={t('hosting.attendees.checkedIn')}
+        note={event.attendeeCount > 0 ? checkInNote : undefined}
       />
       {statuses.length > 1 && (
         <SegmentedControl
@@ -90,7 +94,11 @@ function LoadedAttendees({ event }: { event: EventDetail }): ReactElement {
       )}
       {(counts[status] > 0 || searchText !== '') && (
         <SearchField
-          label={t('hosting.attendees.search')}
+          label={
+            hasNumbers && status === 'joined'
+              ? t('hosting.attendees.searchWithNumber')
+              : t('hosting.attendees.search')
+          }
           value={searchText}
           onChangeText={setSearchText}
           maxLength={LIMITS.displayNameLength}
@@ -125,7 +133,7 @@ function LoadedAttendees({ event }: { event: EventDetail }): ReactElement {
           <AttendeeRow
             eventId={event.id}
             attendee={item}
-            hasNumber={event.type === 'tryout'}
+            hasNumber={hasNumbers}
             isEditable={!isFrozen(event.status)}
             onSelect={setSelection}
           />

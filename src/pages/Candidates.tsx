@@ -45,18 +45,17 @@ function LoadedCandidates({ event }: { event: EventDetail }): ReactElement {
   const [segment, setSegment] =
     useState<(typeof SEGMENTS)[number]>('suggested');
   const spotsLeft = getSpotsLeft(event);
+  const note = {
+    headline: String(spotsLeft ?? event.attendeeCount),
+    text:
+      spotsLeft === null
+        ? t('hosting.candidates.going')
+        : t('hosting.candidates.spotsLeft', { count: spotsLeft }),
+  };
 
   const header = (
     <View style={styles.header}>
-      <EventBanner
-        event={event}
-        noteHeadline={String(spotsLeft ?? event.attendeeCount)}
-        noteText={
-          spotsLeft === null
-            ? t('hosting.candidates.going')
-            : t('hosting.candidates.spotsLeft', { count: spotsLeft })
-        }
-      />
+      <EventBanner event={event} note={note} />
       <SegmentedControl
         label={t('hosting.candidates.title')}
         options={SEGMENTS.map(value => ({

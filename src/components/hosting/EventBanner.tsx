@@ -11,16 +11,11 @@ import type { SportEvent } from '@contract/events';
 
 interface EventBannerProps {
   event: SportEvent;
-  noteHeadline: string;
-  noteText: string;
+  note?: { headline: string; text: string };
 }
 
 /** Names the event that a host's page is about, beside one figure on a sticky note. */
-function EventBanner({
-  event,
-  noteHeadline,
-  noteText,
-}: EventBannerProps): ReactElement {
+function EventBanner({ event, note }: EventBannerProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.banner}>
@@ -40,12 +35,7 @@ function EventBanner({
           {formatVenueTime(event.startLocal, event.zoneLabel)}
         </AppText>
       </View>
-      <Note
-        isCompact
-        headline={noteHeadline}
-        text={noteText}
-        style={styles.note}
-      />
+      {note && <Note {...note} isCompact style={styles.note} />}
     </View>
   );
 }

@@ -3,8 +3,7 @@ import { t } from 'i18next';
 
 import ErrorState from '@/components/ErrorState';
 import Page from '@/components/Page';
-import { getQueryClient } from '@/stores/queryCaches';
-import { selectActiveProfileId, useSessionStore } from '@/stores/session';
+import { getActiveQueryClient } from '@/stores/queryCaches';
 import type { CrashReporter } from '@/type/device';
 
 interface ErrorBoundaryProps {
@@ -29,7 +28,7 @@ class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
 
   onPressRetry = (): void => {
     // Cached data may be the cause, and would crash the next render too.
-    getQueryClient(selectActiveProfileId(useSessionStore.getState())).clear();
+    getActiveQueryClient().clear();
     this.setState({ hasError: false });
   };
 

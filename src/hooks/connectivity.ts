@@ -16,7 +16,9 @@ export function useReconnect(): UseMutationResult<void, Error, void> {
 
 /** Epoch milliseconds of the newest cached response, or null if the cache is empty. */
 export function useLastSavedAt(): number | null {
-  const queries = useQueryClient().getQueryCache().getAll();
+  const queries = useQueryClient()
+    .getQueryCache()
+    .findAll({ predicate: query => !query.meta?.isTransient });
   return (
     Math.max(0, ...queries.map(query => query.state.dataUpdatedAt)) || null
   );

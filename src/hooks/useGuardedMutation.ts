@@ -1,10 +1,12 @@
 import {
   onlineManager,
   useMutation,
+  type MutationFunction,
   type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
 
+import { getActiveQueryClient } from '@/stores/queryCaches';
 import {
   createClientError,
   getErrorMessage,
@@ -17,6 +19,7 @@ interface GuardedMutationOptions<
   Variables,
   Snapshot,
 > extends UseMutationOptions<Data, Error, Variables, Snapshot> {
+  mutationFn: MutationFunction<Data, Variables>;
   /** The caller shows failures itself. Being offline still shows the toast. */
   hasInlineError?: boolean;
 }
@@ -24,6 +27,7 @@ interface GuardedMutationOptions<
 /** `useMutation` for every write. Offline, it rejects before `onMutate` and sends nothing. */
 export function useGuardedMutation<Data, Variables = void, Snapshot = unknown>({
   hasInlineError = false,
+  mutationFn,
   onMutate,
   onError,
   ...options
@@ -35,6 +39,13 @@ export function useGuardedMutation<Data, Variables = void, Snapshot = unknown>({
 > {
   return useMutation({
     ...options,
+    async mutationFn(variables, context) {
+      // A queued write can start after a switch, and would then carry the wrong profile's token.
+      if (context.client !== getActiveQueryClient()) {
+        throw createClientError('profileChanged');
+      }
+      return mutationFn(variables, context);
+    },
     onMutate(...parameters) {
       if (!onlineManager.isOnline()) {
         throw createClientError('offline');

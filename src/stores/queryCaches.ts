@@ -11,6 +11,7 @@ import {
 import { selectQueriesToStore } from '@/utils/cacheSnapshot';
 import { hasErrorCode, isUnavailableError } from '@/utils/requestError';
 import { DAY_MS, SECOND_MS } from '@contract/time';
+import { selectActiveProfileId, useSessionStore } from './session';
 
 /** Increment when the shape of a response changes, to discard stored caches. */
 const CACHE_VERSION = '1';
@@ -104,6 +105,10 @@ export async function openQueryCache(profileId: string): Promise<void> {
 export function getQueryClient(profileId: string | null): QueryClient {
   const cache = profileId ? cachesByProfileId.get(profileId) : undefined;
   return cache?.client ?? anonymousClient;
+}
+
+export function getActiveQueryClient(): QueryClient {
+  return getQueryClient(selectActiveProfileId(useSessionStore.getState()));
 }
 
 export async function deleteQueryCache(profileId: string): Promise<void> {

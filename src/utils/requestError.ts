@@ -2,7 +2,7 @@ import i18next from 'i18next';
 
 import type { ErrorResponse } from '@contract/common';
 
-type ClientErrorCode = 'offline' | 'timeout' | 'unexpected';
+type ClientErrorCode = 'offline' | 'timeout' | 'profileChanged' | 'unexpected';
 
 /** A failed API call. `message` is translated and fit for the screen. */
 export class RequestError extends Error {

@@ -115,3 +115,34 @@ test('deleting an account names the children and removes them', async ({
     [],
   );
 });
+
+test('a write that is queued during a switch never reaches the other profile', async ({
+  server,
+  openApp,
+}) => {
+  const parent = await createUser(server, { role: 'parent' });
+  const child = await createChild(server, parent, {
+    displayName: 'Rohan Shah',
+  });
+  const page = await openApp(parent, '/settings');
+  await page.getByText('Alert me about').waitFor();
+  const heldRoutes = [];
+  await page.route('**/api/me', route =>
+    route.request().method() === 'PATCH' && heldRoutes.length === 0
+      ? heldRoutes.push(route)
+      : route.continue(),
+  );
+  await page.getByRole('checkbox', { name: 'Camp' }).click();
+  await page.getByRole('checkbox', { name: 'Scrimmage' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Switch profile' }).click();
+  await page.getByRole('radio', { name: 'Rohan Shah' }).click();
+  await page.getByText('Acting as Rohan Shah').waitFor();
+
+  await heldRoutes[0].continue();
+
+  await expect(page.getByRole('status')).toContainText('wasn’t saved');
+  expect((await child.get('/me')).body.alertTypes).toEqual(
+    child.profile.alertTypes,
+  );
+});

@@ -94,7 +94,7 @@ function describeInvitation(
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   summary: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });
 
 export default InvitationCard;

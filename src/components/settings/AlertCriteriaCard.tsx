@@ -6,7 +6,6 @@ import AppText from '@/components/AppText';
 import Card from '@/components/Card';
 import Chip from '@/components/Chip';
 import ChipRow from '@/components/ChipRow';
-import FieldRow from '@/components/FieldRow';
 import ListRow from '@/components/ListRow';
 import Notice from '@/components/Notice';
 import OptionSheet from '@/components/OptionSheet';
@@ -59,7 +58,7 @@ function AlertCriteriaCard({
           onChange={alertRadiusKm => saveSettings({ alertRadiusKm })}
         />
       </View>
-      <FieldRow>
+      <View style={styles.filters}>
         <ListRow
           title={t('settings.alerts.ages')}
           value={
@@ -67,7 +66,7 @@ function AlertCriteriaCard({
           }
           hasDivider={false}
           onPress={() => setOpenSheet('ages')}
-          style={styles.ages}
+          style={styles.filter}
         />
         <ListRow
           title={t('settings.alerts.classLevel')}
@@ -78,8 +77,9 @@ function AlertCriteriaCard({
           }
           hasDivider={false}
           onPress={() => setOpenSheet('classLevel')}
+          style={styles.filter}
         />
-      </FieldRow>
+      </View>
       <Notice icon="bell-ring" text={describeAlertCriteria(t, user)} />
       <AlertAgesSheet
         user={user}
@@ -103,7 +103,8 @@ function AlertCriteriaCard({
 }
 
 const styles = StyleSheet.create({
-  ages: { marginRight: spacing.md },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+  filter: { flexGrow: 1, minWidth: 140 },
   radius: {
     marginTop: spacing.sm,
     paddingTop: spacing.md,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,11 +10,12 @@ import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@contract/geo';
 
 const STEP_KM = 5;
 const THUMB_SIZE = 26;
+const COMMIT_DELAY_MS = 1000;
 
 interface RadiusSliderProps {
   label: string;
   radiusKm: number;
-  /** Called when the thumb is released. */
+  /** Called when the thumb is released or comes to rest. */
   onChange: (radiusKm: number) => void;
 }
 
@@ -27,12 +28,25 @@ function RadiusSlider({
   const [draggedKm, setDraggedKm] = useState<number | null>(null);
   const shownKm = draggedKm ?? radiusKm;
 
-  const onSlidingComplete = (releasedKm: number) => {
+  const commitRadius = (chosenKm: number) => {
     setDraggedKm(null);
-    if (releasedKm !== radiusKm) {
-      onChange(releasedKm);
+    if (chosenKm !== radiusKm) {
+      onChange(chosenKm);
     }
   };
+
+  // A screen reader changes the value without a release event.
+  const commitAfterDelay = useEffectEvent(commitRadius);
+  useEffect(() => {
+    if (draggedKm === null) {
+      return;
+    }
+    const timer = setTimeout(
+      () => commitAfterDelay(draggedKm),
+      COMMIT_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [draggedKm]);
 
   return (
     <View>
@@ -74,7 +88,7 @@ function RadiusSlider({
             onValueChange={valueKm =>
               setDraggedKm(valueKm === radiusKm ? null : valueKm)
             }
-            onSlidingComplete={onSlidingComplete}
+            onSlidingComplete={commitRadius}
             minimumTrackTintColor={colors.transparent}
             maximumTrackTintColor={colors.transparent}
             thumbTintColor={colors.transparent}

@@ -7,14 +7,17 @@ const KM_PER_DEGREE = toRadians(EARTH_RADIUS_KM);
 /** Covers the tie-breaking offset of `users.search_point`. */
 const BOX_PADDING_DEGREES = 0.001;
 /** The trigram index finds one or two letters only at the start of a word. */
-const SHORT_WORD = /^\p{Script=Latin}{1,2}[.'’]?$/u;
+const SHORT_WORD = /^[\p{Script=Latin}\d]{1,2}$/u;
+/** The predicate of a partial index on the few names with symbols or non-Latin letters, which may give no trigram. */
+const HAS_OTHER_CHARACTER = sql`~ '[^a-z0-9 ]'`;
 
 function matchWord(word: string): RawBuilder<boolean> {
-  const foldedWord = SHORT_WORD.test(word)
+  const foldedWord = SHORT_WORD.test(word.replace(/[.'’]/g, ''))
     ? sql`fold_name(${word})`
     : sql`btrim(fold_name(${word}))`;
   const escapedWord = sql`regexp_replace(${foldedWord}, '[%_\\\\]', '\\\\\\&', 'g')`;
-  return sql<boolean>`users.search_name like '%' || ${escapedWord} || '%'`;
+  return sql<boolean>`(users.search_name like '%' || ${escapedWord} || '%'
+    and (not ${foldedWord} ${HAS_OTHER_CHARACTER} or users.search_name ${HAS_OTHER_CHARACTER}))`;
 }
 
 /** One condition for each word of `text`, so that the words match in any order. */

@@ -1,9 +1,4 @@
-import {
-  sql,
-  type Expression,
-  type ExpressionBuilder,
-  type SqlBool,
-} from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import * as v from 'valibot';
 
 import { idSchema, type Page } from '@contract/common';
@@ -20,6 +15,8 @@ import { PERSON_COLUMNS } from './columns';
 import { selectIsFollowing, toPerson } from './person';
 import { matchArea, matchName } from './searchFilters';
 
+const NEAREST_USER_COUNT = 4000;
+
 const sortKeySchema = v.tuple([v.pipe(v.number(), v.finite()), idSchema]);
 
 function getAreaCenter({ lat, lng }: PeopleQuery): Point | undefined {
@@ -34,11 +31,8 @@ function getOwnTownCenter(context: Context, actor: Actor): Promise<Point> {
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-function matchFilters(
-  eb: ExpressionBuilder<Tables, 'users'>,
-  actor: Actor,
-  query: PeopleQuery,
-): Expression<SqlBool> {
+function matchFilters(actor: Actor, query: PeopleQuery): Expression<SqlBool> {
+  const eb = expressionBuilder<Tables, 'users'>();
   const { q, role, sport, position, bats, throws, level, pitchStyle } = query;
   const areaCenter = getAreaCenter(query);
   const conditions = [
@@ -70,27 +64,48 @@ export async function searchPeople(
   const sortKey = decodeCursor(query.cursor, sortKeySchema);
   const center =
     getAreaCenter(query) ?? (await getOwnTownCenter(context, actor));
-  const degreeDistance = sql<number>`users.search_point <-> point(${center.lng}, ${center.lat})`;
-  // Not a prepared statement: a rare name needs the trigram index and a common one the point index.
-  let search = context.db
+  const isMatch = matchFilters(actor, query);
+  const isAfterCursor = sortKey
+    ? sql<boolean>`(degree_distance, id) > (${sql.join(sortKey)})`
+    : sql.lit(true);
+  const usersByDistance = context.db
     .selectFrom('users')
-    .select([
-      ...PERSON_COLUMNS,
-      selectIsFollowing(actor.userId),
-      degreeDistance.as('degreeDistance'),
-    ])
-    .where(eb => matchFilters(eb, actor, query))
-    .where(canListUser(actor, 'users', context.clock.now()))
-    .orderBy(degreeDistance)
-    .orderBy('users.id')
-    .limit(query.limit + 1);
-  if (sortKey) {
-    search = search.where(
-      sql<boolean>`(${degreeDistance}, users.id) > (${sql.join(sortKey)})`,
-    );
+    .selectAll()
+    .select(
+      sql<number>`search_point <-> point(${center.lng}, ${center.lat})`.as(
+        'degreeDistance',
+      ),
+    )
+    .orderBy('degreeDistance');
+
+  const selectPage = (candidates: typeof usersByDistance) =>
+    context.db
+      .selectFrom(candidates.as('users'))
+      .select([
+        ...PERSON_COLUMNS,
+        'degreeDistance',
+        selectIsFollowing(actor.userId),
+      ])
+      .where(isAfterCursor)
+      .where(canListUser(actor, 'users', context.clock.now()))
+      .orderBy('degreeDistance')
+      .orderBy('id')
+      .limit(query.limit + 1);
+
+  // A common name fills its page from the nearest users, through the point index.
+  let rows = await selectPage(
+    usersByDistance.fetch(NEAREST_USER_COUNT, 'with ties'),
+  )
+    .where(isMatch)
+    .execute();
+  if (rows.length <= query.limit) {
+    // A rare one has few matches to sort. OFFSET 0 keeps the access check after that sort.
+    rows = await selectPage(
+      usersByDistance.where(isMatch).orderBy('id').offset(0),
+    ).execute();
   }
   return buildPage(
-    await search.execute(),
+    rows,
     query.limit,
     row => [row.degreeDistance, row.id],
     row => toPerson(context, row),

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import FieldRow from '@/components/FieldRow';
 import FormPage from '@/components/FormPage';
 import AvatarEditor from '@/components/people/AvatarEditor';
-import ColorField from '@/components/people/ColorField';
 import MultipleChoiceField from '@/components/people/MultipleChoiceField';
 import QueryPage from '@/components/QueryPage';
 import SectionHeader from '@/components/SectionHeader';
 import Select from '@/components/Select';
+import ColorPicker from '@/components/settings/ColorPicker';
 import TextField from '@/components/TextField';
 import Toggle from '@/components/Toggle';
 import { usePageForm } from '@/hooks/usePageForm';
@@ -75,7 +75,7 @@ function ProfileForm({ user }: { user: OwnUser }): ReactElement {
         autoComplete="name"
         {...form.getTextProps('displayName')}
       />
-      <ColorField {...form.getFieldProps('color')} />
+      <ColorPicker {...form.getFieldProps('color')} />
       {!user.isMinor && user.managerId === null && (
         <Select
           label={t('people.fields.role')}

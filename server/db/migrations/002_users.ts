@@ -63,6 +63,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on users (manager_id) where manager_id is not null;
     create index on users using gin (search_name gin_trgm_ops);
     create index on users using gist (search_point);
+    create index on users using gist (search_point) where search_name ~ '[^a-z0-9 ]';
+    create index on users (role, class_level);
+    create index on users using gin (positions);
 
     create table follows (
       follower_id uuid not null references users on delete cascade,

@@ -106,7 +106,6 @@ function TabButton({
       style={styles.tab}>
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         <Icon name={TAB_ICONS[name]} size={22} color={color} />
-        <Badge count={unreadCount} style={styles.badge} />
       </View>
       <AppText
         variant={isSelected ? 'captionStrong' : 'caption'}
@@ -116,6 +115,7 @@ function TabButton({
         maxFontSizeMultiplier={1.2}>
         {label}
       </AppText>
+      <Badge count={unreadCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -165,7 +165,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   selectedPill: { borderRadius: radii.pill, backgroundColor: colors.tint },
-  badge: { position: 'absolute', top: -2, left: 30 },
+  badge: { position: 'absolute', top: 6, left: '50%', marginLeft: spacing.xs },
   discSpace: { width: '17%' },
   discTarget: { position: 'absolute', top: 0, alignSelf: 'center' },
   disc: {

@@ -32,8 +32,14 @@ export function applyReadReceipt(
       otherReadSequence: Math.max(conversation.otherReadSequence, sequence),
     };
   }
-  const hasReadAll = sequence >= (conversation.lastMessage?.sequence ?? 0);
-  return hasReadAll ? { ...conversation, unreadCount: 0 } : conversation;
+  const laterCount = Math.max(
+    (conversation.lastMessage?.sequence ?? 0) - sequence,
+    0,
+  );
+  return {
+    ...conversation,
+    unreadCount: Math.min(conversation.unreadCount, laterCount),
+  };
 }
 
 /**

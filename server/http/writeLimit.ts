@@ -3,7 +3,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { LIMITS } from '@contract/limits';
 import { ApiError } from './errors';
 
-const writeLimiter = new RateLimiterMemory({
+export const writeLimiter = new RateLimiterMemory({
   points: LIMITS.writesPerMinute,
   duration: 60,
 });

@@ -3,6 +3,7 @@ import { createServer, mergeConfig } from 'vite';
 import { loadDemoData } from '../demo';
 import { registerDemoSignInRoute } from '../demo/signInRoute';
 import { createAppConfig } from '../vite/appConfig';
+import { createErrorLogger } from '../vite/logger';
 import { createProxyConfig } from '../vite/proxyConfig';
 import { API_URL, createDevApi, HOST } from './devApi';
 import { assertPortIsFree } from './preflight';
@@ -24,6 +25,7 @@ runEntry(async () => {
   );
   const viteServer = await createServer(
     mergeConfig(config, {
+      customLogger: createErrorLogger(),
       server: {
         host: HOST,
         port: APP_PORT,

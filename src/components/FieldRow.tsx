@@ -6,16 +6,19 @@ import { spacing } from '@/style/theme';
 interface FieldRowProps {
   /** Columns wrap below this width, which grows with the font scale. */
   minColumnWidth?: number;
+  /** Sizes each column by its content instead. */
+  isContentSized?: boolean;
   children: ReactNode;
 }
 
 /** Equal columns of fields or buttons. */
 function FieldRow({
   minColumnWidth = 130,
+  isContentSized = false,
   children,
 }: FieldRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const flexBasis = minColumnWidth * fontScale;
+  const flexBasis = isContentSized ? 'auto' : minColumnWidth * fontScale;
 
   return (
     <View style={styles.row}>

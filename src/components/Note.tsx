@@ -4,6 +4,9 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import AppText from '@/components/AppText';
 import { colors, shadows, spacing } from '@/style/theme';
 
+/** Keeps a word on one line of a narrow note. */
+const MAX_FONT_SCALE = 1.3;
+
 interface NoteProps {
   text: string;
   /** A large first line, such as a number. */
@@ -32,11 +35,17 @@ function Note({
         style,
       ]}>
       {headline ? (
-        <AppText variant="handLarge" isCentered>
+        <AppText
+          variant="handLarge"
+          isCentered
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {headline}
         </AppText>
       ) : null}
-      <AppText variant={isCompact ? 'handSmall' : 'hand'} isCentered>
+      <AppText
+        variant={isCompact ? 'handSmall' : 'hand'}
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {text}
       </AppText>
     </View>

@@ -21,6 +21,8 @@ interface PagedListProps<Item, Row> extends Omit<
   data?: readonly Row[];
   /** Shown when the query succeeded and there are no rows. */
   empty: ReactElement;
+  /** For a list under a tall header: its loading and error states take less room. */
+  hasCompactFallback?: boolean;
   ref?: Ref<FlatList<Row>>;
 }
 
@@ -29,6 +31,7 @@ function PagedList<Item, Row = Item>({
   query,
   data,
   empty,
+  hasCompactFallback,
   contentContainerStyle,
   ...listProps
 }: PagedListProps<Item, Row>): ReactElement {
@@ -54,7 +57,13 @@ function PagedList<Item, Row = Item>({
       onEndReachedThreshold={1}
       {...listProps}
       data={hasData ? rows : []}
-      ListEmptyComponent={hasData ? empty : <QueryFallback query={query} />}
+      ListEmptyComponent={
+        hasData ? (
+          empty
+        ) : (
+          <QueryFallback query={query} isCompact={hasCompactFallback} />
+        )
+      }
       ListFooterComponent={
         <View style={{ paddingBottom: bottomInset + spacing.sm }}>
           {hasData && query.hasNextPage && (

@@ -1,4 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -87,7 +91,6 @@ function CreateForm({
   user: OwnUser;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const createEvent = useCreateEvent();
   const [initialValues] = useState(defaults);
   const form = useSchemaForm({
@@ -97,13 +100,10 @@ function CreateForm({
     async onSubmit(input): Promise<void> {
       const event = await createEvent.mutateAsync(input);
       showToast(t('events.form.published'));
-      allowLeaving();
-      navigation.dispatch(
-        StackActions.replace('EventDetail', { eventId: event.id }),
-      );
+      leaveForm(StackActions.replace('EventDetail', { eventId: event.id }));
     },
   });
-  const allowLeaving = useDiscardGuard(form.isDirty);
+  const leaveForm = useLeaveForm(form.isDirty);
 
   return (
     <FormPage
@@ -124,7 +124,6 @@ function EditForm({
   user: OwnUser;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const updateEvent = useUpdateEvent(event.id, { hasInlineError: true });
   // Fixed at mount, so that a refetch of `event` does not alter the patch.
   const [initialValues] = useState(() => getEditValues(event));
@@ -135,13 +134,10 @@ function EditForm({
     async onSubmit(_input, values): Promise<void> {
       await updateEvent.mutateAsync(toEventPatch(initialValues, values));
       showToast(t('events.form.saved'));
-      allowLeaving();
-      navigation.dispatch(
-        StackActions.popTo('EventDetail', { eventId: event.id }),
-      );
+      leaveForm(StackActions.popTo('EventDetail', { eventId: event.id }));
     },
   });
-  const allowLeaving = useDiscardGuard(form.isDirty);
+  const leaveForm = useLeaveForm(form.isDirty);
 
   return (
     <FormPage
@@ -156,6 +152,20 @@ function EditForm({
       <EventFields form={form} user={user} isEditing />
     </FormPage>
   );
+}
+
+/** Guards a changed form, and returns the function that leaves it after a save. */
+function useLeaveForm(isDirty: boolean): (action: NavigationAction) => void {
+  const navigation = useNavigation();
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  return action => {
+    allowLeaving();
+    // If the user left during a slow save, `action` would apply to another page.
+    if (navigation.isFocused()) {
+      navigation.dispatch(action);
+    }
+  };
 }
 
 export default EventForm;

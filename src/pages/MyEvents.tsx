@@ -83,6 +83,7 @@ function MyEvents(): ReactElement {
       <OfflineBanner />
       <PagedList
         query={query}
+        hasCompactFallback
         renderItem={renderEvent}
         ListHeaderComponent={
           <View style={styles.header}>

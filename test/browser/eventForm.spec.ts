@@ -5,6 +5,7 @@ import {
   fillRequiredFields,
   getButton,
   getDialogButton,
+  getEventCard,
   getSelect,
   selectHour,
 } from './support/events';
@@ -173,4 +174,23 @@ test('a parent posts the availability of the chosen child', async ({
     page.getByRole('heading', { name: 'Catcher available to sub' }),
   ).toBeVisible();
   await expect(page.getByText(/^Age 10 · born/)).toBeVisible();
+});
+
+test('a save that finishes after the form was left does not navigate', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(
+    await createUser(server, { age: 25 }),
+    '/event-form',
+  );
+  const heldRoute = new Promise(resolve =>
+    page.route('**/api/events', resolve),
+  );
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Cancel').click();
+
+  await (await heldRoute).continue();
+
+  await expect(getEventCard(page, 'Player available to sub')).toBeVisible();
 });

@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
   },
   topNotch: { top: -NOTCH_SIZE / 2 },
   bottomNotch: { bottom: -NOTCH_SIZE / 2 },
-  note: { width: 72, paddingHorizontal: spacing.sm },
+  note: { width: 72, paddingHorizontal: spacing.xs },
 });
 
 export default EventCardStub;

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Chip from '@/components/Chip';
@@ -20,6 +20,8 @@ import {
   useEventFilters,
 } from '@/stores/eventFilters';
 import { sizes, spacing } from '@/style/theme';
+
+const MIN_PLACE_WIDTH = 130;
 
 function FilterBar(): ReactElement {
   const { t } = useTranslation();
@@ -77,13 +79,14 @@ function PlaceButton(): ReactElement {
   const place = useEventFilters(filters => filters.place);
   const homePlace = useOwnUser().data?.homePlace;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const flexBasis = MIN_PLACE_WIDTH * useWindowDimensions().fontScale;
   const placeName = place?.name ?? homePlace;
 
   return (
     <>
       <Touchable
         onPress={() => setIsPickerOpen(true)}
-        style={styles.placeButton}>
+        style={[styles.placeButton, { flexBasis }]}>
         <Icon name="map-pin" size={18} color="deepGreen" />
         <AppText
           variant="bodyStrong"
@@ -109,13 +112,15 @@ function PlaceButton(): ReactElement {
 
 const styles = StyleSheet.create({
   placeRow: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
   placeButton: {
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     flexShrink: 1,
     flexDirection: 'row',

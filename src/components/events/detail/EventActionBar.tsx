@@ -44,7 +44,7 @@ function HostActions({ event }: { event: EventDetail }): ReactElement {
           )}
         </FieldRow>
       )}
-      <FieldRow>
+      <FieldRow isContentSized={event.pendingCount > 0}>
         <Button
           variant={needsPlayers ? 'secondary' : 'primary'}
           icon="users-round"
@@ -88,7 +88,7 @@ function GuestActions({ event }: { event: EventDetail }): ReactElement {
   }
   return (
     <>
-      <FieldRow>
+      <FieldRow isContentSized>
         <Button
           variant="secondary"
           icon="calendar-plus"

@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@react-navigation',
   '@notifee',
+  'lucide-static',
   'nanoid',
 ];
 

@@ -36,6 +36,8 @@ export function createDependencies(settings: Settings): ProductionDependencies {
       moderatorEmails: settings.MODERATOR_EMAILS,
       contactEmail: settings.CONTACT_EMAIL,
       trustedProxies: settings.TRUSTED_PROXIES,
+      appStoreUrl: settings.APP_STORE_URL,
+      playStoreUrl: settings.PLAY_STORE_URL,
       ffmpegPath: settings.FFMPEG_PATH,
       ffprobePath: settings.FFPROBE_PATH,
     },

@@ -81,6 +81,8 @@ const commonEntries = {
     createChoiceSchema('debug', 'info', 'warn', 'error'),
     'info',
   ),
+  APP_STORE_URL: v.optional(createUrlSchema('https://')),
+  PLAY_STORE_URL: v.optional(createUrlSchema('https://')),
   FFMPEG_PATH: v.optional(textSchema, 'ffmpeg'),
   FFPROBE_PATH: v.optional(textSchema, 'ffprobe'),
 };

@@ -22,6 +22,8 @@ export async function superviseRunner(
   async function runUntilExit(runner: Runner): Promise<void> {
     if ((await Promise.race([runner.promise, stopRequest])) === 'stop') {
       await runner.stop();
+      // `stop` does not wait for a worker pool that was already shutting down.
+      await runner.promise;
     }
   }
 

@@ -19,6 +19,7 @@
     14px/1.35 system-ui,
     sans-serif;
   text-align: left;
+  white-space: pre-line;
   overflow-wrap: anywhere;
   cursor: pointer;
 }

@@ -1,6 +1,9 @@
+import { Portal } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
 
-/** Unlike the library's own mock, renders its children only while presented. */
+export { PortalProvider as BottomSheetModalProvider } from '@gorhom/portal';
+
+/** Unlike the library's own mock, renders its children through a portal and only while presented. */
 export function BottomSheetModal({ ref, children, onDismiss }) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
@@ -10,5 +13,5 @@ export function BottomSheetModal({ ref, children, onDismiss }) {
       onDismiss?.();
     },
   }));
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }

@@ -76,4 +76,9 @@ jest.mock('react-native-maps', () => ({
   __esModule: true,
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-video', () => ({
+  default: 'Video',
+  ViewType: { TEXTURE: 0 },
+  __esModule: true,
+}));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));

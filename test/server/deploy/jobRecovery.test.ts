@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pino from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -86,6 +87,17 @@ test('a pool sends heartbeats while it runs a job', async () => {
     .toHaveLength(1);
 });
 
+test('stop resolves only after the result of a running job is recorded', async () => {
+  const run = vi.fn(() => sleep(200));
+  const job = defineJob({ name: 'draining', queue: 'default', run });
+  const runners = await startJobRunners(server.context, [job]);
+  await enqueueJob(server.db, job, {});
+  await expect.poll(() => run.mock.calls, POLL_OPTIONS).toHaveLength(1);
+
+  await runners.stop();
+  expect(await listLockOwners('draining')).toEqual([]);
+});
+
 test('keeps running jobs after one ends during a database outage', async () => {
   const proxy = await startDatabaseProxy(server.databaseUrl);
   const pool = createPool(proxy.url, logger, 4);
@@ -111,7 +123,11 @@ test('keeps running jobs after one ends during a database outage', async () => {
 });
 
 test('restarts a runner that exits, even if one restart fails', async () => {
-  const healthyRunner = { promise: new Promise(() => {}), stop: vi.fn() };
+  const stop = vi.fn();
+  const healthyRunner = {
+    promise: new Promise(resolve => stop.mockImplementation(resolve)),
+    stop,
+  };
   const startRunner = vi
     .fn()
     .mockResolvedValueOnce({ promise: Promise.resolve() })
@@ -121,5 +137,5 @@ test('restarts a runner that exits, even if one restart fails', async () => {
 
   await expect.poll(() => startRunner.mock.calls, POLL_OPTIONS).toHaveLength(3);
   await supervisor.stop();
-  expect(healthyRunner.stop).toHaveBeenCalledOnce();
+  expect(stop).toHaveBeenCalledOnce();
 });

@@ -93,7 +93,7 @@ export async function seedChat(demo: Demo): Promise<void> {
     await seedConversation(demo, conversation);
   }
   // An adult outside a teen's circle, so this is a message request.
-  await demo.users.margo.post('/conversations', {
+  await demo.users.marlins.post('/conversations', {
     withUserId: demo.users.maya.id,
   });
 }

@@ -11,6 +11,7 @@ import {
   CONVERSATIONS_KEY,
   extendCachedHistory,
   findListedConversation,
+  getConversationKey,
   getHistoryKey,
   UNREAD_SUMMARY_KEY,
   updateCachedConversation,
@@ -87,6 +88,14 @@ export function useChatSync(): void {
     'notification.new',
     ({ kind }) => kind === 'message_request' && refetchConversations(),
   );
+  // A push for an open thread means that its frame was lost, which catch-up repairs.
+  useSocketFrame('push.new', ({ data }) => {
+    if (data.kind === 'message') {
+      queryClient.invalidateQueries({
+        queryKey: getConversationKey(data.targetId),
+      });
+    }
+  });
   useSocketFrame('conversation.changed', refetchConversations);
   // A refused message means that its conversation changed.
   useSocketFrame('error', refetchConversations);

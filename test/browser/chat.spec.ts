@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@contract/time';
 import {
   createConversation,
   generateTexts,
@@ -82,6 +83,21 @@ test('a thread fetches a message whose frame was lost', async ({
     'Second',
     'First',
   ]);
+});
+
+test('a thread fetches its last message when only the push arrives', async ({
+  server,
+  openApp,
+}) => {
+  const { sender, reader, conversationId } = await createConversation(server);
+  const page = await openApp(reader, `/conversations/${conversationId}`);
+  const proxy = await proxySocket(page);
+
+  proxy.shouldDropFrame = frameJson => frameJson.includes('message.new');
+  await sendMessages(server, sender, conversationId, ['Hi']);
+  await server.advanceTime(2 * SECOND_MS);
+
+  await expect(getThread(page).getByRole('button')).toHaveText(['Hi']);
 });
 
 test('a message without an acknowledgement fails, and its retry is stored once', async ({

@@ -60,3 +60,9 @@ export const familySchema = v.object({
   canInviteGuardian: v.boolean(),
 });
 export type Family = v.InferOutput<typeof familySchema>;
+
+export const familyUnreadSchema = v.object({
+  /** Unread notifications plus unread conversations, for each managed child. */
+  countsByChildId: v.record(v.string(), v.number()),
+});
+export type FamilyUnread = v.InferOutput<typeof familyUnreadSchema>;

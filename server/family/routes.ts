@@ -5,6 +5,7 @@ import {
   childTokenSchema,
   familyInvitationSchema,
   familySchema,
+  familyUnreadSchema,
   newChildSchema,
   newFamilyInvitationSchema,
 } from '@contract/family';
@@ -21,6 +22,7 @@ import { getFamily } from './getFamily';
 import { unlinkFamilyMember } from './guardianships';
 import { listInvitations } from './readInvitations';
 import { inviteGuardian, offerHandover } from './sendInvitation';
+import { countUnreadByChild } from './unreadCounts';
 
 export const familyRoutes: Route[] = [
   defineRoute({
@@ -30,6 +32,14 @@ export const familyRoutes: Route[] = [
     access: 'user',
     response: familySchema,
     handle: ({ context, actor }) => getFamily(context, actor),
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/family/unread',
+    summary: 'Count each child’s unread notifications and conversations',
+    access: 'user',
+    response: familyUnreadSchema,
+    handle: ({ context, actor }) => countUnreadByChild(context, actor),
   }),
   defineRoute({
     method: 'POST',

@@ -1,4 +1,4 @@
-import type { FamilyUnread } from '@contract/familyUnread';
+import type { FamilyUnread } from '@contract/family';
 import { getAccountHolderId, type Actor } from '../auth/actor';
 import { getUnreadSummary } from '../chat/listConversations';
 import type { Context } from '../context';

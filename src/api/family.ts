@@ -1,7 +1,10 @@
-import type { UnreadSummary } from '@contract/chat';
 import type { Page } from '@contract/common';
-import type { Family, FamilyInvitation, NewChild } from '@contract/family';
-import type { UnreadCount } from '@contract/notifications';
+import type {
+  Family,
+  FamilyInvitation,
+  FamilyUnread,
+  NewChild,
+} from '@contract/family';
 import type { OwnUser } from '@contract/users';
 import { apiClient } from '.';
 import { getAccountHolderConfig } from './session';
@@ -90,12 +93,10 @@ export async function deleteChild(childId: string): Promise<void> {
   await apiClient.delete('/me', { profileId: childId });
 }
 
-/** Unread notifications plus unread conversations. */
-export async function getChildUnreadCount(childId: string): Promise<number> {
-  const config = { profileId: childId };
-  const [notifications, messages] = await Promise.all([
-    apiClient.get<UnreadCount>('/notifications/unread-count', config),
-    apiClient.get<UnreadSummary>('/conversations/unread', config),
-  ]);
-  return notifications.data.count + messages.data.conversationCount;
+export async function getFamilyUnread(): Promise<FamilyUnread> {
+  const { data } = await apiClient.get<FamilyUnread>(
+    '/family/unread',
+    getAccountHolderConfig(),
+  );
+  return data;
 }

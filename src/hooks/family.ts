@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { getChildUnreadCount, getFamily } from '@/api/family';
+import { getFamily, getFamilyUnread } from '@/api/family';
 import { switchProfile } from '@/api/session';
 import { useSocketFrame } from '@/hooks/useSocket';
 import { getQueryClient } from '@/stores/queryCaches';
@@ -66,23 +66,22 @@ export function useSwitchProfile(
 }
 
 /** Fetched each time `isVisible` becomes true, and kept current while it is. */
-export function useChildUnreadCount(
-  childId: string,
+export function useChildUnreadCounts(
   isVisible: boolean,
-): number {
+): Record<string, number | undefined> {
   const queryClient = useAccountQueryClient();
-  const queryKey = ['childUnreadCount', childId];
-  const invalidateCount = () => queryClient.invalidateQueries({ queryKey });
-  useSocketFrame('notification.new', invalidateCount);
-  useSocketFrame('message.new', invalidateCount);
-  const { data = 0 } = useQuery(
+  const queryKey = ['familyUnread'];
+  const invalidateCounts = () => queryClient.invalidateQueries({ queryKey });
+  useSocketFrame('notification.new', invalidateCounts);
+  useSocketFrame('message.new', invalidateCounts);
+  const { data } = useQuery(
     {
       queryKey,
-      queryFn: () => getChildUnreadCount(childId),
+      queryFn: getFamilyUnread,
       enabled: isVisible,
       staleTime: 0,
     },
     queryClient,
   );
-  return data;
+  return data?.countsByChildId ?? {};
 }

@@ -15,15 +15,11 @@ import Badge from '@/components/Badge';
 import Icon from '@/components/Icon';
 import Touchable from '@/components/Touchable';
 import {
-  useChildUnreadCount,
+  useChildUnreadCounts,
   useFamilyProfiles,
   useSwitchProfile,
 } from '@/hooks/family';
-import {
-  selectActiveProfileId,
-  selectOwnProfileId,
-  useSessionStore,
-} from '@/stores/session';
+import { selectActiveProfileId, useSessionStore } from '@/stores/session';
 import { colors, personalColors, radii, spacing } from '@/style/theme';
 import type { UserSummary } from '@contract/common';
 
@@ -35,7 +31,10 @@ function ProfileSwitcher({
 }): ReactElement | null {
   const { t } = useTranslation();
   const profiles = useFamilyProfiles();
-  if (profiles.length < 2) {
+  const isFocused = useIsFocused();
+  const hasChildren = profiles.length > 1;
+  const unreadCounts = useChildUnreadCounts(hasChildren && isFocused);
+  if (!hasChildren) {
     return null;
   }
   return (
@@ -44,18 +43,24 @@ function ProfileSwitcher({
       aria-label={t('family.switchProfile')}
       style={[styles.grid, style]}>
       {profiles.map(profile => (
-        <ProfileTile key={profile.id} profile={profile} />
+        <ProfileTile
+          key={profile.id}
+          profile={profile}
+          unreadCount={unreadCounts[profile.id] ?? 0}
+        />
       ))}
     </View>
   );
 }
 
-function ProfileTile({ profile }: { profile: UserSummary }): ReactElement {
+interface ProfileTileProps {
+  profile: UserSummary;
+  unreadCount: number;
+}
+
+function ProfileTile({ profile, unreadCount }: ProfileTileProps): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const isActive = useSessionStore(selectActiveProfileId) === profile.id;
-  const isChild = useSessionStore(selectOwnProfileId) !== profile.id;
-  const unreadCount = useChildUnreadCount(profile.id, isChild && isFocused);
   const switchProfile = useSwitchProfile();
   const name = profile.displayName;
   const color = personalColors[profile.color];

@@ -202,6 +202,7 @@ export const PROFILE_ROUTE_CASES: Record<string, RouteCase> = {
     ...HIDDEN,
   },
 
+  'GET /family/unread': OK,
   'GET /family': OK,
   'POST /family/children': INVALID,
   'POST /family/children/:id/token': {

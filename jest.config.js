@@ -20,7 +20,8 @@ function createProject(platform) {
     resolver: '<rootDir>/test/phone/support/resolver.js',
     transform: {
       '\\.svg$': '<rootDir>/test/phone/support/svgTransformer.js',
-      '\\.(m?js|tsx?)$': ['babel-jest', { caller: { platform } }],
+      'node_modules/.+\\.(js|tsx?)$':
+        '<rootDir>/test/phone/support/libraryTransformer.js',
       ...preset.transform,
     },
     transformIgnorePatterns: [

@@ -27,6 +27,7 @@ export const EVENT_LIMITS = {
   descriptionLength: 2000,
   placeNameLength: 200,
   addressLength: 200,
+  positionLength: 60,
   feeNoteLength: 200,
   capacity: 10_000,
   seriesDates: 52,
@@ -96,7 +97,7 @@ const eventFieldsSchema = v.object({
   level: v.nullish(v.picklist(COMPETITION_LEVELS)),
   pitchStyle: v.nullish(v.picklist(PITCH_STYLES)),
   capacity: v.nullish(createIntegerSchema(1, EVENT_LIMITS.capacity)),
-  position: v.nullish(positionSchema),
+  position: v.optional(createNullableTextSchema(EVENT_LIMITS.positionLength)),
   feeNote: v.optional(createNullableTextSchema(EVENT_LIMITS.feeNoteLength)),
   requiresApproval: v.optional(v.boolean()),
 });

@@ -7,7 +7,6 @@ import {
   EVENT_TYPES,
   PERSONAL_COLORS,
   PITCH_STYLES,
-  POSITIONS,
   SPORTS,
 } from './enums';
 
@@ -70,7 +69,8 @@ export const eventSchema = v.object({
   level: v.nullable(v.picklist(COMPETITION_LEVELS)),
   pitchStyle: v.nullable(v.picklist(PITCH_STYLES)),
   capacity: v.nullable(v.number()),
-  position: v.nullable(v.picklist(POSITIONS)),
+  /** Free text. The app sends a value of `POSITIONS`. */
+  position: v.nullable(v.string()),
   feeNote: v.nullable(v.string()),
   requiresApproval: v.boolean(),
   /** The host closed the post, whatever its capacity. */

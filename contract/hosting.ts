@@ -39,6 +39,9 @@ export const attendeeQuerySchema = v.object({
 export type AttendeeQuery = v.InferOutput<typeof attendeeQuerySchema>;
 
 export const attendeeSchema = v.object({
+  /** Identifies the attendance: the same for one event and user. */
+  id: v.string(),
+  eventId: idSchema,
   ...personEntries,
   status: v.picklist(ACTIVE_ATTENDANCE_STATUSES),
   joinedAt: v.string(),

@@ -98,5 +98,12 @@ export type PeopleFilters = Partial<Omit<PeopleQuery, 'cursor' | 'limit'>>;
 
 export const followRequestSchema = v.object({ followeeId: idSchema });
 
+export const followSchema = v.object({
+  followerId: idSchema,
+  followeeId: idSchema,
+  createdAt: v.string(),
+});
+export type Follow = v.InferOutput<typeof followSchema>;
+
 export const FOLLOW_LISTS = ['followers', 'following'] as const;
 export type FollowListName = (typeof FOLLOW_LISTS)[number];

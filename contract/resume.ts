@@ -100,7 +100,16 @@ export const experienceInputSchema = v.pipe(
     ['endYear'],
   ),
 );
-export const experiencePatchSchema = v.partial(experienceFieldsSchema);
+export const experiencePatchSchema = v.partial(
+  v.object({
+    ...experienceFieldsSchema.entries,
+    roleOrPosition: v.nullable(
+      experienceFieldsSchema.entries.roleOrPosition,
+      '',
+    ),
+    notes: v.nullable(notesSchema, ''),
+  }),
+);
 export const experienceSchema = v.object({
   id: idSchema,
   ownerId: idSchema,
@@ -119,7 +128,12 @@ export const trainingInputSchema = v.object({
   ...trainingFieldsSchema.entries,
   notes: v.nullish(notesSchema, ''),
 });
-export const trainingPatchSchema = v.partial(trainingFieldsSchema);
+export const trainingPatchSchema = v.partial(
+  v.object({
+    ...trainingFieldsSchema.entries,
+    notes: v.nullable(notesSchema, ''),
+  }),
+);
 export const trainingSchema = v.object({
   id: idSchema,
   ownerId: idSchema,

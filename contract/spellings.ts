@@ -1,18 +1,19 @@
 import { CLASS_LEVELS, POSITIONS, type Position } from './enums';
 
-const POSITION_ABBREVIATIONS: Record<Position, string> = {
-  pitcher: 'p',
-  catcher: 'c',
-  first_base: '1b',
-  second_base: '2b',
-  third_base: '3b',
-  shortstop: 'ss',
-  left_field: 'lf',
-  center_field: 'cf',
-  right_field: 'rf',
-  infield: 'if',
-  outfield: 'of',
-  utility: 'ut',
+/** In the form that `compactText` returns. */
+const POSITION_ALIASES: Record<Position, string[]> = {
+  pitcher: ['p', 'rhp', 'lhp', 'sp', 'rp'],
+  catcher: ['c'],
+  first_base: ['1b', '1st', '1stbase', 'firstbaseman'],
+  second_base: ['2b', '2nd', '2ndbase', 'secondbaseman'],
+  third_base: ['3b', '3rd', '3rdbase', 'thirdbaseman'],
+  shortstop: ['ss'],
+  left_field: ['lf', 'leftfielder'],
+  center_field: ['cf', 'centerfielder'],
+  right_field: ['rf', 'rightfielder'],
+  infield: ['if', 'inf', 'infielder', 'mif', 'middleinfield'],
+  outfield: ['of', 'outfielder'],
+  utility: ['ut', 'util'],
 };
 
 function compactText(text: string): string {
@@ -32,7 +33,7 @@ export function normalizePosition(text: string): string {
     POSITIONS.find(
       position =>
         compactText(position) === key ||
-        POSITION_ABBREVIATIONS[position] === key,
+        POSITION_ALIASES[position].includes(key),
     ) ?? text
   );
 }

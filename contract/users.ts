@@ -172,6 +172,8 @@ export type OnboardingRequest = v.InferOutput<typeof onboardingSchema>;
 export const ownUserSchema = v.object({
   ...userSummarySchema.entries,
   ...editableUserSchema.entries,
+  /** Id of the account that the token belongs to. */
+  authSubject: idSchema,
   /** The sign-in address: the parent's, for a profile that a parent runs. */
   email: v.string(),
   /** The parent profile that runs this one. */

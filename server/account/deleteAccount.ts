@@ -1,4 +1,4 @@
-import type { Actor } from '../auth/actor';
+import { hasProfile, type Session } from '../auth/actor';
 import { hashEmail } from '../auth/secrets';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
@@ -80,9 +80,9 @@ export async function deleteAccount(
 /** A child's token deletes only that child's profile. */
 export async function deleteActor(
   context: Context,
-  actor: Actor,
+  actor: Session,
 ): Promise<void> {
-  if (actor.managerId === null) {
+  if (!hasProfile(actor) || actor.managerId === null) {
     await deleteAccount(context, actor.accountId);
   } else {
     await context.db

@@ -9,7 +9,7 @@ export const accountRoutes: Route[] = [
     method: 'DELETE',
     url: '/me',
     summary: 'Delete the account, or the child that the token acts as',
-    access: 'user',
+    access: 'account',
     handle: ({ context, actor }) => deleteActor(context, actor),
   }),
   defineRoute({

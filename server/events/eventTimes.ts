@@ -2,7 +2,7 @@ import moment from 'moment-timezone';
 
 import type { TimeRange } from '@contract/eventRules';
 import { ApiError } from '../http/errors';
-import { describeLocalTime, resolveInstant } from '../places/timeZones';
+import { resolveInstant } from '../places/timeZones';
 
 function addYear(instant: Date): Date {
   return moment.utc(instant).add(1, 'year').toDate();
@@ -16,9 +16,10 @@ function addWeeks(
   fieldName: string,
 ): Date {
   const wallClock = moment
-    .utc(describeLocalTime(instant, timeZone).local)
+    .tz(instant, timeZone)
+    .utc(true)
     .add(weekCount, 'weeks')
-    .format(moment.HTML5_FMT.DATETIME_LOCAL);
+    .format(moment.HTML5_FMT.DATETIME_LOCAL_MS);
   return resolveInstant(wallClock, timeZone, fieldName);
 }
 

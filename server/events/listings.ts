@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { findPosition } from '@contract/positions';
 import type { Transaction } from '../db/database';
 import { defineJob } from '../jobs/job';
 
@@ -18,12 +19,21 @@ export async function refreshListings(
     .deleteFrom('eventListings')
     .where('eventId', 'in', eventIds)
     .execute();
+  const events = await transaction
+    .selectFrom('events')
+    .select(['id', 'position'])
+    .where('id', 'in', eventIds)
+    .execute();
   const searchColumns = sql`host_id, start_at, end_at, lat, lng, age_min, age_max,
-    type, sport, class_level, level, pitch_style, position`;
+    type, sport, class_level, level, pitch_style`;
   await sql`
-    with upcoming as (select * from events where id = any(${eventIds}) and end_at > ${now})
-    insert into event_listings (event_id, listed_from, ${searchColumns})
-    select id, lag(end_at) over (order by end_at, series_index), ${searchColumns}
+    with upcoming as (
+      select * from events
+      join unnest(${events.map(event => event.id)}::uuid[], ${events.map(event => findPosition(event.position))}::text[])
+        as parsed (id, named_position) using (id)
+      where end_at > ${now})
+    insert into event_listings (event_id, listed_from, position, ${searchColumns})
+    select id, lag(end_at) over (order by end_at, series_index), named_position, ${searchColumns}
     from upcoming
     where cancelled_at is null or not exists (
       select from upcoming as later

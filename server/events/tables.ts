@@ -24,7 +24,6 @@ interface SearchColumns {
   classLevel: ClassLevel;
   level: CompetitionLevel | null;
   pitchStyle: PitchStyle | null;
-  position: Position | null;
 }
 
 export interface EventsTable extends SearchColumns {
@@ -36,6 +35,7 @@ export interface EventsTable extends SearchColumns {
   timeZone: string;
   placeName: string;
   address: string | null;
+  position: string | null;
   feeNote: string | null;
   capacity: number | null;
   requiresApproval: Generated<boolean>;
@@ -62,6 +62,8 @@ export interface EventListingsTable extends SearchColumns {
   cell: GeneratedAlways<number>;
   /** End of the previous date of the series, until which this one is not listed. */
   listedFrom: Date | null;
+  /** The first position that the event's text names. */
+  position: Position | null;
 }
 
 export interface AttendancesTable {

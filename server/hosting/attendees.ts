@@ -3,14 +3,16 @@ import * as v from 'valibot';
 
 import type { Page } from '@contract/common';
 import type { Position } from '@contract/enums';
+import { getEventStatus, isFrozen } from '@contract/eventRules';
 import type { ActiveAttendanceStatus } from '@contract/events';
 import type { Attendee, AttendeeQuery } from '@contract/hosting';
-import { isAvailableTo } from '../access';
+import { canListAttendee } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Tables } from '../db/tables';
 import { getPlayerAge } from '../events/participants';
 import { requireHostedEvent } from '../events/permissions';
+import type { EventRow } from '../events/tables';
 import { buildPage, decodeCursor } from '../http/cursor';
 import { USER_SUMMARY_COLUMNS, type UserSummaryRow } from '../users/summary';
 import { toPerson } from './person';
@@ -29,9 +31,11 @@ type AttendeeRow = UserSummaryRow &
 export function selectAttendees(
   context: Context,
   actor: Actor,
-  eventId: string,
+  event: EventRow,
   status: ActiveAttendanceStatus,
 ): SelectQueryBuilder<Tables, 'attendances' | 'users', AttendeeRow> {
+  const now = context.clock.now();
+  const isEventFrozen = isFrozen(getEventStatus(event, now));
   return context.db
     .selectFrom('attendances')
     .innerJoin('users', 'users.id', 'attendances.userId')
@@ -49,9 +53,9 @@ export function selectAttendees(
         'guardian',
       ),
     ])
-    .where('attendances.eventId', '=', eventId)
+    .where('attendances.eventId', '=', event.id)
     .where('attendances.status', '=', status)
-    .where(isAvailableTo(actor, 'users'));
+    .where(canListAttendee(actor, 'users', isEventFrozen, now));
 }
 
 /** Lists the attendees with one status, in the order in which they signed up. */
@@ -61,9 +65,9 @@ export async function listAttendees(
   eventId: string,
   { status, q, cursor, limit }: AttendeeQuery,
 ): Promise<Page<Attendee>> {
-  await requireHostedEvent(context.db, actor, eventId);
+  const event = await requireHostedEvent(context.db, actor, eventId);
   const [afterQueueNumber] = decodeCursor(cursor, sortKeySchema) ?? ['0'];
-  const rows = await selectAttendees(context, actor, eventId, status)
+  const rows = await selectAttendees(context, actor, event, status)
     .where('attendances.queueNumber', '>', afterQueueNumber)
     .$if(Boolean(q), query =>
       query.where(sql<boolean>`(strpos(users.search_name, trim(fold_name(${q}))) > 0
@@ -77,6 +81,8 @@ export async function listAttendees(
     limit,
     row => [row.queueNumber],
     row => ({
+      id: `${eventId}:${row.id}`,
+      eventId,
       ...toPerson(context, row),
       status,
       joinedAt: row.requestedAt.toISOString(),

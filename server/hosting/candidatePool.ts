@@ -24,7 +24,7 @@ function selectAvailablePlayers(
       coalesce(post.child_id <> player.id, false) as is_for_child,
       case when post.age_min = post.age_max then post.age_min end as age,
       coalesce(nullif(post.class_level, 'Open'), player.class_level) as class_level,
-      array_remove(post.position || array_remove(player.positions, post.position), null) as positions,
+      array_remove(listing.position || array_remove(player.positions, listing.position), null) as positions,
       coalesce(post.level, player.level) as level,
       coalesce(post.pitch_style, player.pitch_style) as pitch_style,
       post.place_name, ${buildRowDistanceKm('listing', event)} as distance_km

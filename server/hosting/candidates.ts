@@ -9,7 +9,7 @@ import {
   type Candidate,
   type CandidateReason,
 } from '@contract/hosting';
-import { listMatchingPositions } from '@contract/positions';
+import { findPosition, listMatchingPositions } from '@contract/positions';
 import { canViewProfile } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
@@ -43,7 +43,7 @@ type RankedCandidate = Pick<
   };
 
 /** A utility player covers any position but pitcher and catcher. */
-function listRelatedPositions({ position }: EventRow): Position[] {
+function listRelatedPositions(position: Position | null): Position[] {
   if (position === null || position === 'pitcher' || position === 'catcher') {
     return [];
   }
@@ -55,12 +55,13 @@ function selectRankedCandidates(
   event: EventRow,
   now: Date,
 ): RawBuilder<RankedCandidate> {
+  const neededPosition = findPosition(event.position);
   return sql`(
     select pool.*, array[
       (not is_available)::integer,
       case
-        when ${event.position} = any(positions) then 0
-        when positions && ${listRelatedPositions(event)} then 1
+        when ${neededPosition} = any(positions) then 0
+        when positions && ${listRelatedPositions(neededPosition)} then 1
         else 2
       end,
       greatest(0, ${event.ageMin} - age, age - ${event.ageMax}),
@@ -77,15 +78,16 @@ function listReasons(
   candidate: RankedCandidate,
 ): CandidateReason[] {
   const { age, positions } = candidate;
+  const neededPosition = findPosition(event.position);
   const playsPosition =
-    event.position !== null && positions.includes(event.position);
+    neededPosition !== null && positions.includes(neededPosition);
   const applies: Record<CandidateReason, boolean> = {
     available: candidate.isAvailable,
     open_to_sub: !candidate.isAvailable,
     position: playsPosition,
     related_position:
       !playsPosition &&
-      listRelatedPositions(event).some(position =>
+      listRelatedPositions(neededPosition).some(position =>
         positions.includes(position),
       ),
     age: age !== null && getAgeWarning(event, age) === null,

@@ -17,7 +17,7 @@ export async function exportRoster(
   language: Language,
 ): Promise<string> {
   const event = await requireHostedEvent(context.db, actor, eventId);
-  const attendees = await selectAttendees(context, actor, eventId, 'joined')
+  const attendees = await selectAttendees(context, actor, event, 'joined')
     .orderBy('attendances.tryoutNumber')
     .execute();
   const t = getTranslator(language);

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import type { Follow } from '@contract/people';
 import { requireProfileAccess, selectHouseholdIds } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
@@ -28,12 +29,12 @@ export async function followUser(
   context: Context,
   actor: Actor,
   followeeId: string,
-): Promise<void> {
+): Promise<Follow> {
   const followerId = actor.userId;
   if (followeeId === followerId) {
     throw new ApiError(400, 'users.errors.self_follow');
   }
-  await context.db.transaction().execute(async transaction => {
+  return context.db.transaction().execute(async transaction => {
     await lockHouseholdPair(transaction, [followerId, followeeId]);
     const { isListed } = await requireProfileAccess(
       context,
@@ -61,11 +62,18 @@ export async function followUser(
       ]);
     }
     // Last, because its trigger locks the followee's count until commit.
-    await transaction
+    const { createdAt } = await transaction
       .insertInto('follows')
       .values({ followerId, followeeId, createdAt: context.clock.now() })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
+      // The no-op update makes RETURNING give the existing row.
+      .onConflict(conflict =>
+        conflict
+          .columns(['followerId', 'followeeId'])
+          .doUpdateSet(eb => ({ createdAt: eb.ref('follows.createdAt') })),
+      )
+      .returning('createdAt')
+      .executeTakeFirstOrThrow();
+    return { followerId, followeeId, createdAt: createdAt.toISOString() };
   });
 }
 

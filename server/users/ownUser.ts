@@ -55,6 +55,7 @@ export async function getOwnUser(
       'users.mailUrgent',
       'users.mailNearby',
       'users.createdAt',
+      'accounts.id as authSubject',
       'accounts.email',
       'accounts.language',
       'sessions.pushToken',

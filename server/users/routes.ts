@@ -6,6 +6,7 @@ import {
 import {
   FOLLOW_LISTS,
   followRequestSchema,
+  followSchema,
   peopleQuerySchema,
   personSchema,
   profileSchema,
@@ -91,12 +92,10 @@ export const userRoutes: Route[] = [
     summary: 'Follow a profile',
     access: 'user',
     body: followRequestSchema,
-    response: profileSchema,
+    response: followSchema,
     status: 201,
-    async handle({ context, actor, body }) {
-      await followUser(context, actor, body.followeeId);
-      return getProfile(context, actor, body.followeeId);
-    },
+    handle: ({ context, actor, body }) =>
+      followUser(context, actor, body.followeeId),
   }),
   defineRoute({
     method: 'DELETE',

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { addToLocal, getMinutesBetween, getToday } from '@/utils/dates';
 import { joinDetails } from '@/utils/format';
-import type { EventType } from '@contract/enums';
+import type { EventType, Position } from '@contract/enums';
 import type {
   EventInput,
   EventPatch,
@@ -15,6 +15,7 @@ import {
 } from '@contract/eventRules';
 import type { SportEvent } from '@contract/events';
 import type { Place } from '@contract/places';
+import { findPosition } from '@contract/positions';
 import type { OwnUser } from '@contract/users';
 
 const DEFAULT_START_TIME = '18:00';
@@ -50,7 +51,6 @@ export interface EventFormValues extends Pick<
   | 'classLevel'
   | 'level'
   | 'pitchStyle'
-  | 'position'
   | 'requiresApproval'
 > {
   /** Wall-clock time at the venue. */
@@ -58,6 +58,7 @@ export interface EventFormValues extends Pick<
   endAt: string;
   place: Place | null;
   capacity: string;
+  position: Position | null;
   feeNote: string;
   repeatWeeks: number | null;
   /** Null offers the user themselves. An empty string is unanswered, which the schema refuses. */
@@ -131,7 +132,7 @@ export function getEditValues(event: SportEvent): EventFormValues {
     level: event.level,
     pitchStyle: event.pitchStyle,
     capacity: String(event.capacity ?? ''),
-    position: event.position,
+    position: findPosition(event.position),
     feeNote: event.feeNote ?? '',
     requiresApproval: event.requiresApproval,
     repeatWeeks: null,

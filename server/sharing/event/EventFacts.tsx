@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { getBirthYear } from '@contract/age';
 import { formatVenue } from '@contract/eventRules';
 import { formatRange, joinDetails } from '@contract/formatting';
+import { formatPosition } from '@contract/positions';
 import { formatVenueTime } from '../../notifications/formatting';
 import { usePage } from '../../pages/pageContext';
 import type { PublicEvent } from './publicEvent';
@@ -59,7 +60,7 @@ export default function EventFacts({
           ])}
         </Fact>
         <Fact label={t('sharing.event.position')}>
-          {position && t(`labels.position.${position}`)}
+          {position && formatPosition(position, t)}
         </Fact>
       </dl>
       {event.description && <p className="user-text">{event.description}</p>}

@@ -1,6 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
-import { isMinorUser } from '../../access';
+import { isPublicEvent } from '../../access';
 import type { Context } from '../../context';
 import type { Tables } from '../../db/tables';
 import type { EventRow } from '../../events/tables';
@@ -15,7 +15,6 @@ function getEventPageUrl(context: Context, eventId: string): string {
   return `${context.config.publicUrl}/e/${eventId}`;
 }
 
-/** Availability posts, and events posted by or for a minor, have no public page. */
 function selectPublicEvent(
   context: Context,
   eventId: string,
@@ -24,10 +23,7 @@ function selectPublicEvent(
     .selectFrom('events')
     .innerJoin('users', 'users.id', 'events.hostId')
     .where('events.id', '=', eventId)
-    .where('events.type', '<>', 'sub_available')
-    .where('events.childId', 'is', null)
-    .where('users.suspendedAt', 'is', null)
-    .where(eb => eb.not(isMinorUser('users', context.clock.now())));
+    .where(isPublicEvent('users', context.clock.now()));
 }
 
 export async function findEventPageUrl(

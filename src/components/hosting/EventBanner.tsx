@@ -8,6 +8,7 @@ import { colors, radii, spacing } from '@/style/theme';
 import { formatVenueTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/format';
 import type { SportEvent } from '@contract/events';
+import { formatPosition } from '@contract/positions';
 
 interface EventBannerProps {
   event: SportEvent;
@@ -25,7 +26,7 @@ function EventBanner({ event, note }: EventBannerProps): ReactElement {
             t(`labels.eventType.${event.type}`),
             event.classLevel !== 'Open' &&
               t(`labels.classLevel.${event.classLevel}`),
-            event.position && t(`labels.position.${event.position}`),
+            event.position && formatPosition(event.position, t),
           ])}
         </AppText>
         <AppText variant="heading" numberOfLines={2}>

@@ -156,3 +156,9 @@ test('a guardian is told when the teen deletes their account', async () => {
     { kind: 'guardian_unlinked' },
   ]);
 });
+
+test('an account without a profile can be deleted', async () => {
+  const account = await signIn(server);
+  expect((await account.delete('/me')).status).toBe(204);
+  expect(await findTablesContaining([account.email])).toEqual([]);
+});

@@ -36,9 +36,9 @@ describe('POST /events', () => {
     expect(shown).toMatchObject({ title: 'Summer tryout', isHost: false });
   });
 
-  it('reads a class and a position as people type them', async () => {
-    const { body } = await postEvent({ classLevel: 'u14', position: 'SS' });
-    expect(body).toMatchObject({ classLevel: '14U', position: 'shortstop' });
+  it('reads a class as people type it', async () => {
+    const { body } = await postEvent({ classLevel: 'u14' });
+    expect(body).toMatchObject({ classLevel: '14U' });
   });
 
   it('counts an emoji in a title as one character', async () => {

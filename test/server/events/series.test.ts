@@ -171,3 +171,13 @@ describe('editing a series', () => {
     ]);
   });
 });
+
+it('keeps the seconds of the first date on later dates', async () => {
+  const { seriesDates } = await createEvent(server, host, {
+    startAt: '2027-04-06T18:00:30.5Z',
+    endAt: '2027-04-06T19:00Z',
+    repeatWeeks: 2,
+  });
+  const { startAt } = await getEvent(host, seriesDates[1]);
+  expect(startAt).toBe('2027-04-13T18:00:30.500Z');
+});

@@ -1,6 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { DAY_MS } from '@contract/time';
 import {
   createEvent,
   findNotifications,
@@ -234,5 +235,36 @@ describe('removal', () => {
     expect((await jose.post(`${path}/join`)).status).toBe(403);
     await host.post(`${path}/invitations`, { inviteeId: jose.id });
     expect((await jose.post(`${path}/join`)).status).toBe(200);
+  });
+});
+
+describe('a child attendee', () => {
+  async function createEventWithChild() {
+    const child = await createChild(server, await createUser(server));
+    const event = await createEvent(server, host);
+    await joinEvent(child, event);
+    return { child, event };
+  }
+
+  it('stays listed before the event, even outside their circle', async () => {
+    const { child, event } = await createEventWithChild();
+    await child.delete(`/circle/${host.id}`);
+    expect(await listAttendeeIds(host, event)).toEqual([child.id]);
+  });
+
+  it('stays listed for 30 days after the event', async () => {
+    const { child, event } = await createEventWithChild();
+    await server.advanceTime(32 * DAY_MS);
+    expect(await listAttendeeIds(host, event)).toEqual([child.id]);
+  });
+
+  it('leaves the list and the roster once the host leaves their circle', async () => {
+    const { event } = await createEventWithChild();
+    await joinEvent(casey, event);
+    await server.advanceTime(34 * DAY_MS);
+    expect(await listAttendeeIds(host, event)).toEqual([casey.id]);
+    const roster = await host.get(`/events/${event.id}/attendees.csv`);
+    expect(roster.body).toContain('Casey');
+    expect(roster.body).not.toContain('Riley');
   });
 });

@@ -10,6 +10,7 @@ import { isForAllAges, isShortFeeNote } from '@/utils/eventLabels';
 import { formatAges, formatRange, joinDetails } from '@/utils/format';
 import { isSeekingPlayer } from '@contract/eventRules';
 import type { SportEvent } from '@contract/events';
+import { formatPosition } from '@contract/positions';
 
 function EventFacts({ event }: { event: SportEvent }): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +61,7 @@ function EventFacts({ event }: { event: SportEvent }): ReactElement {
       {position && (
         <FactRow
           icon="shirt"
-          text={`${positionLabel}: ${t(`labels.position.${position}`)}`}
+          text={`${positionLabel}: ${formatPosition(position, t)}`}
         />
       )}
       {!isForAllAges(event) && (

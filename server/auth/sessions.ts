@@ -3,6 +3,7 @@ import type { Language } from '@contract/enums';
 import { addDuration, DAY_MS } from '@contract/time';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
+import { precompileQuery, type BindParameter } from '../db/precompiledQuery';
 import { revokeCalendarFeed } from '../sharing/calendar/feeds';
 import type { Session } from './actor';
 import { generateToken, hashToken } from './secrets';
@@ -35,6 +36,26 @@ export async function createSession(
   return token;
 }
 
+const selectSession = precompileQuery(
+  (db, bind: BindParameter<{ tokenHash: string; usedAfter: Date }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
+      .leftJoin('users', 'users.id', 'sessions.userId')
+      .select([
+        'sessions.id as sessionId',
+        'sessions.accountId',
+        'sessions.userId',
+        'sessions.lastUsedAt',
+        'accounts.email',
+        'users.role',
+        'users.birthYear',
+        'users.managerId',
+      ])
+      .where('sessions.tokenHash', '=', bind('tokenHash'))
+      .where('sessions.lastUsedAt', '>', bind('usedAfter')),
+);
+
 /** The result is an `Actor` once the account has a profile: see `hasProfile`. */
 export async function findSession(
   context: Context,
@@ -42,27 +63,10 @@ export async function findSession(
   language: Language,
 ): Promise<Session | undefined> {
   const now = context.clock.now();
-  const row = await context.preparedDb
-    .selectFrom('sessions')
-    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-    .leftJoin('users', 'users.id', 'sessions.userId')
-    .select([
-      'sessions.id as sessionId',
-      'sessions.accountId',
-      'sessions.userId',
-      'sessions.lastUsedAt',
-      'accounts.email',
-      'users.role',
-      'users.birthYear',
-      'users.managerId',
-    ])
-    .where('sessions.tokenHash', '=', hashToken(token))
-    .where(
-      'sessions.lastUsedAt',
-      '>',
-      addDuration(now, -SESSION_IDLE_TIMEOUT_MS),
-    )
-    .executeTakeFirst();
+  const [row] = await selectSession(context.preparedDb, {
+    tokenHash: hashToken(token),
+    usedAfter: addDuration(now, -SESSION_IDLE_TIMEOUT_MS),
+  });
   if (!row) {
     return undefined;
   }

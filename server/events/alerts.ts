@@ -49,6 +49,16 @@ function matchesCriteria(event: AlertCriteria, now: Date): RawBuilder<boolean> {
     and ${distanceKm} <= users.alert_radius_km)`;
 }
 
+/** Condition on `users`. */
+export function isAlertRecipient(
+  event: EventRow,
+  now: Date,
+): RawBuilder<boolean> {
+  return sql`${matchesCriteria(event, now)}
+    and coalesce(users.manager_id, users.id) <> ${event.hostId}
+    and ${isAvailableTo({ userId: event.hostId }, 'users')}`;
+}
+
 function isNewlyInRange(
   event: EventRow,
   previousCriteria: AlertCriteria,
@@ -73,9 +83,7 @@ function selectRecipientIds(
       as cell (number, min_distance_km)
     join users on get_grid_cell(users.home_lat, users.home_lng) = cell.number
       and users.alert_radius_km >= cell.min_distance_km
-    where ${matchesCriteria(event, now)}
-      and coalesce(users.manager_id, users.id) <> ${event.hostId}
-      and ${isAvailableTo({ userId: event.hostId }, 'users')}
+    where ${isAlertRecipient(event, now)}
       and ${previousCriteria ? isNewlyInRange(event, previousCriteria, now) : sql`true`}`;
 }
 

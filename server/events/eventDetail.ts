@@ -68,7 +68,7 @@ export async function getEventDetail(
   actor: Actor,
   eventId: string,
 ): Promise<EventDetail> {
-  const row = await selectVisibleEvents(context, actor)
+  const row = await selectVisibleEvents(context.preparedDb, actor.userId)
     .where('events.id', '=', eventId)
     .executeTakeFirstOrThrow(createNotFoundError);
   const [home, participants, seriesDates, hostCounts, shareUrl] =

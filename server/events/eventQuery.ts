@@ -3,9 +3,10 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { getEventStatus } from '@contract/eventRules';
 import type { FamilyAttendance, SportEvent } from '@contract/events';
 import { getDistanceKm, type Point } from '@contract/geo';
-import { isAvailableTo } from '../access';
+import { isAvailableTo, type UserIdOperand } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
+import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 import { createNotFoundError } from '../http/errors';
 import { describeLocalTime } from '../places/timeZones';
@@ -17,19 +18,22 @@ import type { EventRow } from './tables';
 export type VisibleEventRow = EventRow &
   Omit<UserSummaryRow, 'id'> & { familyAttendances: FamilyAttendance[] | null };
 
-/** Selects the events that `actor` may see, with their host and the family's attendances. */
+/** Selects the events that `userId` may see, with their host and the family's attendances. */
 export function selectVisibleEvents(
-  context: Context,
-  actor: Actor,
+  db: Database,
+  userId: UserIdOperand,
 ): SelectQueryBuilder<Tables, 'events' | 'users', VisibleEventRow> {
+  // LIMIT keeps this one key lookup for each member. A plain join reads every attendee of the event.
   const familyAttendances = sql<FamilyAttendance[] | null>`(
     select json_agg(json_build_object(
       'userId', member.id, 'displayName', member.display_name,
       'color', member.color, 'status', attendances.status) order by member.created_at)
-    from attendances join users as member on member.id = attendances.user_id
-    where attendances.event_id = events.id and ${IS_ACTIVE_ATTENDANCE}
-      and attendances.user_id = any(${selectFamilyIds(actor.userId)}))`;
-  return context.preparedDb
+    from unnest(${selectFamilyIds(userId)}) as family (id),
+      lateral (select user_id, status from attendances
+        where event_id = events.id and user_id = family.id limit 1) as attendances
+      join users as member on member.id = attendances.user_id
+    where ${IS_ACTIVE_ATTENDANCE})`;
+  return db
     .selectFrom('events')
     .innerJoin('users', 'users.id', 'events.hostId')
     .selectAll('events')
@@ -40,7 +44,7 @@ export function selectVisibleEvents(
       'users.avatarKey',
       familyAttendances.as('familyAttendances'),
     ])
-    .where(isAvailableTo(actor, 'users'));
+    .where(isAvailableTo({ userId }, 'users'));
 }
 
 export function getHomePoint(context: Context, actor: Actor): Promise<Point> {

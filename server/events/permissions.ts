@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import { getEventStatus, isFrozen } from '@contract/eventRules';
-import { isAvailableTo } from '../access';
+import { isAvailableTo, type UserIdOperand } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../db/database';
 import { ApiError, createNotFoundError } from '../http/errors';
@@ -16,7 +16,7 @@ export function isHostOf(
 }
 
 /** Array of `userId` and the minors whose events that user sees as a guardian. */
-export function selectFamilyIds(userId: string): RawBuilder<string[]> {
+export function selectFamilyIds(userId: UserIdOperand): RawBuilder<string[]> {
   return sql<string[]>`array(
     select ${userId}::uuid
     union all

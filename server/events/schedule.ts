@@ -57,7 +57,7 @@ export async function listScheduledEvents(
     );
   }
 
-  const rows = await selectVisibleEvents(context, actor)
+  const rows = await selectVisibleEvents(context.preparedDb, actor.userId)
     .select(sortValue.as('sortValue'))
     .where(sql<boolean>`events.id = any(array${pageIds})`)
     .orderBy('sortValue')

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import formBody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
 } from 'fastify';
+import helmet from 'helmet';
 
 import { LIMITS } from '@contract/limits';
 import type { Context } from '../context';
@@ -30,10 +30,12 @@ function acceptEmptyJsonBody(app: FastifyInstance): void {
 }
 
 function addDefaultHeaders(app: FastifyInstance): void {
+  // @fastify/helmet would rebuild this middleware for each request.
+  const setSecurityHeaders = helmet();
   app.addHook('onRequest', (request, reply, done) => {
     // Without no-store, a phone's HTTP cache keeps responses on disk after sign-out.
     reply.headers({ 'x-request-id': request.id, 'cache-control': 'no-store' });
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 }
 
@@ -50,7 +52,6 @@ export async function createHttpServer(
     routerOptions: { maxParamLength: MAX_PATH_PARAM_LENGTH },
     frameworkErrors: sendErrorResponse,
   });
-  await app.register(helmet);
   registerRequestLog(app);
   addDefaultHeaders(app);
   await app.register(formBody);

@@ -61,6 +61,8 @@ export async function createNotifications(
 /**
  * Alerts the users in `recipientIds`, a subquery with one column of user ids,
  * except those already alerted to `event`. Returns the number alerted.
+ * The caller serializes the calls for one event, so the insert needs no
+ * ON CONFLICT, which would add half to its time.
  */
 export async function createNearbyAlerts(
   transaction: Transaction,
@@ -76,9 +78,12 @@ export async function createNearbyAlerts(
     with inserted as (
       insert into notifications (user_id, kind, target_id, event_title, created_at)
       select recipient.id, 'nearby_event', ${event.id}, ${event.title}, ${context.clock.now()}
-      from (${recipientIds}) as recipient (id)
+      from (
+        (${recipientIds})
+        except
+        select user_id from notifications where kind = 'nearby_event' and target_id = ${event.id}
+      ) as recipient (id)
       order by recipient.id
-      on conflict (target_id, user_id) where kind = 'nearby_event' do nothing
       returning id)
     select count(*)::integer as alert_count, min(id) as first_id, max(id) as last_id
     from inserted`.execute(transaction);

@@ -2,6 +2,7 @@ import { find as findTimeZones } from 'geo-tz/all';
 import moment from 'moment-timezone';
 
 import type { Point } from '@contract/geo';
+import { MINUTE_MS } from '@contract/time';
 import { ApiError } from '../http/errors';
 
 // The rules come from moment-timezone, because those built into Node go stale.
@@ -50,10 +51,16 @@ export function resolveInstant(
   return time.toDate();
 }
 
+/** Reads the zone's rules directly: this runs for each row of a list, and a moment is slow to build. */
 export function describeLocalTime(instant: Date, timeZone: string): LocalTime {
-  const time = moment.tz(instant, timeZone);
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) {
+    throw new Error(`timeZone is not an IANA zone: ${timeZone}`);
+  }
+  const timestamp = instant.getTime();
+  const wallClock = new Date(timestamp - zone.utcOffset(timestamp) * MINUTE_MS);
   return {
-    local: time.format(LOCAL_TIME_FORMAT),
-    zoneLabel: time.zoneAbbr().replace(/^[+-]/, 'UTC$&'),
+    local: wallClock.toISOString().slice(0, LOCAL_TIME_FORMAT.length),
+    zoneLabel: zone.abbr(timestamp).replace(/^[+-]/, 'UTC$&'),
   };
 }

@@ -78,8 +78,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       autovacuum_vacuum_scale_factor = 0.01,
       autovacuum_vacuum_insert_scale_factor = 0.01
     );
-    create index event_listings_search on event_listings (cell, start_at, event_id)
-      include (host_id, end_at, listed_from, lat, lng, age_min, age_max,
+    -- The ages are key columns, so that the index rejects a row without decoding it.
+    create index event_listings_search on event_listings (cell, start_at, event_id, age_min, age_max)
+      include (host_id, end_at, listed_from, lat, lng,
         type, sport, class_level, level, pitch_style, position);
     create index on event_listings (host_id, start_at, event_id);
 
@@ -98,9 +99,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       tryout_number integer,
       is_checked_in boolean not null default false,
       requested_at timestamptz not null,
-      primary key (event_id, user_id)
+      primary key (user_id, event_id)
     );
-    create index on attendances (user_id);
     create index on attendances (event_id, status, queue_number);
   `.execute(db);
 }

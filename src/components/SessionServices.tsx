@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import OfflinePrefetch from '@/components/OfflinePrefetch';
+import { useLanguageSync } from '@/hooks/settings';
 import { useChatSync } from '@/hooks/useChatSync';
 import { useNotificationPresenter } from '@/hooks/useNotificationPresenter';
 import { useFamilySync } from '@/hooks/useFamilySync';
@@ -12,6 +13,7 @@ function SessionServices(): ReactElement {
   useChatSync();
   useNotificationPresenter();
   useFamilySync();
+  useLanguageSync();
   return <OfflinePrefetch />;
 }
 

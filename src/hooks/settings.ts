@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
-import { updateOwnUser } from '@/api/users';
 import { useDevice } from '@/hooks/useDevice';
-import { useGuardedMutation } from '@/hooks/useGuardedMutation';
-import { useUpdateOwnUser } from '@/hooks/users';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOwnUser, useUpdateOwnUser } from '@/hooks/users';
 import { chooseLanguage } from '@/stores/language';
 import type { Language } from '@contract/enums';
 import type { OwnUser, UserPatch } from '@contract/users';
@@ -31,17 +31,29 @@ export function useEditableSettings(savedUser: OwnUser): EditableSettings {
   };
 }
 
-/** Saves the language to the account first, since mail and pushes use it. Null follows the device. */
-export function useChangeLanguage(): (language: Language | null) => void {
+/** Null follows the device. */
+export function useChangeLanguage(): (
+  language: Language | null,
+) => Promise<void> {
   const device = useDevice();
   const queryClient = useQueryClient();
-  const { mutate } = useGuardedMutation({
-    async mutationFn(language: Language | null) {
-      await updateOwnUser({ language: language ?? device.getLanguage() });
-      await chooseLanguage(device, language);
-      // Some responses hold text that the server translated.
-      queryClient.invalidateQueries();
-    },
-  });
-  return mutate;
+  return async language => {
+    await chooseLanguage(device, language);
+    // Some responses hold text that the server translated.
+    queryClient.invalidateQueries();
+  };
+}
+
+/** Keeps the account's language, which mail and pushes use, equal to the app's. */
+export function useLanguageSync(): void {
+  const language = useTranslation().i18n.language as Language;
+  const accountLanguage = useOwnUser().data?.language;
+  const isOnline = useIsOnline();
+  const { mutate: updateUser } = useUpdateOwnUser({ hasInlineError: true });
+
+  useEffect(() => {
+    if (isOnline && accountLanguage && accountLanguage !== language) {
+      updateUser({ language });
+    }
+  }, [isOnline, accountLanguage, language, updateUser]);
 }

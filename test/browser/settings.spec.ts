@@ -82,6 +82,17 @@ test('a chosen language applies to the account and survives a restart', async ({
   await expectSavedSettings(user, { language: 'es' });
 });
 
+test('the account language follows a change of the device language', async ({
+  server,
+  openApp,
+}) => {
+  const user = await createUser(server);
+
+  await openApp(user, '/', { locale: 'es-US' });
+
+  await expectSavedSettings(user, { language: 'es' });
+});
+
 test('the credits name GeoNames and its license', async ({
   server,
   openApp,

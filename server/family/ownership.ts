@@ -1,5 +1,6 @@
 import { expandBlocks } from '../access';
 import type { Transaction } from '../db/database';
+import { transferEventsToChild } from '../events/transferEvents';
 import { ApiError, createNotFoundError } from '../http/errors';
 import { listGuardianIds } from './guardianships';
 
@@ -29,6 +30,7 @@ export async function transferToAccount(
     .set({ accountId, managerId: null })
     .where('id', '=', minorId)
     .execute();
+  await transferEventsToChild(transaction, minorId);
   await transaction
     .deleteFrom('sessions')
     .where('userId', '=', minorId)

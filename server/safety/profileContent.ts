@@ -38,7 +38,7 @@ function isQuotedIn(text: string, columns: string[]): RawBuilder<boolean> {
     where field <> '' and strpos(${`\n${text}\n`}, chr(10) || field || chr(10)) > 0)`;
 }
 
-/** Removes the fields, resume rows and photo that `snapshot` shows, and keeps the rest of the profile. */
+/** Removes the fields, resume rows, public venues and photo that `snapshot` shows, and keeps the rest of the profile. */
 export async function removeProfileContent(
   transaction: Transaction,
   userId: string,
@@ -67,4 +67,10 @@ export async function removeProfileContent(
       transaction,
     );
   }
+  await transaction
+    .deleteFrom('venues')
+    .where('ownerId', '=', userId)
+    .where('isPublic', '=', true)
+    .where(isQuotedIn(text, ['name', 'address']))
+    .execute();
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { requireSuccess } from '../support/apiClient';
+import { createEvent, getEvent } from '../support/events';
 import { setUpTestServer } from '../support/setUpTestServer';
 import {
   createChild,
@@ -78,4 +79,14 @@ test('an account that has a profile cannot accept', async () => {
   const { email } = await createUser(server, { age: 15 });
   const { acceptHandover } = await offerHandover(email);
   expect((await acceptHandover()).body.code).toBe('profile_exists');
+});
+
+test('the teen takes over the posts that were made for them', async () => {
+  const { parent, child, acceptHandover } = await offerHandover();
+  const post = await createEvent(server, child, { type: 'sub_available' });
+  await acceptHandover();
+  expect(await getEvent(parent, post)).toMatchObject({
+    hostId: child.id,
+    isHost: false,
+  });
 });

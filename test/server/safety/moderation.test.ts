@@ -21,6 +21,7 @@ import { connectSocket } from '../support/socket';
 import {
   createChild,
   createUser,
+  PLANO,
   signIn,
   type TestUser,
 } from '../support/users';
@@ -259,4 +260,21 @@ describe('a corrected birth year', () => {
       moderateProfile(await createUser(server), 'correct_birth_year', 2),
     ).rejects.toThrow('birth_year_out_of_range');
   });
+});
+
+it('removes a public field that the word filter reported, and no other', async () => {
+  const author = await createUser(server);
+  for (const name of ['Shit Field', 'Clover Field']) {
+    await requireSuccess(
+      author.post('/places/fields', { name, ...PLANO, isPublic: true }),
+    );
+  }
+  const [report] = await listReportsOf(moderator, author);
+  await moderateReport(report.id, 'remove_content');
+  const venues = await server.db
+    .selectFrom('venues')
+    .select('name')
+    .where('ownerId', '=', author.id)
+    .execute();
+  expect(venues).toEqual([{ name: 'Clover Field' }]);
 });

@@ -1,11 +1,37 @@
 import { sql, type RawBuilder } from 'kysely';
 
+import { ACTIVE_ATTENDANCE_STATUSES } from '@contract/events';
 import {
   canListUser,
   isAvailableTo,
   isMinorUser,
   type Viewer,
 } from './predicates';
+
+/**
+ * Whether the viewer may read the row of `events` in the enclosing query.
+ * Blocking a guardian does not hide the events that their minor attends or is
+ * invited to. Finding or joining an event takes `isAvailableTo` instead.
+ */
+export function canViewEvent(
+  viewer: Viewer,
+  hostAlias: string,
+): RawBuilder<boolean> {
+  const activeStatuses = ACTIVE_ATTENDANCE_STATUSES.map(status =>
+    sql.lit(status),
+  );
+  return sql<boolean>`(${isAvailableTo(viewer, hostAlias)} or exists (
+    select from guardianships as ward
+    where ward.guardian_id = ${viewer.userId}
+      and ${isAvailableTo({ userId: sql.ref('ward.minorId') }, hostAlias)}
+      and (exists (
+        select from attendances as seat
+        where seat.event_id = events.id and seat.user_id = ward.minor_id
+          and seat.status in (${sql.join(activeStatuses)}))
+      or exists (
+        select from invitations as offer
+        where offer.event_id = events.id and offer.invitee_id = ward.minor_id))))`;
+}
 
 /**
  * Whether a host's attendee list may show the user. A child stays on it until

@@ -3,7 +3,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { getEventStatus } from '@contract/eventRules';
 import type { FamilyAttendance, SportEvent } from '@contract/events';
 import { getDistanceKm, type Point } from '@contract/geo';
-import { isAvailableTo, type UserIdOperand } from '../access';
+import { canViewEvent, type UserIdOperand } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -22,6 +22,7 @@ export type VisibleEventRow = EventRow &
 export function selectVisibleEvents(
   db: Database,
   userId: UserIdOperand,
+  isVisible: typeof canViewEvent = canViewEvent,
 ): SelectQueryBuilder<Tables, 'events' | 'users', VisibleEventRow> {
   // LIMIT keeps this one key lookup for each member. A plain join reads every attendee of the event.
   const familyAttendances = sql<FamilyAttendance[] | null>`(
@@ -44,7 +45,7 @@ export function selectVisibleEvents(
       'users.avatarKey',
       familyAttendances.as('familyAttendances'),
     ])
-    .where(isAvailableTo({ userId }, 'users'));
+    .where(isVisible({ userId }, 'users'));
 }
 
 export function getHomePoint(context: Context, actor: Actor): Promise<Point> {

@@ -6,6 +6,7 @@ import { sql, type Expression } from 'kysely';
 
 import type { EventScope } from '@contract/eventRequests';
 import { getEventStatus, isFrozen } from '@contract/eventRules';
+import { isAvailableTo } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
@@ -83,7 +84,12 @@ export async function lockEvent(
 ): Promise<LockedEvent> {
   const allDates = await lockSeries(transaction, eventId);
   return {
-    event: await requireVisibleEvent(transaction, actor, eventId),
+    event: await requireVisibleEvent(
+      transaction,
+      actor,
+      eventId,
+      isAvailableTo,
+    ),
     allDates,
   };
 }

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import { getEventStatus, isFrozen } from '@contract/eventRules';
-import { isAvailableTo, type UserIdOperand } from '../access';
+import { canViewEvent, type UserIdOperand } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../db/database';
 import { ApiError, createNotFoundError } from '../http/errors';
@@ -23,18 +23,19 @@ export function selectFamilyIds(userId: UserIdOperand): RawBuilder<string[]> {
     select minor_id from guardianships where guardian_id = ${userId})`;
 }
 
-/** Throws a 404 if the event is absent, or if its host is suspended or blocked. */
+/** Throws a 404 if the event is absent or hidden from `actor`. */
 export async function requireVisibleEvent(
   db: Database,
   actor: Actor,
   eventId: string,
+  isVisible: typeof canViewEvent = canViewEvent,
 ): Promise<EventRow> {
   return db
     .selectFrom('events')
     .innerJoin('users as host', 'host.id', 'events.hostId')
     .selectAll('events')
     .where('events.id', '=', eventId)
-    .where(isAvailableTo(actor, 'host'))
+    .where(isVisible(actor, 'host'))
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { idSchema, type Page } from '@contract/common';
 import type { ScheduleQuery } from '@contract/eventRequests';
 import type { ScheduledEvent } from '@contract/events';
-import { isAvailableTo } from '../access';
+import { canViewEvent } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { buildPage, decodeCursor } from '../http/cursor';
@@ -39,7 +39,7 @@ export async function listScheduledEvents(
         select event_id from ${selectEventLinks(actor.userId)} as link
         where (relation = 'host') = ${role === 'hosting'}))`,
     )
-    .where(isAvailableTo(actor, 'host'))
+    .where(canViewEvent(actor, 'host'))
     .orderBy(sortValue)
     .orderBy('events.id')
     .limit(limit + 1);

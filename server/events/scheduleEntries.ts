@@ -4,7 +4,7 @@ import type { PersonalColor } from '@contract/enums';
 import { isOverlapping, type TimeRange } from '@contract/eventRules';
 import type { ActiveAttendanceStatus } from '@contract/events';
 import { DAY_MS } from '@contract/time';
-import { isAvailableTo } from '../access';
+import { canViewEvent } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { IS_ACTIVE_ATTENDANCE } from './attendances';
@@ -61,7 +61,7 @@ export function listScheduleEntries(
     ])
     .where('events.startAt', '<', range.endAt)
     .where('events.endAt', '>', range.startAt)
-    .where(isAvailableTo(actor, 'host'))
+    .where(canViewEvent(actor, 'host'))
     .orderBy('events.startAt')
     .execute();
 }

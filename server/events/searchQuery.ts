@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { EventFilters } from '@contract/eventRequests';
 import type { Point } from '@contract/geo';
-import { isBlockedBetween } from '../access';
+import { isAvailableTo, isBlockedBetween } from '../access';
 import { buildDistanceKm } from '../db/distance';
 import {
   precompileQuery,
@@ -65,7 +65,7 @@ export function defineSearchQuery(
   selectPageIds: (bind: BindSearchValue) => RawBuilder<unknown>,
 ): SearchQuery {
   return precompileQuery((db, bind) =>
-    selectVisibleEvents(db, bind('userId'))
+    selectVisibleEvents(db, bind('userId'), isAvailableTo)
       .where(sql<boolean>`events.id = any(array(${selectPageIds(bind)}))`)
       .orderBy('events.startAt')
       .orderBy('events.id'),

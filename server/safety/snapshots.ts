@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { ReportTarget, ReportTargetKind } from '@contract/safety';
-import { canViewProfile, isAvailableTo } from '../access';
+import { canViewEvent, canViewProfile } from '../access';
 import type { Actor } from '../auth/actor';
 import { requireConversationAccess } from '../chat/conversationAccess';
 import type { Context } from '../context';
@@ -59,7 +59,7 @@ const SNAPSHOT_READERS: Record<ReportTargetKind, SnapshotReader> = {
         ),
       ])
       .where('events.id', '=', eventId)
-      .where(isAvailableTo(actor, 'users'))
+      .where(canViewEvent(actor, 'users'))
       .executeTakeFirstOrThrow(createNotFoundError),
 
   highlight: ({ db, clock }, actor, highlightId) =>

@@ -34,29 +34,33 @@ export function isGuardianOf(
 
 export type CircleReason = 'guardian' | 'followed' | 'messaged' | 'host';
 
+/** Subquery of every act that put a member in someone's circle. No removal can postdate a guardian's. */
+function selectCircleActs(now: Date): RawBuilder<unknown> {
+  return sql`(
+    select link.minor_id, link.guardian_id as member_id, 'guardian' as reason, 'infinity'::timestamptz as acted_at
+    from guardianships as link
+    union all
+    select own_follow.follower_id, own_follow.followee_id, 'followed', own_follow.created_at
+    from follows as own_follow
+    union all
+    select own_grant.minor_id, own_grant.member_id, 'messaged', own_grant.granted_at
+    from circle_grants as own_grant
+    union all
+    select own_attendance.user_id, attended.host_id, 'host', own_attendance.requested_at
+    from attendances as own_attendance
+    join events as attended on attended.id = own_attendance.event_id
+    where own_attendance.status = 'joined'
+      and coalesce(attended.cancelled_at, attended.end_at) > ${addDuration(now, -HOST_CIRCLE_DURATION_MS)})`;
+}
+
 /** Subquery with a row for each reason that puts a member in the circle of `minorId`. */
 export function selectCircleMembers(
   minorId: UserIdOperand,
   now: Date,
 ): RawBuilder<{ memberId: string; reason: CircleReason }> {
   return sql`(
-    select link.guardian_id as member_id, 'guardian' as reason
-    from guardianships as link where link.minor_id = ${minorId}
-    union all
-    select act.member_id, act.reason from (
-      select own_follow.followee_id as member_id, 'followed' as reason, own_follow.created_at as acted_at
-      from follows as own_follow where own_follow.follower_id = ${minorId}
-      union all
-      select own_grant.member_id, 'messaged', own_grant.granted_at
-      from circle_grants as own_grant where own_grant.minor_id = ${minorId}
-      union all
-      select attended.host_id, 'host', own_attendance.requested_at
-      from attendances as own_attendance
-      join events as attended on attended.id = own_attendance.event_id
-      where own_attendance.user_id = ${minorId} and own_attendance.status = 'joined'
-        and coalesce(attended.cancelled_at, attended.end_at) > ${addDuration(now, -HOST_CIRCLE_DURATION_MS)}
-    ) as act
-    where not exists (
+    select act.member_id, act.reason from ${selectCircleActs(now)} as act
+    where act.minor_id = ${minorId} and not exists (
       select from circle_removals as removal
       where removal.minor_id = ${minorId} and removal.member_id = act.member_id
         and removal.removed_at >= act.acted_at))`;
@@ -70,6 +74,18 @@ export function isInCircle(
   return sql<boolean>`exists (
     select from ${selectCircleMembers(minorId, now)} as circle
     where circle.member_id = ${memberId})`;
+}
+
+/** Equals `isInCircle`. Its first test lets PostgreSQL rule out thousands of minors with one hash table. */
+export function isInCircleInBulk(
+  minorId: UserIdOperand,
+  memberId: UserIdOperand,
+  now: Date,
+): RawBuilder<boolean> {
+  return sql<boolean>`(exists (
+    select from ${selectCircleActs(now)} as act
+    where act.minor_id = ${minorId} and act.member_id = ${memberId})
+    and ${isInCircle(minorId, memberId, now)})`;
 }
 
 function isAtMostAge(
@@ -94,11 +110,12 @@ function isTrustedViewer(
   viewer: Viewer,
   userAlias: string,
   now: Date,
+  testCircle: typeof isInCircle = isInCircle,
 ): RawBuilder<boolean> {
   const userId = sql.ref(`${userAlias}.id`);
   return sql<boolean>`(${userId} = ${viewer.userId}
     or coalesce(${sql.ref(`${userAlias}.managerId`)} = ${viewer.managerId ?? null}, false)
-    or ${isInCircle(userId, viewer.userId, now)})`;
+    or ${testCircle(userId, viewer.userId, now)})`;
 }
 
 /** The floor under every other rule: not suspended, and no block either way. */
@@ -115,9 +132,10 @@ export function canListUser(
   viewer: Viewer,
   userAlias: string,
   now: Date,
+  testCircle: typeof isInCircle = isInCircle,
 ): RawBuilder<boolean> {
   return sql<boolean>`(${isAvailableTo(viewer, userAlias)}
-    and (not ${isChildUser(userAlias, now)} or ${isTrustedViewer(viewer, userAlias, now)}))`;
+    and (not ${isChildUser(userAlias, now)} or ${isTrustedViewer(viewer, userAlias, now, testCircle)}))`;
 }
 
 /** True if the user asked to attend the viewer's event, or is offered as a sub while the viewer needs one. */

@@ -4,6 +4,7 @@ import { canListUser, isAvailableTo } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
+import { IS_READ } from '../notifications/records';
 
 interface ExportQuery {
   execute(): Promise<object[]>;
@@ -26,6 +27,7 @@ const OWNER_COLUMNS: { [Table in keyof Tables]?: keyof Tables[Table] } = {
   resumeLinks: 'ownerId',
   invitations: 'inviteeId',
   notificationMails: 'userId',
+  notificationReadMarks: 'userId',
   blocks: 'blockerId',
   circleGrants: 'minorId',
 };
@@ -120,7 +122,7 @@ function buildSharedRowQueries(
         'kind',
         'eventTitle',
         'details',
-        'isRead',
+        IS_READ.as('isRead'),
         'createdAt',
       ])
       .where('userId', 'in', userIds),

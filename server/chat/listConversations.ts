@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import * as v from 'valibot';
 
 import type {
@@ -119,12 +119,10 @@ function toConversation(context: Context, row: ConversationRow): Conversation {
   };
 }
 
-/** The sides of the actor and of the profiles that the actor runs. */
-function selectInboxSides(context: Context, actor: Actor): SideQuery {
-  return selectVisibleSides(context, actor).where(
-    sql<boolean>`member.user_id = any(
-      ${actor.userId}::uuid || array(select id from users where manager_id = ${actor.userId}))`,
-  );
+/** Selects the sides of the actor and of the profiles that the actor runs. */
+function isInboxMember(actor: Actor): RawBuilder<boolean> {
+  return sql<boolean>`member.user_id = any(
+    ${actor.userId}::uuid || array(select id from users where manager_id = ${actor.userId}))`;
 }
 
 export async function getConversation(
@@ -147,27 +145,46 @@ export async function listConversations(
   { ownerId, q, cursor, limit }: ConversationQuery,
 ): Promise<Page<Conversation>> {
   const sortKey = decodeCursor(cursor, v.tuple([cursorTimeSchema, idSchema]));
-  let sides = ownerId
-    ? selectVisibleSides(context, actor).where('member.userId', '=', ownerId)
-    : selectInboxSides(context, actor);
+  let recentSides = context.preparedDb
+    .selectFrom('conversationMembers as member')
+    .innerJoin('conversations', 'conversations.id', 'member.conversationId')
+    .select(['member.conversationId', 'member.userId', 'activeAt'])
+    .where(eb =>
+      ownerId ? eb('member.userId', '=', ownerId) : isInboxMember(actor),
+    )
+    .orderBy('activeAt', 'desc')
+    .orderBy('member.conversationId', 'desc');
   if (q) {
-    sides = sides.where(
-      sql<boolean>`strpos(other.search_name, fold_name(${q})) > 0`,
+    recentSides = recentSides.where(
+      sql<boolean>`strpos((select search_name from users where id = member.other_id), (select fold_name(${q}))) > 0`,
     );
   }
   if (sortKey) {
-    sides = sides.where(
+    recentSides = recentSides.where(
       sql<boolean>`(conversations.active_at, conversations.id) < (${sql.join(sortKey)})`,
     );
   }
-  const rows = await selectConversationRows(sides, actor, context.clock.now())
+  const visibleRow = selectConversationRows(
+    selectVisibleSides(context, actor),
+    actor,
+    context.clock.now(),
+  )
+    .where(
+      sql<boolean>`member.conversation_id = recent.conversation_id and member.user_id = recent.user_id`,
+    )
     .where(
       sql<boolean>`(member.request_status = 'open'
         or ((conversations.last_sequence > 0 or member.has_opened)
           and conversations.active_at >= ${selectVisibleSince(actor)}))`,
     )
-    .orderBy('conversations.activeAt', 'desc')
-    .orderBy('conversations.id', 'desc')
+    .limit(1);
+  // Sorting comes first, so that access is checked only until the page is full.
+  const rows = await context.preparedDb
+    .selectFrom(recentSides.as('recent'))
+    .crossJoinLateral(visibleRow.as('visible'))
+    .selectAll('visible')
+    .orderBy('recent.activeAt', 'desc')
+    .orderBy('recent.conversationId', 'desc')
     .limit(limit + 1)
     .execute();
   return buildPage(
@@ -183,7 +200,8 @@ export function getUnreadSummary(
   context: Context,
   actor: Actor,
 ): Promise<UnreadSummary> {
-  return selectInboxSides(context, actor)
+  return selectVisibleSides(context, actor)
+    .where(isInboxMember(actor))
     .select(sql<number>`count(*)::integer`.as('conversationCount'))
     .where(
       sql<boolean>`(member.unread_count > 0

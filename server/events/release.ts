@@ -74,21 +74,22 @@ export async function releaseBlockedAttendances(
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
+  const memberIds = sql`array${selectHouseholdIds(blockerId)} || array${selectHouseholdIds(blockedId)}`;
   // Events without such an attendance are locked too, because a join may be under way.
-  const events = await lockEvents(
-    transaction,
-    sql`select id from events
-      where host_id = any(array${selectHouseholdIds(blockerId)} || array${selectHouseholdIds(blockedId)})
-        and end_at > ${context.clock.now()} and cancelled_at is null`,
-  );
-  const eventIds = events.map(event => event.id);
-  await sql`
-    delete from attendances using events
-    where events.id = any(${eventIds}) and attendances.event_id = events.id and ${IS_ACTIVE_ATTENDANCE}
-      and ${isBlockedBetween(sql.ref('events.hostId'), sql.ref('attendances.userId'))}`.execute(
-    transaction,
-  );
-  await promoteWaitlist(transaction, context, events);
+  const { rows: lockedEvents } = await sql<{ id: string }>`
+    select id from events
+    where host_id = any(${memberIds}) and end_at > ${context.clock.now()} and cancelled_at is null
+    order by id for no key update`.execute(transaction);
+  const { rows: releasedEvents } = await sql<EventRow>`
+    with released as (
+      delete from attendances
+      where user_id = any(${memberIds}) and event_id = any(${lockedEvents.map(event => event.id)})
+        and ${IS_ACTIVE_ATTENDANCE}
+        and (select ${isBlockedBetween(sql.ref('events.hostId'), sql.ref('attendances.userId'))}
+          from events where events.id = event_id)
+      returning event_id)
+    select * from events where id in (table released)`.execute(transaction);
+  await promoteWaitlist(transaction, context, releasedEvents);
 }
 
 /** Deletes an event, with the rest of its series, for a moderator. Attendees are told that it is cancelled. */
@@ -103,10 +104,9 @@ export async function removeEvent(
     context,
     filterMutableEvents(context, events),
   );
-  for (const event of events) {
-    await deleteNearbyAlerts(transaction, event.id);
-  }
-  await sql`delete from events where id = any(${events.map(event => event.id)})`.execute(
+  const eventIds = events.map(event => event.id);
+  await deleteNearbyAlerts(transaction, eventIds);
+  await sql`delete from events where id = any(${eventIds})`.execute(
     transaction,
   );
 }

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { sql } from 'kysely';
 
 import { eventInputSchema, type EventPatch } from '@contract/eventRequests';
 import { isActiveAttendance, type TimeRange } from '@contract/eventRules';
@@ -12,7 +13,11 @@ import type { EventSchedule } from '../notifications/tables';
 import { describeLocalTime } from '../places/timeZones';
 import { enqueueAlertsForEdit } from './alerts';
 import { enqueueAttendances, listAttendances } from './attendances';
-import { flagEventText, resolveEventFields } from './eventFields';
+import {
+  flagEventText,
+  resolveEventFields,
+  type EventFields,
+} from './eventFields';
 import { getWeeklyTimes, resolveTimes } from './eventTimes';
 import { refreshListings } from './listings';
 import { getDatesInScope, lockHostedEvent } from './locks';
@@ -96,6 +101,8 @@ async function applyPatch(
     .select('birthYear')
     .where('id', '=', dates[0].childId ?? dates[0].hostId)
     .executeTakeFirstOrThrow();
+  // Dates mostly differ only in their times, and resolving a place can take a query.
+  const fieldsByInput = new Map<string, EventFields>();
   const edits: Edit[] = [];
   for (const date of dates) {
     validatePatch(date, patch);
@@ -105,24 +112,51 @@ async function applyPatch(
       startAt: date.startAt.toISOString(),
       endAt: date.endAt.toISOString(),
     });
-    const fields = await resolveEventFields(transaction, input, birthYear, now);
+    const inputKey = JSON.stringify({ ...input, startAt: null, endAt: null });
+    const fields =
+      fieldsByInput.get(inputKey) ??
+      (await resolveEventFields(transaction, input, birthYear, now));
+    fieldsByInput.set(inputKey, fields);
     const times = getPatchedTimes(date, patch, edits[0], fields.timeZone, now);
-    const current = await transaction
-      .updateTable('events')
-      .set({
-        ...fields,
-        ...times,
-        isFilled: patch.isFilled,
-        isReminderPending:
-          date.isReminderPending || isBeforeReminderTime(times.startAt, now),
-        revision: date.revision + 1,
-      })
-      .where('id', '=', date.id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    edits.push({ previous: date, current });
+    const changes = {
+      ...fields,
+      ...times,
+      isFilled: patch.isFilled ?? date.isFilled,
+      isReminderPending:
+        date.isReminderPending || isBeforeReminderTime(times.startAt, now),
+      revision: date.revision + 1,
+    };
+    edits.push({ previous: date, current: { ...date, ...changes } });
   }
+  await saveEdits(transaction, edits);
   return edits;
+}
+
+/** Every row exists and is locked, so the upsert is one UPDATE with different values for each date. */
+async function saveEdits(
+  transaction: Transaction,
+  edits: Edit[],
+): Promise<void> {
+  const columns = Object.keys(edits[0].current) as (keyof EventRow)[];
+  const changedColumns = columns.filter(column =>
+    edits.some(edit => hasChanged(edit, [column])),
+  );
+  await transaction
+    .insertInto('events')
+    .values(edits.map(edit => edit.current))
+    .onConflict(conflict =>
+      conflict
+        .column('id')
+        .doUpdateSet(
+          Object.fromEntries(
+            changedColumns.map(column => [
+              column,
+              sql.ref(`excluded.${column}`),
+            ]),
+          ),
+        ),
+    )
+    .execute();
 }
 
 /** `firstEdit` is the edit of the addressed date, or undefined if `date` is that date. */

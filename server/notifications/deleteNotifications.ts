@@ -23,11 +23,11 @@ export async function deleteUserNotifications(
 /** For an event that a moderator removes, whose title must not stay in the lists of everyone nearby. */
 export async function deleteNearbyAlerts(
   transaction: Transaction,
-  eventId: string,
+  eventIds: string[],
 ): Promise<void> {
   await transaction
     .deleteFrom('notifications')
     .where('kind', '=', 'nearby_event')
-    .where('targetId', '=', eventId)
+    .where(eb => eb('targetId', '=', eb.fn.any(eb.val(eventIds))))
     .execute();
 }

@@ -3,7 +3,8 @@ import { joinDetails } from '@contract/formatting';
 import { KM_PER_MILE } from '@contract/geo';
 import { describeLocalTime } from '../places/timeZones';
 
-function createFormats(
+/** Returns a UTC format for each language. Building one costs far more than using it. */
+export function createFormats(
   options: Intl.DateTimeFormatOptions,
 ): Record<string, Intl.DateTimeFormat> {
   return Object.fromEntries(

@@ -12,7 +12,7 @@ import {
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { buildPage, decodeCursor } from '../http/cursor';
-import { isListedNotification, loadRecords } from './records';
+import { IS_READ, isListedNotification, loadRecords } from './records';
 import { renderNotification } from './text';
 
 /** The unread count covers each profile's newest rows, which needs no index on `is_read`. */
@@ -60,11 +60,30 @@ export async function countUnreadNotifications(
         lateral (
           select * from notifications where user_id = member.id
           order by notifications.id desc limit ${sql.lit(MAX_COUNTED_ROWS)}) as notifications
-      where not is_read and ${isListedNotification(context.clock.now())}
+      where not ${IS_READ} and ${isListedNotification(context.clock.now())}
       limit ${sql.lit(MAX_UNREAD_COUNT)}) as unread`.execute(
     context.preparedDb,
   );
   return rows[0];
+}
+
+/** Each mark stops at an existing row, so that it never covers a later notification. */
+async function advanceReadMarks(
+  context: Context,
+  actor: Actor,
+  throughId: string,
+): Promise<void> {
+  await sql`
+    insert into notification_read_marks as mark (user_id, through_id)
+    select member.id, newest.id
+    from users as member, lateral (
+      select id from notifications where user_id = member.id and id <= ${throughId}
+      order by id desc limit 1) as newest
+    where member.id = any(${selectInboxUserIds(actor)})
+    order by member.id for key share of member
+    on conflict (user_id) do update set through_id = greatest(mark.through_id, excluded.through_id)`.execute(
+    context.db,
+  );
 }
 
 /** Ignores ids that are not in the actor's list. */
@@ -73,16 +92,16 @@ export async function markNotificationsRead(
   actor: Actor,
   request: MarkReadRequest,
 ): Promise<UnreadCount> {
-  await context.db
-    .updateTable('notifications')
-    .set({ isRead: true })
-    .where(eb => eb('userId', '=', eb.fn.any(selectInboxUserIds(actor))))
-    .where('isRead', '=', false)
-    .where(eb =>
-      'ids' in request
-        ? eb('id', '=', eb.fn.any(eb.val(request.ids)))
-        : eb('id', '<=', request.throughId),
-    )
-    .execute();
+  if ('ids' in request) {
+    await context.db
+      .updateTable('notifications')
+      .set({ isRead: true })
+      .where(eb => eb('userId', '=', eb.fn.any(selectInboxUserIds(actor))))
+      .where(eb => eb('id', '=', eb.fn.any(eb.val(request.ids))))
+      .where('isRead', '=', false)
+      .execute();
+  } else {
+    await advanceReadMarks(context, actor, request.throughId);
+  }
   return countUnreadNotifications(context, actor);
 }

@@ -52,6 +52,10 @@ export interface NotificationRecord extends Selectable<
   event: EventFacts | null;
 }
 
+/** Whether a row of `notifications` was read, by itself or along with all earlier ones. */
+export const IS_READ = sql<boolean>`(notifications.is_read or notifications.id <= coalesce(
+  (select through_id from notification_read_marks as mark where mark.user_id = notifications.user_id), 0))`;
+
 /** Condition on `notifications` that hides expired rows, those of an ended guardian link, and those from blocked people. */
 export function isListedNotification(now: Date): RawBuilder<boolean> {
   const viewer = { userId: sql.ref('notifications.userId') };
@@ -79,22 +83,24 @@ export async function loadRecords(
     { lat: sql.ref('events.lat'), lng: sql.ref('events.lng') },
   );
   const { rows } = await sql<NotificationRecord>`
-    select selected.*, reader.id as reader_id, accounts.language, reader.distance_unit,
+    select notifications.id, notifications.created_at, user_id, target_id, actor_id, minor_id,
+      kind, event_title, details, ${IS_READ} as is_read,
+      reader.id as reader_id, accounts.language, reader.distance_unit,
       reader.mail_urgent, reader.mail_nearby, owner.muted_topics || reader.muted_topics as muted_topics,
       case when owner.id <> reader.id then owner.display_name
-        else (select display_name from users where users.id = selected.minor_id) end as child_name,
+        else (select display_name from users where users.id = notifications.minor_id) end as child_name,
       (select ${selectUserSummary('actor.id')} from users as actor
-        where actor.id = selected.actor_id and ${canViewProfile(viewer, 'actor', context.clock.now())}) as actor,
+        where actor.id = notifications.actor_id and ${canViewProfile(viewer, 'actor', context.clock.now())}) as actor,
       (select json_build_object(
           'type', type, 'title', title, 'startAt', start_at, 'timeZone', time_zone, 'placeName', place_name,
           'attendeeCount', attendee_count, 'capacity', capacity, 'isCancelled', cancelled_at is not null,
           'distanceKm', ${distanceKm})
-        from events where events.id = selected.target_id) as event
-    from (${rowQuery}) as selected
-    join users as owner on owner.id = selected.user_id
+        from events where events.id = notifications.target_id) as event
+    from (${rowQuery}) as notifications
+    join users as owner on owner.id = notifications.user_id
     join users as reader on reader.id = coalesce(owner.manager_id, owner.id)
     join accounts on accounts.id = reader.account_id
-    order by selected.id desc`.execute(context.preparedDb);
+    order by notifications.id desc`.execute(context.preparedDb);
   return rows;
 }
 

@@ -46,8 +46,14 @@ export interface NotificationsTables {
     /** Shown once the event is gone. */
     eventTitle: string | null;
     details: NotificationDetails | null;
+    /** Set for a row that was read by itself. See `IS_READ`. */
     isRead: Generated<boolean>;
     createdAt: Date;
+  };
+  /** Marks a user's rows as read up to and including `throughId`, without rewriting thousands of them. */
+  notificationReadMarks: {
+    userId: string;
+    throughId: string;
   };
   /** Enforces the daily cap, and stops a retried job from sending twice. */
   notificationMails: {

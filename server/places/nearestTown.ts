@@ -7,7 +7,7 @@ import { buildRowDistanceKm, isWithinRadius } from './degreeGrid';
 /** Past this distance, the nearest town wins whatever its size. */
 const WEIGHTED_RADIUS_KM = 20;
 /** No point on earth is farther from a town than the last radius. */
-const SEARCH_RADII_KM = [WEIGHTED_RADIUS_KM, 100, 1000, 5000];
+const SEARCH_RADII_KM = [WEIGHTED_RADIUS_KM, 100, 250, 500, 1000, 2000, 5000];
 
 export interface Town extends Point {
   name: string;

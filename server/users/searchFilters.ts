@@ -4,7 +4,7 @@ import { EARTH_RADIUS_KM, toRadians, type Point } from '@contract/geo';
 import { buildDistanceKm } from '../db/distance';
 
 const KM_PER_DEGREE = toRadians(EARTH_RADIUS_KM);
-/** Covers the tie-breaking offset of `users.search_point`. */
+/** Covers rounding at the edge of the circle. */
 const BOX_PADDING_DEGREES = 0.001;
 /** The trigram index finds one or two letters only at the start of a word. */
 const SHORT_WORD = /^[\p{Script=Latin}\d]{1,2}$/u;
@@ -29,18 +29,17 @@ export function matchName(text: string): RawBuilder<boolean>[] {
     .map(matchWord);
 }
 
-/** A box that contains the circle. It spans all longitudes at a pole or the 180th meridian. */
-function buildBoundingBox(
+/** Matches a box that contains the circle, as ranges whose row count the planner can estimate. It spans all longitudes at a pole or the 180th meridian. */
+function matchBoundingBox(
   { lat, lng }: Point,
   radiusKm: number,
-): RawBuilder<unknown> {
+): RawBuilder<boolean> {
   const latMargin = radiusKm / KM_PER_DEGREE + BOX_PADDING_DEGREES;
   const highestLat = Math.min(90, Math.abs(lat) + latMargin);
   const lngMargin = latMargin / Math.cos(toRadians(highestLat));
   const halfWidth = Math.abs(lng) + lngMargin > 180 ? 361 : lngMargin;
-  return sql`box(
-    point(${lng - halfWidth}, ${lat - latMargin}),
-    point(${lng + halfWidth}, ${lat + latMargin}))`;
+  return sql<boolean>`users.town_lat between ${lat - latMargin} and ${lat + latMargin}
+    and users.town_lng between ${lng - halfWidth} and ${lng + halfWidth}`;
 }
 
 /** Measures to the center of the user's town, so that repeated searches cannot locate a home. */
@@ -52,6 +51,6 @@ export function matchArea(
     lat: sql.ref<number>('users.townLat'),
     lng: sql.ref<number>('users.townLng'),
   };
-  return sql<boolean>`(users.search_point <@ ${buildBoundingBox(center, radiusKm)}
+  return sql<boolean>`(${matchBoundingBox(center, radiusKm)}
     and ${buildDistanceKm(center, townCenter)} <= ${radiusKm})`;
 }

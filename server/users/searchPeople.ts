@@ -5,7 +5,7 @@ import { idSchema, type Page } from '@contract/common';
 import type { Point } from '@contract/geo';
 import type { PeopleQuery, Person } from '@contract/people';
 import { listMatchingPositions } from '@contract/positions';
-import { canListUser } from '../access';
+import { canListUser, isInCircleInBulk } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Tables } from '../db/tables';
@@ -15,7 +15,10 @@ import { PERSON_COLUMNS } from './columns';
 import { selectIsFollowing, toPerson } from './person';
 import { matchArea, matchName } from './searchFilters';
 
-const NEAREST_USER_COUNT = 4000;
+/** The nearest users, whose share of matches tells how common a search is. */
+const SAMPLE_SIZE = 1000;
+/** Reading more users in order of distance is slower than sorting every match. */
+const MAX_SCANNED_USERS = 12_000;
 
 const sortKeySchema = v.tuple([v.pipe(v.number(), v.finite()), idSchema]);
 
@@ -68,41 +71,53 @@ export async function searchPeople(
   const isAfterCursor = sortKey
     ? sql<boolean>`(degree_distance, id) > (${sql.join(sortKey)})`
     : sql.lit(true);
-  const usersByDistance = context.db
+  const now = context.clock.now();
+  const rowCount = query.limit + 1;
+  const users = context.db
     .selectFrom('users')
     .selectAll()
     .select(
       sql<number>`search_point <-> point(${center.lng}, ${center.lat})`.as(
         'degreeDistance',
       ),
-    )
-    .orderBy('degreeDistance');
-
-  const selectPage = (candidates: typeof usersByDistance) =>
+    );
+  const selectPage = (candidates: typeof users) =>
     context.db
       .selectFrom(candidates.as('users'))
+      .select(['id', 'degreeDistance'])
+      .where(isAfterCursor)
+      .orderBy('degreeDistance')
+      .orderBy('id')
+      .limit(rowCount);
+  const selectNearestPage = (userCount: number) =>
+    selectPage(users.orderBy('degreeDistance').fetch(userCount, 'with ties'))
+      .where(isMatch)
+      .where(canListUser(actor, 'users', now));
+  const loadRows = (page: ReturnType<typeof selectPage>) =>
+    context.db
+      .selectFrom(page.as('page'))
+      .innerJoin('users', 'users.id', 'page.id')
       .select([
         ...PERSON_COLUMNS,
         'degreeDistance',
         selectIsFollowing(actor.userId),
       ])
-      .where(isAfterCursor)
-      .where(canListUser(actor, 'users', context.clock.now()))
       .orderBy('degreeDistance')
-      .orderBy('id')
-      .limit(query.limit + 1);
+      .orderBy('page.id')
+      .execute();
 
-  // A common name fills its page from the nearest users, through the point index.
-  let rows = await selectPage(
-    usersByDistance.fetch(NEAREST_USER_COUNT, 'with ties'),
-  )
-    .where(isMatch)
-    .execute();
-  if (rows.length <= query.limit) {
-    // A rare one has few matches to sort. OFFSET 0 keeps the access check after that sort.
-    rows = await selectPage(
-      usersByDistance.where(isMatch).orderBy('id').offset(0),
-    ).execute();
+  let rows = await loadRows(selectNearestPage(SAMPLE_SIZE));
+  const isCommon = (rows.length / SAMPLE_SIZE) * MAX_SCANNED_USERS >= rowCount;
+  if (rows.length < rowCount && isCommon) {
+    rows = await loadRows(selectNearestPage(MAX_SCANNED_USERS));
+  }
+  if (rows.length < rowCount) {
+    // OFFSET 0 keeps the planner from reading every user through the point index.
+    const allMatches = users
+      .where(isMatch)
+      .where(canListUser(actor, 'users', now, isInCircleInBulk))
+      .offset(0);
+    rows = await loadRows(selectPage(allMatches));
   }
   return buildPage(
     rows,

@@ -64,7 +64,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on users using gin (search_name gin_trgm_ops);
     create index on users using gist (search_point);
     create index on users using gist (search_point) where search_name ~ '[^a-z0-9 ]';
-    create index on users (role, class_level);
+    create index on users (town_lat, town_lng);
+    create index on users (role);
+    -- A class of young players is mostly children whom the viewer may not see, so they are skipped without reading the table.
+    create index users_class_search on users (class_level)
+      include (search_point, town_lat, town_lng, suspended_at, id, manager_id, birth_year, open_to_sub,
+        role, sports, positions, bats, throws, level, pitch_style, search_name)
+      where class_level is not null;
+    create index on users (bats) where bats is not null;
+    create index on users (throws) where throws is not null;
+    create index on users (level) where level is not null;
+    create index on users (pitch_style) where pitch_style is not null;
     create index on users using gin (positions);
 
     create table follows (

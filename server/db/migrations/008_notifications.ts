@@ -22,6 +22,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on notifications (actor_id) where actor_id is not null;
     create index on notifications (minor_id) where minor_id is not null;
 
+    create table notification_read_marks (
+      user_id uuid primary key references users on delete cascade,
+      through_id bigint not null
+    );
+
     create table notification_mails (
       user_id uuid not null references users on delete cascade,
       mail_key text not null,

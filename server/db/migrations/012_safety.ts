@@ -18,7 +18,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (user_id, other_id, blocker_id, blocked_id),
       foreign key (blocker_id, blocked_id) references blocks on delete cascade
     );
-    create index on blocked_pairs (other_id);
+    create index on blocked_pairs (other_id, user_id);
     create index on blocked_pairs (blocker_id, blocked_id);
 
     create table circle_grants (

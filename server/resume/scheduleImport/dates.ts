@@ -34,10 +34,14 @@ function normalizeDate(text: string): string {
     .join(' ');
 }
 
-/** Every format has a fixed width, so only those as long as `text` are tried. */
+/** Every format has a fixed width, so only those with the length and the first space of `text` are tried. */
 function parseFormats(text: string, formats: string[]): Moment[] {
   return formats
-    .filter(format => format.length === text.length)
+    .filter(
+      format =>
+        format.length === text.length &&
+        format.indexOf(' ') === text.indexOf(' '),
+    )
     .map(format => moment.utc(text, format, true))
     .filter(date => date.isValid());
 }

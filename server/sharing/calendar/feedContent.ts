@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import { sql } from 'kysely';
 
 import { addDuration, DAY_MS, HOUR_MS } from '@contract/time';
@@ -8,6 +7,7 @@ import type { Context } from '../../context';
 import {
   buildCalendarEntry,
   formatCalendarFile,
+  type CalendarEntry,
 } from '../../events/calendarFile';
 import { selectFamilyIds } from '../../events/permissions';
 import { selectEventLinks } from '../../events/scheduleEntries';
@@ -33,7 +33,7 @@ function joinTitleParts(...parts: (string | null | false)[]): string {
 async function listEventEntries(
   context: Context,
   { userId, now, t }: FeedScope,
-): Promise<ICalEventData[]> {
+): Promise<CalendarEntry[]> {
   const events = await context.db
     .selectFrom(selectEventLinks(userId).as('link'))
     .innerJoin('events', 'events.id', 'link.eventId')
@@ -59,7 +59,7 @@ async function listEventEntries(
     const isTentative = event.isWaiting && !event.cancelledAt;
     return {
       ...entry,
-      status: isTentative ? ICalEventStatus.TENTATIVE : entry.status,
+      status: isTentative ? 'TENTATIVE' : entry.status,
       // The title repeats the status, which some calendar apps do not show.
       summary: joinTitleParts(
         event.cancelledAt && t('sharing.event.cancelled'),
@@ -74,7 +74,7 @@ async function listEventEntries(
 async function listGameEntries(
   context: Context,
   { userId, now, t }: FeedScope,
-): Promise<ICalEventData[]> {
+): Promise<CalendarEntry[]> {
   const games = await context.db
     .selectFrom('games')
     .innerJoin('users', 'users.id', 'games.ownerId')
@@ -87,10 +87,9 @@ async function listGameEntries(
   return games.map(game => ({
     id: game.id,
     stamp: now,
-    allDay: !game.hasTime,
     start: game.hasTime ? game.startAt : new Date(describeGameStart(game).date),
     end: game.hasTime ? addDuration(game.startAt, GAME_DURATION_MS) : null,
-    location: game.placeName || null,
+    location: game.placeName,
     summary: joinTitleParts(
       game.ownerId !== userId && game.displayName,
       t(

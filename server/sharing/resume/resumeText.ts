@@ -1,9 +1,11 @@
 import type { Language } from '@contract/enums';
 import { formatHeight, joinDetails } from '@contract/formatting';
 import type { Experience, Game, Training } from '@contract/resume';
-import { formatVenueTime } from '../../notifications/formatting';
+import { createFormats, formatVenueTime } from '../../notifications/formatting';
 import type { PageEnvironment } from '../../pages/pageContext';
 import type { PublicProfile } from './publicResume';
+
+const DATE_FORMATS = createFormats({ dateStyle: 'medium' });
 
 export interface ResumeRow {
   id: string;
@@ -14,10 +16,7 @@ export interface ResumeRow {
 
 /** `date` is a calendar date, such as 2027-04-10. */
 export function formatCalendarDate(date: string, language: Language): string {
-  return new Date(date).toLocaleDateString(`${language}-US`, {
-    dateStyle: 'medium',
-    timeZone: 'UTC',
-  });
+  return DATE_FORMATS[language].format(new Date(date));
 }
 
 /** "Player · Softball · 16U · Plano, TX" */

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
 
 import {
@@ -75,5 +76,22 @@ test('every described local time resolves to an instant with the same descriptio
       expect(describeLocalTime(resolved, timeZone).local).toBe(local);
     }),
     { seed: 9 },
+  );
+});
+
+test('describes the same wall-clock time as moment in every zone', () => {
+  const instants = fc.date({
+    min: new Date('1980'),
+    max: new Date('2050'),
+    noInvalidDate: true,
+  });
+  const zones = fc.constantFrom(...moment.tz.names());
+  fc.assert(
+    fc.property(instants, zones, (instant, timeZone) => {
+      expect(describeLocalTime(instant, timeZone).local).toBe(
+        moment.tz(instant, timeZone).format('YYYY-MM-DDTHH:mm'),
+      );
+    }),
+    { seed: 9, numRuns: 500 },
   );
 });

@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Picker } from '@react-native-picker/picker';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
@@ -40,9 +41,15 @@ beforeEach(async () => {
   await i18next
     .use(initReactI18next)
     .init({ lng: 'en', resources: { en: { translation: en } } });
+  // A finite gcTime leaves a timer that keeps Jest running.
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity } },
+  });
   render(
-    <QueryClientProvider client={new QueryClient()}>
-      <TryoutForm />
+    <QueryClientProvider client={queryClient}>
+      <BottomSheetModalProvider>
+        <TryoutForm />
+      </BottomSheetModalProvider>
     </QueryClientProvider>,
   );
 });

@@ -22,6 +22,11 @@ export const KINDS_KEPT_WITHOUT_ACTOR: NotificationKind[] = [
   'guardian_unlinked',
 ];
 
+/** A guardian's copy shows what the minor sees, so that blocking the guardian cannot hide it. */
+const NOTIFICATION_VIEWER = {
+  userId: sql`coalesce(notifications.minor_id, notifications.user_id)`,
+};
+
 export interface EventFacts {
   type: EventType;
   title: string;
@@ -58,7 +63,6 @@ export const IS_READ = sql<boolean>`(notifications.is_read or notifications.id <
 
 /** Condition on `notifications` that hides expired rows, those of an ended guardian link, and those from blocked people. */
 export function isListedNotification(now: Date): RawBuilder<boolean> {
-  const viewer = { userId: sql.ref('notifications.userId') };
   return sql<boolean>`(
     notifications.created_at > ${addDuration(now, -RETENTION_MS)}
     and (notifications.minor_id is null or exists (
@@ -66,7 +70,7 @@ export function isListedNotification(now: Date): RawBuilder<boolean> {
       where link.minor_id = notifications.minor_id and link.guardian_id = notifications.user_id
         and link.linked_at <= notifications.created_at))
     and (notifications.kind = any(${KINDS_KEPT_WITHOUT_ACTOR}) or coalesce((
-      select ${isAvailableTo(viewer, 'source')} from users as source
+      select ${isAvailableTo(NOTIFICATION_VIEWER, 'source')} from users as source
       where source.id = coalesce(
         notifications.actor_id,
         (select host_id from events where events.id = notifications.target_id))), true)))`;
@@ -77,7 +81,6 @@ export async function loadRecords(
   context: Context,
   rowQuery: Expression<unknown>,
 ): Promise<NotificationRecord[]> {
-  const viewer = { userId: sql.ref('owner.id') };
   const distanceKm = buildDistanceKm(
     { lat: sql.ref('owner.homeLat'), lng: sql.ref('owner.homeLng') },
     { lat: sql.ref('events.lat'), lng: sql.ref('events.lng') },
@@ -90,7 +93,7 @@ export async function loadRecords(
       case when owner.id <> reader.id then owner.display_name
         else (select display_name from users where users.id = notifications.minor_id) end as child_name,
       (select ${selectUserSummary('actor.id')} from users as actor
-        where actor.id = notifications.actor_id and ${canViewProfile(viewer, 'actor', context.clock.now())}) as actor,
+        where actor.id = notifications.actor_id and ${canViewProfile(NOTIFICATION_VIEWER, 'actor', context.clock.now())}) as actor,
       (select json_build_object(
           'type', type, 'title', title, 'startAt', start_at, 'timeZone', time_zone, 'placeName', place_name,
           'attendeeCount', attendee_count, 'capacity', capacity, 'isCancelled', cancelled_at is not null,

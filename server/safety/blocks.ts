@@ -9,6 +9,7 @@ import {
 } from '@contract/common';
 import {
   expandBlocks,
+  isChildUser,
   requireProfileAccess,
   selectHouseholdIds,
 } from '../access';
@@ -115,7 +116,7 @@ export async function unblockUser(
     .execute();
 }
 
-/** Most recently blocked first. */
+/** Most recently blocked first. A child's photo is left out, because a block ends circle membership. */
 export async function listBlockedUsers(
   context: Context,
   actor: Actor,
@@ -125,7 +126,11 @@ export async function listBlockedUsers(
   const rows = await context.db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')
-    .select([...USER_SUMMARY_COLUMNS, 'blocks.createdAt'])
+    .select([
+      ...USER_SUMMARY_COLUMNS,
+      'blocks.createdAt',
+      isChildUser('users', context.clock.now()).as('isChild'),
+    ])
     .where(isHouseholdBlock(actor))
     .where(
       sortKey
@@ -140,6 +145,7 @@ export async function listBlockedUsers(
     rows,
     limit,
     row => [row.createdAt.getTime(), row.id],
-    row => toUserSummary(context, row),
+    row =>
+      toUserSummary(context, row.isChild ? { ...row, avatarKey: null } : row),
   );
 }

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { sql } from 'kysely';
 
 import { addDuration, DAY_MS, HOUR_MS } from '@contract/time';
-import { isAvailableTo } from '../../access';
+import { canViewEvent } from '../../access';
 import type { Context } from '../../context';
 import {
   buildCalendarEntry,
@@ -50,7 +50,7 @@ async function listEventEntries(
       ),
     ])
     .where('events.endAt', '>', addDuration(now, -HISTORY_MS))
-    .where(isAvailableTo({ userId }, 'host'))
+    .where(canViewEvent({ userId }, 'host'))
     .groupBy('events.id')
     .orderBy('events.startAt')
     .execute();

@@ -165,3 +165,18 @@ describe('a block', () => {
     }
   });
 });
+
+it('lists a blocked child without their photo', async () => {
+  const coach = await createUser(server);
+  const child = await createChild(server, await createUser(server));
+  await child.post('/follows', { followeeId: coach.id });
+  await blockUser(coach, child);
+  await server.db
+    .updateTable('users')
+    .set({ avatarKey: `users/${child.id}/avatars/new.jpg` })
+    .where('id', '=', child.id)
+    .execute();
+  expect((await coach.get('/blocks')).body.items).toMatchObject([
+    { id: child.id, avatarUrl: null },
+  ]);
+});

@@ -21,6 +21,7 @@ import {
   getUploadDirectoryKey,
   getUploadKey,
 } from '../media/keys';
+import { storeFile } from '../media/storeFile';
 import { createUploadExpiredError } from './errors';
 import { enforceHighlightLimit } from './highlightLimit';
 import { readUploadBody } from './uploadBody';
@@ -91,7 +92,8 @@ export async function receiveUpload(
   }
   const { ownerId, sizeBytes } = upload;
   const chunks = readUploadBody(body, sizeBytes, UPLOAD_STALL_TIMEOUT_MS);
-  await context.mediaStore.writeFile(
+  await storeFile(
+    context.mediaStore,
     getUploadKey(ownerId, uploadId),
     Readable.from(chunks, { objectMode: false }),
     sizeBytes,

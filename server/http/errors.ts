@@ -7,6 +7,8 @@ interface ApiErrorOptions {
   values?: Record<string, unknown>;
   /** Request field beside which a form shows the message. */
   field?: string;
+  /** The underlying failure, which is logged and never sent. */
+  cause?: unknown;
 }
 
 /** A refusal. The last segment of `messageKey` is the response's `code`. */
@@ -18,7 +20,9 @@ export class ApiError extends Error {
     readonly messageKey: MessageKey,
     readonly options: ApiErrorOptions = {},
   ) {
-    super(`Request refused with status ${status}: ${messageKey}`);
+    super(`Request refused with status ${status}: ${messageKey}`, {
+      cause: options.cause,
+    });
     this.code = messageKey.slice(messageKey.lastIndexOf('.') + 1);
   }
 }

@@ -7,18 +7,19 @@ const OUTAGE_SQLSTATE = /^(08|57P|53|25006)/;
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
-const NETWORK_ERROR_CODES = new Set([
+const OUTAGE_ERROR_CODES = new Set([
   'EAI_AGAIN',
   'ECONNREFUSED',
   'ECONNRESET',
   'EHOSTUNREACH',
   'ENETUNREACH',
+  'ENOSPC',
   'ENOTFOUND',
   'EPIPE',
   'ETIMEDOUT',
 ]);
 
-/** True if `error` means that PostgreSQL or the media store is unreachable, so a retry can succeed. */
+/** True if `error` means that PostgreSQL or the media store is unreachable or full, so a retry can succeed. */
 export function isOutageError(error: unknown): boolean {
   if (!(error instanceof Error)) {
     return false;
@@ -26,5 +27,5 @@ export function isOutageError(error: unknown): boolean {
   const { code = '' } = error as NodeJS.ErrnoException;
   return error instanceof DatabaseError
     ? error.severity === 'FATAL' || OUTAGE_SQLSTATE.test(code)
-    : NETWORK_ERROR_CODES.has(code) || OUTAGE_MESSAGE.test(error.message);
+    : OUTAGE_ERROR_CODES.has(code) || OUTAGE_MESSAGE.test(error.message);
 }

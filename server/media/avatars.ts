@@ -1,14 +1,37 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 
+import { HOUR_MS } from '@contract/time';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
-import { createNotFoundError } from '../http/errors';
+import { ApiError, createNotFoundError } from '../http/errors';
+import { defineJob, enqueueJob } from '../jobs/job';
 import { runMediaTask } from './concurrency';
 import { enqueueMediaDeletion } from './deletion';
 import { getAvatarKey } from './keys';
 import { convertToAvatar } from './photos';
 import { signMediaUrl } from './signedUrls';
+import { storeFile } from './storeFile';
+
+const UNUSED_AVATAR_LIFETIME_MS = HOUR_MS;
+
+/** Deletes the file of a photo change that was interrupted before its commit. */
+export const deleteUnusedAvatarJob = defineJob<{ userId: string; key: string }>(
+  {
+    name: 'delete_unused_avatar',
+    queue: 'default',
+    async run({ db, mediaStore }, { userId, key }) {
+      const user = await db
+        .selectFrom('users')
+        .select('avatarKey')
+        .where('id', '=', userId)
+        .executeTakeFirst();
+      if (user?.avatarKey !== key) {
+        await mediaStore.deleteFile(key);
+      }
+    },
+  },
+);
 
 function replaceAvatarKey(
   context: Context,
@@ -35,16 +58,30 @@ function replaceAvatarKey(
 
 export async function setAvatar(
   context: Context,
-  actor: Actor,
+  { userId }: Actor,
   file: Buffer,
 ): Promise<{ avatarUrl: string }> {
   const avatar = await runMediaTask(() => convertToAvatar(file));
-  const key = getAvatarKey(actor.userId, randomUUID());
-  await context.mediaStore.writeFile(key, Readable.from(avatar), avatar.length);
+  const key = getAvatarKey(userId, randomUUID());
+  await enqueueJob(
+    context.db,
+    deleteUnusedAvatarJob,
+    { userId, key },
+    { delayMs: UNUSED_AVATAR_LIFETIME_MS, ownerId: userId },
+  );
+  await storeFile(
+    context.mediaStore,
+    key,
+    Readable.from(avatar),
+    avatar.length,
+  );
   try {
-    await replaceAvatarKey(context, actor.userId, key);
+    await replaceAvatarKey(context, userId, key);
   } catch (error) {
-    await context.mediaStore.deleteFile(key);
+    // A refusal means that the profile is gone. After any other error, the commit may have succeeded.
+    if (error instanceof ApiError) {
+      await context.mediaStore.deleteFile(key);
+    }
     throw error;
   }
   return { avatarUrl: signMediaUrl(context, key) };

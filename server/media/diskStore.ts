@@ -1,14 +1,49 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { copyFile, mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { createWriteStream, type Stats } from 'node:fs';
+import {
+  copyFile,
+  mkdir,
+  open,
+  readdir,
+  rename,
+  rm,
+  stat,
+} from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
+import { HOUR_MS } from '@contract/time';
 import { FILE_CHUNK_BYTES, type ByteRange, type MediaStore } from './store';
 
 /** No segment starts with a dot, so a key cannot leave the root directory. */
 const KEY_PATTERN = /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/;
+
+/** Holds each file until it is complete. No key can name this directory. */
+const PARTIAL_DIRECTORY_NAME = '.partial';
+
+/** Far above the upload stall timeout, so only a killed process leaves a partial file unchanged this long. */
+const STALE_FILE_AGE_MS = HOUR_MS;
+
+async function findFileStats(path: string): Promise<Stats | undefined> {
+  try {
+    return await stat(path);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
+async function deleteStaleFiles(directory: string): Promise<void> {
+  for (const name of await readdir(directory)) {
+    const stats = await findFileStats(join(directory, name));
+    if (stats && stats.mtimeMs < Date.now() - STALE_FILE_AGE_MS) {
+      await rm(join(directory, name), { force: true });
+    }
+  }
+}
 
 /** Stores each key as a file under `rootDirectory`, which the first write creates. */
 export class DiskMediaStore implements MediaStore {
@@ -34,14 +69,7 @@ export class DiskMediaStore implements MediaStore {
   }
 
   async getFileSize(key: string): Promise<number | null> {
-    try {
-      return (await stat(this.getPath(key))).size;
-    } catch (error) {
-      if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
-        return null;
-      }
-      throw error;
-    }
+    return (await findFileStats(this.getPath(key)))?.size ?? null;
   }
 
   async copyFile(sourceKey: string, targetKey: string): Promise<void> {
@@ -70,10 +98,14 @@ export class DiskMediaStore implements MediaStore {
     writePartialFile: (partialPath: string) => Promise<void>,
   ): Promise<void> {
     const path = this.getPath(key);
-    const partialPath = `${path}.${randomUUID()}.partial`;
-    await mkdir(dirname(path), { recursive: true });
+    const partialDirectory = join(this.rootDirectory, PARTIAL_DIRECTORY_NAME);
+    const partialName = `${key.replaceAll('/', '_')}.${randomUUID()}`;
+    const partialPath = join(partialDirectory, partialName);
+    await mkdir(partialDirectory, { recursive: true });
+    await deleteStaleFiles(partialDirectory);
     try {
       await writePartialFile(partialPath);
+      await mkdir(dirname(path), { recursive: true });
       await rename(partialPath, path);
     } finally {
       await rm(partialPath, { force: true });

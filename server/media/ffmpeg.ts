@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { LIMITS } from '@contract/limits';
 import { MINUTE_MS } from '@contract/time';
 import type { ServerConfig } from '../config';
+import { createStorageError } from './storeFile';
 import { runProcess, type ProcessLimits } from './subprocess';
 
 const REQUEST_LIMITS: ProcessLimits = { timeoutMs: MINUTE_MS, niceness: 5 };
@@ -46,6 +47,9 @@ const TONE_MAP_FILTERS = [
 /** The MP4 and Matroska demuxers log these for a truncated file, and ffmpeg still exits with 0. */
 const TRUNCATION_PATTERN = /partial file|File ended prematurely/;
 
+const WRITE_FAILURE_PATTERN =
+  /No space left on device|quota exceeded|File too large/i;
+
 const probeOutputSchema = v.object({
   format: v.object({ duration: v.optional(v.string()) }),
   streams: v.array(
@@ -70,6 +74,14 @@ export interface VideoFile {
   isHdr: boolean;
 }
 
+/** ffmpeg exits with 0 and leaves a truncated file if the disk fills as it finishes. */
+function checkOutputWritten(stderr: string): void {
+  const [reason] = stderr.match(WRITE_FAILURE_PATTERN) ?? [];
+  if (reason) {
+    throw createStorageError(new Error(`ffmpeg cannot write: ${reason}`));
+  }
+}
+
 /** `options` is split at spaces, so it must hold no path and no user input. */
 async function runFfmpeg(
   config: ServerConfig,
@@ -80,7 +92,15 @@ async function runFfmpeg(
   const inputOptions = `-v error -nostdin ${INPUT_OPTIONS} ${input.options ?? ''}`;
   const inputArgs = [...inputOptions.trim().split(' '), '-i', input.path];
   const outputArgs = [...output.options.split(' '), output.path];
-  return runProcess(config.ffmpegPath, [...inputArgs, ...outputArgs], limits);
+  const args = [...inputArgs, ...outputArgs];
+  const result = await runProcess(config.ffmpegPath, args, limits).catch(
+    (error: Error) => {
+      checkOutputWritten(error.message);
+      throw error;
+    },
+  );
+  checkOutputWritten(result.stderr);
+  return result;
 }
 
 /** Gives square pixels and even dimensions, at most 16:9 of `shortSide` in either orientation, in SDR. */

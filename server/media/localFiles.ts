@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream/promises';
 
 import { HOUR_MS } from '@contract/time';
 import { FILE_CHUNK_BYTES, type MediaStore } from './store';
+import { storeFile } from './storeFile';
 
 const TEMP_ROOT = join(tmpdir(), `full-nine-media-${process.getuid?.()}`);
 
@@ -55,6 +56,6 @@ export async function copyToStore(
   const key = `${directoryKey}/${basename(path)}`;
   const { size } = await stat(path);
   const source = createReadStream(path, { highWaterMark: FILE_CHUNK_BYTES });
-  await mediaStore.writeFile(key, source, size);
+  await storeFile(mediaStore, key, source, size);
   return key;
 }

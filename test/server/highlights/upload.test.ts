@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { request } from 'node:http';
 import { expect, test, vi } from 'vitest';
 
@@ -21,7 +22,7 @@ function putBytes(url: string, bytes: Buffer) {
   return fetch(url, { method: 'PUT', body: new Uint8Array(bytes) });
 }
 
-async function dropUploadAt60Percent(userId: string, uploadUrl: string) {
+async function sendUploadTo60Percent(userId: string, uploadUrl: string) {
   const put = request(uploadUrl, {
     method: 'PUT',
     headers: { 'content-length': clip.length },
@@ -32,7 +33,11 @@ async function dropUploadAt60Percent(userId: string, uploadUrl: string) {
     () => listUserMediaKeys(server, userId).length > 0,
     10_000,
   );
-  put.destroy();
+  return put;
+}
+
+async function dropUploadAt60Percent(userId: string, uploadUrl: string) {
+  (await sendUploadTo60Percent(userId, uploadUrl)).destroy();
 }
 
 test('upload-init refuses one byte over 200 MB and names the limit', async () => {
@@ -137,6 +142,19 @@ test('upload-init is refused at 20 highlights', async () => {
   const user = await createUser(server);
   await insertHighlightRows(server, user.id, LIMITS.highlightsPerUser);
   await expect(startUpload(user, clip.length)).rejects.toThrow('20 highlights');
+});
+
+test('an upload discarded during its transfer is refused and leaves no file', async () => {
+  const user = await createUser(server);
+  const { uploadId, uploadUrl } = await startUpload(user, clip.length);
+  const put = await sendUploadTo60Percent(user.id, uploadUrl);
+  await user.delete(`/uploads/${uploadId}`);
+  await server.waitForJobs();
+  put.end(clip.subarray(Math.floor(clip.length * 0.6)));
+  const [response] = await once(put, 'response');
+  await server.waitForJobs();
+  expect(response.resume().statusCode).toBe(404);
+  expect(listUserMediaKeys(server, user.id)).toEqual([]);
 });
 
 test('a discarded upload leaves no file', async () => {

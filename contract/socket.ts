@@ -41,7 +41,7 @@ export interface ServerFrameData {
   'message.new': Message;
   'message.read': ReadReceipt;
   'message.removed': { conversationId: string; messageId: string };
-  /** Its request state changed, or it is no longer visible. */
+  /** Its request state changed, it is no longer visible, or a frame about it may have been lost. */
   'conversation.changed': { conversationId: string };
   'notification.new': Notification;
   /** A copy of each push, which a running app shows without a push vendor. */

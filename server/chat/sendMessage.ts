@@ -11,7 +11,7 @@ import { toMessage } from './toMessage';
 
 interface SendResult {
   message: Message;
-  /** True if `clientId` was stored earlier. Nothing is published then. */
+  /** True if `clientId` was stored earlier. The message is not published again. */
   isDuplicate: boolean;
 }
 
@@ -57,10 +57,13 @@ export async function sendMessage(
     throw createNotFoundError();
   }
   if (!result.isStored) {
-    return {
-      message: await requireEarlierMessage(context, actor, incoming),
-      isDuplicate: true,
-    };
+    const message = await requireEarlierMessage(context, actor, incoming);
+    // The process that stored the message may have died before publishing it.
+    context.realtime.publish(result.audienceIds, {
+      type: 'conversation.changed',
+      data: { conversationId },
+    });
+    return { message, isDuplicate: true };
   }
   const message = toMessage({
     ...incoming,

@@ -14,6 +14,18 @@ import type { Tables } from './tables';
 
 const DEFAULT_POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** By default, each end takes two hours to notice that the other's machine is gone. */
+const KEEPALIVE_DELAY_MS = 10_000;
+
+const SESSION_SETTINGS = [
+  // JIT compilation costs more than any of these queries takes to run.
+  'jit=off',
+  // These release the locks of a server that loses power mid-transaction within 30 seconds.
+  `tcp_keepalives_idle=${KEEPALIVE_DELAY_MS}ms`,
+  'tcp_keepalives_interval=5s',
+  'tcp_keepalives_count=4',
+  'tcp_user_timeout=30s',
+];
 
 export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
@@ -29,8 +41,8 @@ export function createPool(
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    // JIT compilation costs more than any of these queries takes to run.
-    options: '-c jit=off',
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   });
   // pg emits 'error' on a dropped connection, which ends the process if it has no listener.
   const logConnectionError = (error: Error) =>

@@ -37,6 +37,16 @@ export function createIntegerSchema(
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
+/** Rounds a value near 0 to 0, because PostgreSQL raises an underflow error when it squares one such as 1e-200. */
+function createCoordinateSchema(maxDegrees: number): v.GenericSchema<number> {
+  return v.pipe(
+    v.number(),
+    v.minValue(-maxDegrees),
+    v.maxValue(maxDegrees),
+    v.transform(degrees => (Math.abs(degrees) < Number.EPSILON ? 0 : degrees)),
+  );
+}
+
 /** Applies `numberSchema` to a query parameter, which arrives as a string. */
 export function createQueryNumberSchema(
   numberSchema: v.GenericSchema<number>,
@@ -64,16 +74,8 @@ export function createPageSchema<Item>(
 
 export const idSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 export const idParamsSchema = v.object({ id: idSchema });
-export const latitudeSchema = v.pipe(
-  v.number(),
-  v.minValue(-90),
-  v.maxValue(90),
-);
-export const longitudeSchema = v.pipe(
-  v.number(),
-  v.minValue(-180),
-  v.maxValue(180),
-);
+export const latitudeSchema = createCoordinateSchema(90);
+export const longitudeSchema = createCoordinateSchema(180);
 export const radiusKmSchema = createIntegerSchema(MIN_RADIUS_KM, MAX_RADIUS_KM);
 export const ageSchema = createIntegerSchema(MIN_AGE, MAX_AGE);
 

@@ -73,7 +73,7 @@ function describeOperation(route: Route): object {
 function buildOpenApiDocument(routes: Route[]): object {
   const paths: Record<string, Record<string, object>> = {};
   for (const route of routes) {
-    const path = route.url.replace(/:(\w+)/g, '{$1}');
+    const path = route.url.replace(/:(\w+)|(\*)/g, '{$1$2}');
     paths[path] = {
       ...paths[path],
       [route.method.toLowerCase()]: describeOperation(route),

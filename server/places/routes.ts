@@ -30,7 +30,10 @@ export const placeRoutes = [
     access: 'account',
     query: pointQuerySchema,
     response: placeSchema,
-    handle: ({ context, query }) => findNearestTown(context.db, query),
+    async handle({ context, query }) {
+      const { name, lat, lng } = await findNearestTown(context.db, query);
+      return { name, lat, lng };
+    },
   }),
   defineRoute({
     method: 'POST',

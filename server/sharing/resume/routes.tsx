@@ -74,7 +74,7 @@ export const resumeLinkRoutes: Route[] = [
     url: '/r/:token',
     summary: 'Show a shared resume',
     params: v.object({ token: tokenSchema }),
-    query: v.object({ preview: v.optional(v.unknown()) }),
+    query: v.object({ preview: v.optional(v.string()) }),
     async render({ context, params, query, request }) {
       const resume = await getPublicResume(context, params.token);
       if (!query.preview && request.method === 'GET') {

@@ -27,6 +27,11 @@ async function addResume(server: TestServer, user: TestUser, marker: string) {
   await requireSuccess(
     user.put('/me/avatar', photo, { 'content-type': 'image/jpeg' }),
   );
+  const { venue } = await addRow('/places/fields', {
+    name: `${marker} Field`,
+    ...PLANO,
+    isPublic: false,
+  });
   return {
     experience: await addRow('/experience', {
       kind: 'playing',
@@ -57,11 +62,7 @@ async function addResume(server: TestServer, user: TestUser, marker: string) {
       }),
     ),
     upload: await startUpload(user, 1000),
-    venue: await addRow('/places/fields', {
-      name: `${marker} Field`,
-      ...PLANO,
-      isPublic: false,
-    }),
+    venue,
     resumeLink: await addRow('/me/share-link'),
     calendarFeed: await addRow('/me/calendar-feed'),
   };

@@ -111,6 +111,8 @@ const seriesDateSchema = v.object({
   id: idSchema,
   startLocal: v.string(),
   status: v.picklist(EVENT_STATUSES),
+  /** Null for a date with no limit. */
+  spotsLeft: v.nullable(v.number()),
   /** Someone in the viewer's family holds a seat or is asking for one. */
   isAttending: v.boolean(),
 });

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { getEventStatus } from '@contract/eventRules';
+import { getEventStatus, getSpotsLeft } from '@contract/eventRules';
 import type { EventDetail, SeriesDate } from '@contract/events';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
@@ -44,6 +44,7 @@ async function listSeriesDates(
     id: date.id,
     startLocal: describeLocalTime(date.startAt, date.timeZone).local,
     status: getEventStatus(date, context.clock.now()),
+    spotsLeft: getSpotsLeft(date),
     isAttending: date.isAttending,
   }));
 }

@@ -48,7 +48,7 @@ export async function getCalendarMonth(
 
 export async function getEvent(
   eventId: string,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<EventDetail> {
   const { data } = await apiClient.get(
     `/events/${encodeURIComponent(eventId)}`,

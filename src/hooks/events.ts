@@ -12,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   cancelEvent,
-  changeAttendance,
   createEvent,
   getCalendarMonth,
   getEvent,
@@ -28,7 +27,6 @@ import {
   type PagedQuery,
   usePagedQuery,
 } from '@/hooks/usePagedQuery';
-import type { AttendanceChange } from '@/type/attendance';
 import { getErrorMessage } from '@/utils/requestError';
 import { showToast } from '@/utils/toast';
 import type {
@@ -159,27 +157,6 @@ export function useCancelEvent(
   return useGuardedMutation({
     mutationFn: (scope: EventScope) => cancelEvent(eventId, scope),
     onSuccess: event => storeChangedEvent(queryClient, event),
-  });
-}
-
-/** Sends one request for each participant, in order, and stops at the first refusal. */
-export function useChangeAttendance(
-  eventId: string,
-): UseMutationResult<EventDetail[], Error, AttendanceChange> {
-  const queryClient = useQueryClient();
-  return useGuardedMutation({
-    async mutationFn({ action, scope, participants }: AttendanceChange) {
-      const responses: EventDetail[] = [];
-      for (const { userId } of participants) {
-        responses.push(await changeAttendance(eventId, action, scope, userId));
-      }
-      return responses;
-    },
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: EVENTS_KEY }),
-    // A refusal can follow earlier successes, or mean that the cached event is outdated.
-    onError: () => {
-      queryClient.invalidateQueries({ queryKey: EVENTS_KEY });
-    },
   });
 }
 

@@ -1,12 +1,14 @@
 import { t } from 'i18next';
 
 import type { AttendanceAction } from '@/type/attendance';
-import { formatRange } from '@/utils/format';
+import { formatDate } from '@/utils/dates';
+import { formatRange, joinDetails } from '@/utils/format';
 import {
   canJoin,
   canJoinWaitlist,
   getAgeWarning,
   getJoinState,
+  getSpotsLeft,
   isActiveAttendance,
   isFrozen,
   type JoinState,
@@ -94,6 +96,33 @@ export function getJoinWarnings(
   return [ageWarning, getOverlapWarning(participant)].filter(
     warning => warning !== null,
   );
+}
+
+/** Null if `event` has a seat for every participant. A request for approval takes no seat. */
+export function getCapacityError(
+  event: EventDetail,
+  participantCount: number,
+): string | null {
+  const spotsLeft = getSpotsLeft(event) ?? Infinity;
+  return !event.requiresApproval && participantCount > spotsLeft
+    ? t('events.join.tooFewSpots', { count: spotsLeft })
+    : null;
+}
+
+/** Names the remaining dates of a series that lack a seat for some participant. */
+export function getSeriesCapacityWarning(
+  event: EventDetail,
+  participantCount: number,
+): string | null {
+  const dates = getRemainingDates(event)
+    .filter(({ spotsLeft }) => participantCount > (spotsLeft ?? Infinity))
+    .map(({ startLocal }) => formatDate(startLocal));
+  return !event.requiresApproval && dates.length > 0
+    ? t('events.join.datesWithoutRoom', {
+        count: participantCount,
+        dates: joinDetails(dates),
+      })
+    : null;
 }
 
 /** Describes the participant's attendance or invitation, if there is one. */

@@ -142,6 +142,30 @@ test('Join signs up only the children whom the parent selects', async ({
   ).toEqual(['Anika', 'Rohan']);
 });
 
+test('neither sibling joins when a seat is taken while the sheet is open', async ({
+  server,
+  openApp,
+}) => {
+  const parent = await createUser(server, { role: 'parent' });
+  await createChild(server, parent, { displayName: 'Anika' });
+  await createChild(server, parent, { displayName: 'Rohan' });
+  const event = await createEvent(server, await createUser(server), {
+    capacity: 2,
+  });
+  const page = await openApp(parent, `/events/${event.id}`);
+  await getButton(page, 'Join').click();
+  await page.getByRole('checkbox', { name: 'Anika' }).click();
+  await page.getByRole('checkbox', { name: 'Rohan' }).click();
+
+  await joinEvent(await createUser(server), event);
+  await getDialogButton(page, 'Join').click();
+
+  await expect(
+    page.getByText('Only 1 spot is left. Nobody was signed up.'),
+  ).toBeVisible();
+  expect((await getEvent(parent, event)).familyAttendances).toEqual([]);
+});
+
 test('the host marks a sub request filled', async ({ server, openApp }) => {
   const coach = await createUser(server);
   const event = await createEvent(server, coach, { type: 'sub_needed' });

@@ -7,7 +7,7 @@ import AttendanceForm from '@/components/events/detail/AttendanceForm';
 import FieldRow from '@/components/FieldRow';
 import Sheet from '@/components/Sheet';
 import { useConfirm } from '@/hooks/confirm';
-import { useChangeAttendance } from '@/hooks/events';
+import { useChangeAttendance } from '@/hooks/useChangeAttendance';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AttendanceAction, AttendanceChange } from '@/type/attendance';
 import {

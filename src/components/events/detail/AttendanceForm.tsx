@@ -9,9 +9,13 @@ import Notice from '@/components/Notice';
 import Tile from '@/components/Tile';
 import { spacing } from '@/style/theme';
 import type { AttendanceAction, AttendanceChange } from '@/type/attendance';
-import { getJoinWarnings, getParticipantsForAction } from '@/utils/attendance';
+import {
+  getCapacityError,
+  getJoinWarnings,
+  getParticipantsForAction,
+  getSeriesCapacityWarning,
+} from '@/utils/attendance';
 import type { EventScope } from '@contract/eventRequests';
-import { getSpotsLeft } from '@contract/eventRules';
 import type { EventDetail } from '@contract/events';
 
 interface AttendanceFormProps {
@@ -33,7 +37,12 @@ function AttendanceForm({
   const { t } = useTranslation();
   const candidates = getParticipantsForAction(event, action);
   const [selectedIds, setSelectedIds] = useState(
-    candidates.length === 1 ? [candidates[0].userId] : [],
+    candidates
+      .filter(
+        ({ isInvited }) =>
+          candidates.length === 1 || (isInvited && action !== 'leave'),
+      )
+      .map(({ userId }) => userId),
   );
   const [scope, setScope] = useState<EventScope>('date');
   const participants = candidates.filter(({ userId }) =>
@@ -45,11 +54,12 @@ function AttendanceForm({
       : participants.flatMap(participant =>
           getJoinWarnings(event, participant),
         );
-  const spotsLeft = getSpotsLeft(event) ?? Infinity;
-  const exceedsSpots =
-    action === 'join' &&
-    !event.requiresApproval &&
-    participants.length > spotsLeft;
+  const capacityError =
+    action === 'join' ? getCapacityError(event, participants.length) : null;
+  const seriesWarning =
+    action === 'join' && scope === 'series'
+      ? getSeriesCapacityWarning(event, participants.length)
+      : null;
 
   const onPressCandidate = (userId: string) =>
     setSelectedIds(ids =>
@@ -79,16 +89,12 @@ function AttendanceForm({
       {warnings.map(warning => (
         <Notice key={warning} tone="warning" text={warning} />
       ))}
-      {exceedsSpots && (
-        <Notice
-          tone="error"
-          text={t('events.join.tooFewSpots', { count: spotsLeft })}
-        />
-      )}
+      {seriesWarning !== null && <Notice tone="warning" text={seriesWarning} />}
+      {capacityError !== null && <Notice tone="error" text={capacityError} />}
       <Button
         variant={action === 'leave' ? 'danger' : 'primary'}
         label={submitLabel}
-        isDisabled={participants.length === 0 || exceedsSpots}
+        isDisabled={participants.length === 0 || capacityError !== null}
         onPress={() => onSubmit({ action, scope, participants })}
       />
     </>

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Avatar from '@/components/Avatar';
@@ -34,7 +33,6 @@ function AttendanceForm({
   submitLabel,
   onSubmit,
 }: AttendanceFormProps): ReactElement {
-  const { t } = useTranslation();
   const candidates = getParticipantsForAction(event, action);
   const [selectedIds, setSelectedIds] = useState(
     candidates

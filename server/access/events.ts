@@ -5,8 +5,17 @@ import {
   canListUser,
   isAvailableTo,
   isMinorUser,
+  type UserIdOperand,
   type Viewer,
 } from './predicates';
+
+/** Array of `userId` and the minors whose events that user sees as a guardian. */
+export function selectFamilyIds(userId: UserIdOperand): RawBuilder<string[]> {
+  return sql<string[]>`array(
+    select ${userId}::uuid
+    union all
+    select minor_id from guardianships where guardian_id = ${userId})`;
+}
 
 /**
  * Whether the viewer may read the row of `events` in the enclosing query.

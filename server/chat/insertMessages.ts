@@ -1,10 +1,14 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import { addDuration } from '@contract/time';
-import { isAvailableTo, requiresMessageRequest } from '../access';
+import {
+  isAvailableTo,
+  isMinorWritingFirst,
+  requiresMessageRequest,
+  selectAudienceIds,
+} from '../access';
 import type { Context } from '../context';
 import { MAIL_DELAY_MS } from '../notifications/notificationMail';
-import { isMinorWritingFirst, selectAudienceIds } from './messagingRules';
 import type { MessagesTable } from './tables';
 import { PUSH_DELAY_MS } from './unreadAlerts';
 

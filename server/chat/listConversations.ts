@@ -7,7 +7,17 @@ import type {
   UnreadSummary,
 } from '@contract/chat';
 import { idSchema, type Page } from '@contract/common';
-import { isInCircle, requiresMessageRequest } from '../access';
+import {
+  isInCircle,
+  isMinorWritingFirst,
+  requiresMessageRequest,
+  selectReadingGuardianIds,
+  selectViewerRole,
+  selectVisibleSide,
+  selectVisibleSides,
+  selectVisibleSince,
+  type SideQuery,
+} from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { buildPage, cursorTimeSchema, decodeCursor } from '../http/cursor';
@@ -17,17 +27,6 @@ import {
   toUserSummary,
   type UserSummaryRow,
 } from '../users/summary';
-import {
-  selectViewerRole,
-  selectVisibleSide,
-  selectVisibleSides,
-  selectVisibleSince,
-  type SideQuery,
-} from './conversationAccess';
-import {
-  isMinorWritingFirst,
-  selectReadingGuardianIds,
-} from './messagingRules';
 import type { MessagesTable } from './tables';
 import { toMessage } from './toMessage';
 

@@ -2,11 +2,11 @@ import * as v from 'valibot';
 
 import type { Message, MessageQuery } from '@contract/chat';
 import { createIntegerSchema, type Page } from '@contract/common';
+import { requireConversationAccess } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { buildPage, decodeCursor } from '../http/cursor';
 import { createNotFoundError } from '../http/errors';
-import { requireConversationAccess } from './conversationAccess';
 import { toMessage } from './toMessage';
 
 const MAX_SEQUENCE = 2 ** 31 - 1;

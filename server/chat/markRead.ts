@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 
 import type { ReadMarker } from '@contract/chat';
+import { requireConversationAccess } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { createForbiddenError } from '../http/errors';
-import { requireConversationAccess } from './conversationAccess';
 import { getMessageSequence } from './listMessages';
 
 /** Marks every message up to `messageId` as read. The read position never moves back. */

@@ -1,12 +1,12 @@
 import { isMinor } from '@contract/age';
 import type { Conversation } from '@contract/chat';
+import { requireConversationAccess } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { lockUsers } from '../events/locks';
 import { ApiError } from '../http/errors';
 import { createNotifications } from '../notifications/createNotifications';
-import { requireConversationAccess } from './conversationAccess';
 import { getConversation } from './listConversations';
 
 interface CirclePair {

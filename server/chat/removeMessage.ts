@@ -1,6 +1,6 @@
+import { selectAudienceIds } from '../access';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import { selectAudienceIds } from './messagingRules';
 
 /** The row stays, so that the conversation's sequence has no gap. */
 export async function eraseMessageText(

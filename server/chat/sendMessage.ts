@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Message, NewMessage } from '@contract/chat';
+import { requireConversationAccess } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { ApiError, createNotFoundError } from '../http/errors';
-import { requireConversationAccess } from './conversationAccess';
 import type { IncomingMessage } from './insertMessages';
 import { getMessageWriter } from './messageWriter';
 import { toMessage } from './toMessage';

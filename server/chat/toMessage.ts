@@ -1,5 +1,5 @@
 import type { Message } from '@contract/chat';
-import type { ConversationAccess } from './conversationAccess';
+import type { ConversationAccess } from '../access';
 import type { MessagesTable } from './tables';
 
 type ReadState = Pick<

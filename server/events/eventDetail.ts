@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { getEventStatus, getSpotsLeft } from '@contract/eventRules';
 import type { EventDetail, SeriesDate } from '@contract/events';
+import { selectFamilyIds } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { createNotFoundError } from '../http/errors';
@@ -10,7 +11,7 @@ import { findEventPageUrl } from '../sharing/event/publicEvent';
 import { IS_ACTIVE_ATTENDANCE } from './attendances';
 import { getHomePoint, selectVisibleEvents, toSportEvent } from './eventQuery';
 import { listParticipants } from './participants';
-import { isHostOf, selectFamilyIds } from './permissions';
+import { isHostOf } from './permissions';
 
 type HostCounts = Pick<EventDetail, 'pendingCount' | 'checkedInCount'>;
 

@@ -3,7 +3,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { getEventStatus } from '@contract/eventRules';
 import type { FamilyAttendance, SportEvent } from '@contract/events';
 import { getDistanceKm, type Point } from '@contract/geo';
-import { canViewEvent, type UserIdOperand } from '../access';
+import { canViewEvent, selectFamilyIds, type UserIdOperand } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -12,7 +12,7 @@ import { createNotFoundError } from '../http/errors';
 import { describeLocalTime } from '../places/timeZones';
 import { toUserSummary, type UserSummaryRow } from '../users/summary';
 import { IS_ACTIVE_ATTENDANCE } from './attendances';
-import { isHostOf, selectFamilyIds } from './permissions';
+import { isHostOf } from './permissions';
 import type { EventRow } from './tables';
 
 export type VisibleEventRow = EventRow &

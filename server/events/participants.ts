@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import { getAge } from '@contract/age';
 import type { Participant } from '@contract/events';
 import { addDuration, HOUR_MS } from '@contract/time';
+import { selectFamilyIds } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
-import { selectFamilyIds } from './permissions';
 import { isCommitment, listScheduleEntries } from './scheduleEntries';
 import type { EventRow } from './tables';
 

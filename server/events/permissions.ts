@@ -1,7 +1,5 @@
-import { sql, type RawBuilder } from 'kysely';
-
 import { getEventStatus, isFrozen } from '@contract/eventRules';
-import { canViewEvent, type UserIdOperand } from '../access';
+import { canViewEvent } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../db/database';
 import { ApiError, createNotFoundError } from '../http/errors';
@@ -13,14 +11,6 @@ export function isHostOf(
   event: Pick<EventRow, 'hostId' | 'childId'>,
 ): boolean {
   return event.hostId === actor.userId || event.childId === actor.userId;
-}
-
-/** Array of `userId` and the minors whose events that user sees as a guardian. */
-export function selectFamilyIds(userId: UserIdOperand): RawBuilder<string[]> {
-  return sql<string[]>`array(
-    select ${userId}::uuid
-    union all
-    select minor_id from guardianships where guardian_id = ${userId})`;
 }
 
 /** Throws a 404 if the event is absent or hidden from `actor`. */

@@ -4,11 +4,10 @@ import type { PersonalColor } from '@contract/enums';
 import { isOverlapping, type TimeRange } from '@contract/eventRules';
 import type { ActiveAttendanceStatus } from '@contract/events';
 import { DAY_MS } from '@contract/time';
-import { canViewEvent } from '../access';
+import { canViewEvent, selectFamilyIds } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { IS_ACTIVE_ATTENDANCE } from './attendances';
-import { selectFamilyIds } from './permissions';
 import type { EventRow } from './tables';
 
 /** A longer event, such as a roster opening for a season, does not occupy its whole range. */

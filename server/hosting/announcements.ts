@@ -4,16 +4,13 @@ import * as v from 'valibot';
 import { idSchema, type Page, type PageQuery } from '@contract/common';
 import { HOSTING_LIMITS, type Announcement } from '@contract/hosting';
 import { addDuration, MINUTE_MS } from '@contract/time';
+import { selectFamilyIds } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { listAttendances } from '../events/attendances';
 import { lockHostedEvent } from '../events/locks';
 import { notifyAttendees } from '../events/notify';
-import {
-  isHostOf,
-  requireVisibleEvent,
-  selectFamilyIds,
-} from '../events/permissions';
+import { isHostOf, requireVisibleEvent } from '../events/permissions';
 import { buildPage, cursorTimeSchema, decodeCursor } from '../http/cursor';
 import { ApiError } from '../http/errors';
 import { flagPublicText } from '../safety/wordFilter';

@@ -1,9 +1,12 @@
 import { sql } from 'kysely';
 
 import type { ReportTarget, ReportTargetKind } from '@contract/safety';
-import { canViewEvent, canViewProfile } from '../access';
+import {
+  canViewEvent,
+  canViewProfile,
+  requireConversationAccess,
+} from '../access';
 import type { Actor } from '../auth/actor';
-import { requireConversationAccess } from '../chat/conversationAccess';
 import type { Context } from '../context';
 import { createNotFoundError } from '../http/errors';
 import { selectProfileText } from './profileContent';

@@ -2,14 +2,13 @@ import type { TFunction } from 'i18next';
 import { sql } from 'kysely';
 
 import { addDuration, DAY_MS, HOUR_MS } from '@contract/time';
-import { canViewEvent } from '../../access';
+import { canViewEvent, selectFamilyIds } from '../../access';
 import type { Context } from '../../context';
 import {
   buildCalendarEntry,
   formatCalendarFile,
   type CalendarEntry,
 } from '../../events/calendarFile';
-import { selectFamilyIds } from '../../events/permissions';
 import { selectEventLinks } from '../../events/scheduleEntries';
 import { createNotFoundError } from '../../http/errors';
 import { getTranslator } from '../../i18n';

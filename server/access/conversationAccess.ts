@@ -6,12 +6,12 @@ import {
 } from 'kysely';
 
 import type { Conversation } from '@contract/chat';
-import { canListUser } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Tables } from '../db/tables';
 import { createNotFoundError } from '../http/errors';
 import { selectAudienceIds, selectReadingGuardianIds } from './messagingRules';
+import { canListUser } from './predicates';
 
 type ViewerRole = Conversation['viewerRole'];
 

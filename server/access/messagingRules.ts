@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 
-import { isMinorUser, requiresMessageRequest } from '../access';
+import { isMinorUser, requiresMessageRequest } from './predicates';
 
 /**
  * Array of the guardians who read the conversations of `userAlias`: the parent

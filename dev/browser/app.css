@@ -51,3 +51,8 @@ body {
 #app textarea {
   field-sizing: content;
 }
+
+/* On a phone, a long word breaks instead of setting the minimum width of its text. */
+body [dir='auto'] {
+  overflow-wrap: anywhere;
+}

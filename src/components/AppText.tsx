@@ -6,7 +6,10 @@ import {
   colors,
   type TextVariant,
   typography,
+  LIMITED_FONT_SCALE,
 } from '@/style/theme';
+
+const TITLE_VARIANTS: TextVariant[] = ['display', 'title'];
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,6 +26,9 @@ function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
+      maxFontSizeMultiplier={
+        TITLE_VARIANTS.includes(variant) ? LIMITED_FONT_SCALE : undefined
+      }
       {...textProps}
       style={[
         typography[variant],

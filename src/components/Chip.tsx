@@ -42,7 +42,10 @@ function Chip({
           isSelected && styles.selected,
         ]}>
         {leadingIcon && <Icon name={leadingIcon} size={15} color="deepGreen" />}
-        <AppText variant="label" numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="label"
+          numberOfLines={isButton ? 1 : undefined}
+          style={styles.label}>
           {label}
         </AppText>
         {isButton && <Icon name="chevron-down" size={14} />}
@@ -57,6 +60,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     minHeight: sizes.chip,

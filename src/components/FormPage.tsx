@@ -85,7 +85,7 @@ function FormPage({
 const styles = StyleSheet.create({
   fields: { gap: spacing.md, padding: spacing.gutter },
   buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: 0 },
 });
 
 export default FormPage;

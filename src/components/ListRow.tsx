@@ -5,6 +5,7 @@ import type { IconName } from '@/assets/svg';
 import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
 import Touchable from '@/components/Touchable';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, radii, sizes, spacing } from '@/style/theme';
 
 interface ListRowProps {
@@ -40,6 +41,17 @@ function ListRow({
   isDestructive = false,
   style,
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  const isStacked = isTextLarge && Boolean(trailing);
+  const contentStyle = [styles.content, isStacked && styles.stackedContent];
+  const valueText = value ? (
+    <AppText
+      variant="bodyStrong"
+      color="deepGreen"
+      style={!isTextLarge && styles.value}>
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
       {icon ? (
@@ -63,12 +75,9 @@ function ListRow({
             {caption}
           </AppText>
         ) : null}
+        {isTextLarge && valueText}
       </View>
-      {value ? (
-        <AppText variant="bodyStrong" color="deepGreen" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!isTextLarge && valueText}
       {hasChevron && <Icon name="chevron-right" size={18} color="muted" />}
     </>
   );
@@ -81,15 +90,16 @@ function ListRow({
           styles.filled,
           { backgroundColor: colors[variant] },
         ],
+        isStacked && styles.stacked,
         hasDivider && styles.divider,
         style,
       ]}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
+        <Touchable onPress={() => onPress()} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing}
     </View>
@@ -108,6 +118,12 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
+  stacked: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.sm,
+  },
+  stackedContent: { minWidth: '100%', paddingBottom: 0 },
   text: { flex: 1 },
   value: { maxWidth: '55%', textAlign: 'right' },
 });

@@ -34,6 +34,13 @@ const CALENDAR_THEME = {
 };
 const WEEKEND_COLORS: Record<number, ColorName> = { 0: 'red', 6: 'blue' };
 
+/** Extends into the gutter on a narrow phone, so that each day is a whole touch target. */
+export const CALENDAR_WIDTH_STYLE = {
+  width: '100%',
+  minWidth: 7 * sizes.touchTarget,
+  alignSelf: 'center',
+} as const;
+
 export interface DayMark {
   /** Appended to the day's accessible name. */
   description: string;
@@ -71,6 +78,7 @@ function MonthCalendar(props: MonthCalendarProps): ReactElement {
         dayComponent={CalendarDay}
         onMonthChange={month => onChangeMonth?.(month.dateString)}
         theme={CALENDAR_THEME}
+        style={styles.calendar}
       />
     </DayContext>
   );
@@ -161,6 +169,7 @@ function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  calendar: { ...CALENDAR_WIDTH_STYLE, paddingLeft: 0, paddingRight: 0 },
   monthRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,6 +14,7 @@ interface NoteProps {
   /** Rotation in degrees. */
   tilt?: number;
   isCompact?: boolean;
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +24,7 @@ function Note({
   headline,
   tilt = 3,
   isCompact = false,
+  numberOfLines,
   style,
 }: NoteProps): ReactElement {
   return (
@@ -44,6 +46,7 @@ function Note({
       ) : null}
       <AppText
         variant={isCompact ? 'handSmall' : 'hand'}
+        numberOfLines={numberOfLines}
         isCentered
         maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {text}

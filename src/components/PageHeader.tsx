@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import BackButton from '@/components/BackButton';
-import { colors, sizes, spacing } from '@/style/theme';
+import { colors, sizes, spacing, LIMITED_FONT_SCALE } from '@/style/theme';
 
 interface PageHeaderProps {
   title: string;
@@ -29,6 +29,7 @@ function PageHeader({
         variant="heading"
         isCentered
         numberOfLines={2}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.title}>
         {title}
       </AppText>
@@ -48,7 +49,7 @@ const styles = StyleSheet.create({
   },
   side: { minWidth: sizes.touchTarget, flexDirection: 'row' },
   trailing: { justifyContent: 'flex-end' },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.xs },
 });
 
 export default PageHeader;

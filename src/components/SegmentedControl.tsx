@@ -3,7 +3,13 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Touchable from '@/components/Touchable';
-import { colors, radii, sizes, spacing } from '@/style/theme';
+import {
+  colors,
+  radii,
+  sizes,
+  spacing,
+  LIMITED_FONT_SCALE,
+} from '@/style/theme';
 import type { Option, OptionValue } from '@/type/option';
 
 interface SegmentedControlProps<Value extends OptionValue> {
@@ -42,7 +48,8 @@ function SegmentedControl<Value extends OptionValue>({
               <AppText
                 variant="label"
                 color={isSelected ? 'white' : 'muted'}
-                isCentered>
+                isCentered
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
                 {option.label}
               </AppText>
             </View>

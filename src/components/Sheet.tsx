@@ -92,7 +92,7 @@ function Sheet({
       handleComponent={SheetHandle}
       onChange={snapIndex => snapIndex === 0 && onOpened?.()}
       onDismiss={onDismiss}>
-      <SheetContent title={title} onClose={onClose}>
+      <SheetContent title={title} isTall={isTall} onClose={onClose}>
         {children}
       </SheetContent>
     </BottomSheetModal>
@@ -101,12 +101,24 @@ function Sheet({
 
 function SheetContent({
   title,
+  isTall,
   onClose,
   children,
-}: Pick<SheetProps, 'title' | 'onClose' | 'children'>): ReactElement {
+}: Pick<
+  SheetProps,
+  'title' | 'isTall' | 'onClose' | 'children'
+>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const paddingBottom = useKeyboardHeight() + insets.bottom + spacing.lg;
+  const keyboardHeight = useKeyboardHeight();
+  // Padding lifts a fitted sheet above the keyboard. A tall one cannot rise, so it scrolls to the
+  // focused input: on iOS through its keyboard insets, on Android when its scroll view shrinks.
+  const paddingBottom =
+    (isTall ? 0 : keyboardHeight) + insets.bottom + spacing.lg;
+  const marginBottom =
+    isTall && Platform.OS === 'android' && keyboardHeight > 0
+      ? keyboardHeight + insets.bottom
+      : 0;
 
   useEffect(registerOpenSheet, []);
 
@@ -125,7 +137,10 @@ function SheetContent({
   }, [onClose]);
 
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets={isTall}
+      style={{ marginBottom }}>
       <View
         role="dialog"
         aria-modal

@@ -16,7 +16,7 @@ function TabHeader({ title, leading, trailing }: TabHeaderProps): ReactElement {
     <View style={styles.header}>
       <View style={styles.group}>
         {leading}
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="title">
           {title}
         </AppText>
       </View>

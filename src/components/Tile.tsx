@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { IconName } from '@/assets/svg';
 import AppText from '@/components/AppText';
@@ -34,6 +34,11 @@ function Tile({
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={[styles.tile, isSelected && styles.selected, style]}>
+      {isSelected && (
+        <View style={styles.check}>
+          <Icon name="check" size={14} />
+        </View>
+      )}
       {icon ? <Icon name={icon} size={22} /> : children}
       <AppText variant={isSelected ? 'captionStrong' : 'caption'} isCentered>
         {label}
@@ -55,6 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.white,
   },
+  check: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   selected: { borderColor: colors.deepGreen, backgroundColor: colors.grass },
 });
 

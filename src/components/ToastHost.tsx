@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -10,6 +11,7 @@ import { type ColorName, colors, radii, shadows, spacing } from '@/style/theme';
 
 /** Clears the tab bar's disc and a two-row action bar. */
 const BOTTOM_OFFSET = 136;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
   success: ({ text1 }) => (
@@ -32,10 +34,12 @@ interface ToastMessageProps {
 /** Shows the messages of `showToast`. Mounted once, as the root's last child. */
 function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );

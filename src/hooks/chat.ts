@@ -16,6 +16,7 @@ import {
   openConversation,
   type RequestAnswer,
 } from '@/api/chat';
+import { useClosePage } from '@/hooks/useClosePage';
 import type { Conversation, ConversationQuery } from '@contract/chat';
 import { normalizeSearchText } from '@contract/searchText';
 import {
@@ -128,7 +129,7 @@ export function useOpenConversation(): UseMutationResult<
 export function useAnswerMessageRequest(
   conversationId: string,
 ): UseMutationResult<Conversation, Error, RequestAnswer> {
-  const navigation = useNavigation();
+  const closePage = useClosePage();
   const storeConversation = useStoreConversation();
   return useGuardedMutation({
     mutationFn: (answer: RequestAnswer) =>
@@ -136,7 +137,7 @@ export function useAnswerMessageRequest(
     onSuccess(conversation, answer) {
       storeConversation(conversation);
       if (answer === 'decline') {
-        navigation.goBack();
+        closePage();
       }
     },
   });

@@ -7,6 +7,7 @@ import {
   useState,
 } from 'react';
 import type { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '@/style/theme';
 
@@ -24,6 +25,7 @@ interface ErrorScroll {
 export const ErrorScrollContext = createContext<ScrollToField | null>(null);
 
 export function useErrorScroll(): ErrorScroll {
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [scrollToField, setScrollToField] = useState<ScrollToField | null>(
@@ -36,7 +38,10 @@ export function useErrorScroll(): ErrorScroll {
       if (!hasScrolled && contentRef.current) {
         hasScrolled = true;
         field.measureLayout(contentRef.current, (_left, top) =>
-          scrollViewRef.current?.scrollTo({ y: top - spacing.gutter }),
+          scrollViewRef.current?.scrollTo({
+            y: top - spacing.gutter,
+            animated: !isMotionReduced,
+          }),
         );
       }
     };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useNavigation } from '@react-navigation/native';
 
+import { useClosePage } from '@/hooks/useClosePage';
 import { showToast } from '@/utils/toast';
 import { useDiscardGuard } from './confirm';
 import { useSchemaForm, type SchemaForm, type SchemaFormOptions } from './form';
@@ -10,17 +10,14 @@ export function usePageForm<Values extends object, Output>(
   options: SchemaFormOptions<Values, Output> & { successMessage?: string },
 ): SchemaForm<Values> {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closePage = useClosePage();
   const form = useSchemaForm({
     ...options,
     async onSubmit(output, values) {
       await options.onSubmit(output, values);
       showToast(options.successMessage ?? t('people.saved'), 'success');
       allowLeaving();
-      // The user can leave while the request is in flight.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closePage();
     },
   });
   const allowLeaving = useDiscardGuard(form.isDirty);

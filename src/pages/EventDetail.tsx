@@ -11,12 +11,14 @@ import EventHeader from '@/components/events/detail/EventHeader';
 import EventOverview from '@/components/events/detail/EventOverview';
 import HostCard from '@/components/events/detail/HostCard';
 import HostTools from '@/components/events/detail/HostTools';
+import SecondaryActions from '@/components/events/detail/SecondaryActions';
 import SeriesDates from '@/components/events/detail/SeriesDates';
 import AnnouncementsSection from '@/components/hosting/AnnouncementsSection';
 import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
 import QueryPage from '@/components/QueryPage';
 import { useEvent } from '@/hooks/events';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, radii, spacing } from '@/style/theme';
 import type { PageProps } from '@/type/navigation';
 import { getCurrentStatus, isFrozen } from '@contract/eventRules';
@@ -26,6 +28,7 @@ function EventDetail({
   navigation,
 }: PageProps<'EventDetail'>): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const query = useEvent(route.params.eventId, { hasPlaceholder: true });
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -66,6 +69,7 @@ function EventDetail({
                 {event.description !== '' && (
                   <AppText selectable>{event.description}</AppText>
                 )}
+                {isTextLarge && <SecondaryActions event={event} />}
                 <HostCard event={event} />
                 <AttendeeCount event={event} />
                 <SeriesDates
@@ -76,7 +80,9 @@ function EventDetail({
                 {event.isHost && <HostTools event={event} />}
               </View>
             </ScrollView>
-            <EventActionBar event={event} />
+            <EventActionBar event={event}>
+              {!isTextLarge && <SecondaryActions event={event} />}
+            </EventActionBar>
           </Page>
         );
       }}

@@ -15,6 +15,7 @@ import ScrollPage from '@/components/ScrollPage';
 import { useConfirm } from '@/hooks/confirm';
 import { useFamily, useSwitchProfile } from '@/hooks/family';
 import { useDeleteChild, useOfferHandover } from '@/hooks/familyChanges';
+import { useClosePage } from '@/hooks/useClosePage';
 import { selectIsActingAsChild, useSessionStore } from '@/stores/session';
 import type { PageProps } from '@/type/navigation';
 import { showToast } from '@/utils/toast';
@@ -112,6 +113,7 @@ function GuardianRows({ child }: { child: FamilyChild }): ReactElement {
 function LinkedTeenActions({ child }: { child: FamilyChild }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closePage = useClosePage();
   return (
     <>
       <View>
@@ -134,7 +136,7 @@ function LinkedTeenActions({ child }: { child: FamilyChild }): ReactElement {
       <UnlinkButton
         person={child}
         message={t('family.unlink.teenMessage')}
-        onUnlinked={navigation.goBack}
+        onUnlinked={closePage}
       />
     </>
   );
@@ -143,6 +145,7 @@ function LinkedTeenActions({ child }: { child: FamilyChild }): ReactElement {
 function ManagedChildActions({ child }: { child: FamilyChild }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
+  const closePage = useClosePage();
   const confirm = useConfirm();
   const switchProfile = useSwitchProfile(() =>
     navigation.popTo('Tabs', { screen: 'Profile' }),
@@ -163,7 +166,7 @@ function ManagedChildActions({ child }: { child: FamilyChild }): ReactElement {
       deleteChild.mutate(undefined, {
         onSuccess() {
           showToast(t('family.member.deleted'));
-          navigation.goBack();
+          closePage();
         },
       });
     }

@@ -9,9 +9,9 @@ import HighlightTitleField from '@/components/highlights/HighlightTitleField';
 import VideoWell from '@/components/highlights/VideoWell';
 import Notice from '@/components/Notice';
 import { useDiscardGuard } from '@/hooks/confirm';
+import { useClosePage } from '@/hooks/useClosePage';
 import { useHighlightForm } from '@/hooks/useHighlightForm';
 import { spacing } from '@/style/theme';
-import type { PageProps } from '@/type/navigation';
 import { showToast } from '@/utils/toast';
 
 const SOURCES = [
@@ -19,16 +19,13 @@ const SOURCES = [
   { source: 'camera', icon: 'video' },
 ] as const;
 
-function HighlightUpload({
-  navigation,
-}: PageProps<'HighlightUpload'>): ReactElement {
+function HighlightUpload(): ReactElement {
   const { t } = useTranslation();
+  const closePage = useClosePage();
   const { form, upload, videoError, pickVideo } = useHighlightForm(() => {
     showToast(t('highlights.upload.saved'), 'success');
-    if (navigation.isFocused()) {
-      allowLeaving();
-      navigation.goBack();
-    }
+    allowLeaving();
+    closePage();
   });
   const allowLeaving = useDiscardGuard(
     form.isDirty || upload.video !== undefined,

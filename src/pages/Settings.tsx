@@ -22,7 +22,7 @@ import SettingsSection from '@/components/settings/SettingsSection';
 import { openPolicyPage, POLICY_PAGES } from '@/hooks/account';
 import { useEditableSettings } from '@/hooks/settings';
 import { useOwnUser } from '@/hooks/users';
-import { personalColors, spacing } from '@/style/theme';
+import { personalColors, spacing, LIMITED_FONT_SCALE } from '@/style/theme';
 import type { OwnUser } from '@contract/users';
 
 const HERO_OVERLAP = 68;
@@ -57,17 +57,14 @@ function SettingsContent({ savedUser }: { savedUser: OwnUser }): ReactElement {
         <Hero color={user.color} overlap={HERO_OVERLAP}>
           <View style={styles.header}>
             <BackButton color="white" />
-            <AppText
-              role="heading"
-              variant="title"
-              color="white"
-              maxFontSizeMultiplier={1.4}>
+            <AppText role="heading" variant="title" color="white">
               {t('settings.title')}
             </AppText>
             <AppText
               variant="small"
               color="white"
               numberOfLines={2}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               style={styles.name}>
               {user.displayName}
             </AppText>

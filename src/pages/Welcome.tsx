@@ -49,7 +49,7 @@ function Welcome({ navigation }: AuthPageProps<'Welcome'>): ReactElement {
           <AppText
             role="heading"
             variant="display"
-            maxFontSizeMultiplier={1.4}
+
             style={styles.name}>
             {t('app.name')}
           </AppText>
@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
   },
 });
 

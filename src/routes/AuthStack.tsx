@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import Onboarding from '@/pages/Onboarding';
 import SignInCode from '@/pages/SignInCode';
@@ -11,8 +12,13 @@ const Stack = createNativeStackNavigator<AuthParams>();
 
 function AuthStack(): ReactElement {
   const accountToken = useSessionStore(selectAccountToken);
+  const isMotionReduced = useReducedMotion();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'slide_from_right',
+      }}>
       {accountToken ? (
         <Stack.Screen name="Onboarding" component={Onboarding} />
       ) : (

@@ -66,6 +66,9 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
 
+/** Limits the font scale of titles and of bars that do not scroll. Other text scales without a limit. */
+export const LIMITED_FONT_SCALE = 1.4;
+
 export const spacing = {
   xs: 4,
   sm: 8,

@@ -1,8 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
+import { createEvent } from '../server/support/events';
 import { buildCalendar } from '../server/support/scheduleFiles';
 import { createUser } from '../server/support/users';
 import { expect, expectAccessible, test } from './support';
+import { getBanners, waitForSocket } from './support/notifications';
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
 
@@ -83,4 +85,32 @@ test('ambiguous and incomplete rows are corrected in the preview', async ({
     { opponent: 'Heat', startLocal: null, date: `${NEXT_YEAR}-04-06` },
     { opponent: 'Wave', startLocal: `${NEXT_YEAR}-04-07T19:30` },
   ]);
+});
+
+test('a slow save closes the import and not a page opened above it', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(
+    await createUser(server, { age: 15 }),
+    '/profile/import',
+  );
+  await waitForSocket(server);
+  const saveRoutes: Route[] = [];
+  await page.route('**/games/batch', route => saveRoutes.push(route));
+  await chooseFile(
+    page,
+    'season.csv',
+    `Date,Time,Opponent\n${NEXT_YEAR}-04-15,4 pm,Storm`,
+  );
+  await page.getByRole('button', { name: 'Add 1 game' }).click();
+  const event = await createEvent(server, await createUser(server));
+  await getBanners(page).click();
+  await expect(page).toHaveURL(`/events/${event.id}`);
+
+  await saveRoutes[0].continue();
+
+  await expect(page.getByText('on your schedule')).toBeVisible();
+  await expect(page.getByText('season.csv')).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: event.title })).toBeVisible();
 });

@@ -37,7 +37,7 @@ function AuthLayout({
         <View ref={errorScroll?.contentRef} style={styles.content}>
           <View style={styles.header}>
             {header}
-            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+            <AppText role="heading" variant="title">
               {title}
             </AppText>
           </View>

@@ -9,6 +9,7 @@ import Avatar from '@/components/Avatar';
 import Badge from '@/components/Badge';
 import DeliveryIcon from '@/components/chat/DeliveryIcon';
 import Touchable from '@/components/Touchable';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, fonts, personalColors, spacing } from '@/style/theme';
 import { formatTimestamp } from '@/utils/dates';
 import { getMessageStatus } from '@/utils/threadRows';
@@ -23,10 +24,12 @@ function ConversationRow({
   conversation: Conversation;
 }): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const { id, owner, other, lastMessage, request, viewerRole } = conversation;
   const unreadCount = getBadgeCount(conversation);
   const isHighlighted = unreadCount > 0;
+  const lineCount = isTextLarge ? 2 : 1;
   const role = t(`labels.role.${other.role}`);
   const time = formatTimestamp(conversation.activeAt);
   const preview = getPreview(t, conversation);
@@ -40,11 +43,14 @@ function ConversationRow({
       style={styles.row}>
       <Avatar user={other} size={AVATAR_SIZE} />
       <View style={styles.content}>
-        <View style={styles.heading}>
+        <View style={!isTextLarge && styles.heading}>
           <AppText
             variant="bodyStrong"
-            numberOfLines={1}
-            style={[styles.name, isHighlighted && styles.unreadName]}>
+            numberOfLines={lineCount}
+            style={[
+              !isTextLarge && styles.name,
+              isHighlighted && styles.unreadName,
+            ]}>
             {other.displayName}
             <AppText variant="caption" color="muted">
               {EN_SPACE + role}
@@ -73,7 +79,7 @@ function ConversationRow({
           <AppText
             variant={isHighlighted ? 'label' : 'small'}
             color={isHighlighted ? 'ink' : 'muted'}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.preview}>
             {preview}
           </AppText>

@@ -10,7 +10,7 @@ import Icon from '@/components/Icon';
 import ReportButton from '@/components/safety/ReportButton';
 import SafetyMenu from '@/components/safety/SafetyMenu';
 import Touchable from '@/components/Touchable';
-import { colors, sizes, spacing } from '@/style/theme';
+import { colors, sizes, spacing, LIMITED_FONT_SCALE } from '@/style/theme';
 import { joinDetails } from '@/utils/format';
 import type { Conversation } from '@contract/chat';
 
@@ -37,10 +37,18 @@ function ThreadHeader({
           style={styles.person}>
           <Avatar user={other} size={AVATAR_SIZE} />
           <View style={styles.text}>
-            <AppText role="heading" variant="heading" numberOfLines={1}>
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
               {other.displayName}
             </AppText>
-            <AppText variant="caption" color="muted" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
               {joinDetails([t(`labels.role.${other.role}`), otherHomePlace])}
             </AppText>
           </View>

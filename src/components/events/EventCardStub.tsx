@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import AppText from '@/components/AppText';
@@ -12,6 +12,7 @@ import { getSpotsLeft } from '@contract/eventRules';
 import type { EventStatus, SportEvent } from '@contract/events';
 
 const NOTCH_SIZE = 14;
+const NOTE_WIDTH = 72;
 const MAX_FONT_SCALE = 1.3;
 
 interface EventCardStubProps {
@@ -63,6 +64,7 @@ function SpotCount({
   isUrgent,
 }: Pick<EventCardStubProps, 'event' | 'isUrgent'>): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const spotsLeft = getSpotsLeft(event);
 
   if (spotsLeft === null) {
@@ -87,7 +89,7 @@ function SpotCount({
       <Note
         text={t('events.card.urgentSpots', { count: spotsLeft })}
         tilt={5}
-        style={styles.note}
+        style={[styles.note, { width: NOTE_WIDTH * fontScale }]}
       />
     );
   }
@@ -124,7 +126,7 @@ const styles = StyleSheet.create({
   },
   topNotch: { top: -NOTCH_SIZE / 2 },
   bottomNotch: { bottom: -NOTCH_SIZE / 2 },
-  note: { width: 72, paddingHorizontal: spacing.xs },
+  note: { maxWidth: '100%', paddingHorizontal: spacing.xs },
 });
 
 export default EventCardStub;

@@ -7,7 +7,10 @@ import { BallArt, DayRingArt } from '@/assets/svg';
 import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
-import MonthCalendar, { type DayMark } from '@/components/MonthCalendar';
+import MonthCalendar, {
+  CALENDAR_WIDTH_STYLE,
+  type DayMark,
+} from '@/components/MonthCalendar';
 import { useCalendarMonth } from '@/hooks/events';
 import { useFamily } from '@/hooks/family';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
@@ -164,7 +167,7 @@ function LegendItem({
 
 const styles = StyleSheet.create({
   card: {
-    paddingHorizontal: spacing.xs,
+    ...CALENDAR_WIDTH_STYLE,
     paddingTop: 2,
     borderRadius: radii.card,
     backgroundColor: colors.white,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Note from '@/components/Note';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, radii, spacing } from '@/style/theme';
 import { formatVenueTime } from '@/utils/dates';
 import { joinDetails } from '@/utils/format';
@@ -18,9 +19,10 @@ interface EventBannerProps {
 /** Names the event that a host's page is about, beside one figure on a sticky note. */
 function EventBanner({ event, note }: EventBannerProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.banner}>
-      <View style={styles.text}>
+    <View style={[styles.banner, !isTextLarge && styles.row]}>
+      <View style={!isTextLarge && styles.text}>
         <AppText variant="overline" color="deepGreen">
           {joinDetails([
             t(`labels.eventType.${event.type}`),
@@ -36,23 +38,29 @@ function EventBanner({ event, note }: EventBannerProps): ReactElement {
           {formatVenueTime(event.startLocal, event.zoneLabel)}
         </AppText>
       </View>
-      {note && <Note {...note} isCompact style={styles.note} />}
+      {note && (
+        <Note
+          {...note}
+          isCompact
+          style={isTextLarge ? styles.stackedNote : styles.note}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
     paddingLeft: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.welcome,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
   note: { maxWidth: '45%' },
+  stackedNote: { alignSelf: 'flex-end' },
 });
 
 export default EventBanner;

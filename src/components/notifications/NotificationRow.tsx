@@ -7,6 +7,7 @@ import AppText from '@/components/AppText';
 import Avatar from '@/components/Avatar';
 import Icon from '@/components/Icon';
 import Touchable from '@/components/Touchable';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, radii, spacing } from '@/style/theme';
 import { formatElapsedTime } from '@/utils/dates';
 import { EVENT_TYPE_ICONS } from '@/utils/options';
@@ -36,6 +37,7 @@ function NotificationRow({
   onPress,
 }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { kind, title, body, detail, read, childName } = notification;
   const elapsedTime = formatElapsedTime(notification.createdAt);
   const childLabel =
@@ -63,8 +65,8 @@ function NotificationRow({
             {childLabel}
           </AppText>
         ) : null}
-        <View style={styles.titleRow}>
-          <AppText variant="bodyStrong" style={styles.title}>
+        <View style={isTextLarge ? styles.stackedTitle : styles.titleRow}>
+          <AppText variant="bodyStrong" style={!isTextLarge && styles.title}>
             {title}
           </AppText>
           <View style={styles.time}>
@@ -134,6 +136,7 @@ const styles = StyleSheet.create({
   text: { flex: 1, paddingVertical: 10 },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  stackedTitle: { flexDirection: 'column-reverse' },
   title: { flex: 1 },
   time: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 3 },
   unreadDot: {

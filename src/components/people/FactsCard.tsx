@@ -7,6 +7,7 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import Note from '@/components/Note';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { spacing } from '@/style/theme';
 import { formatRelativeDay, formatTime } from '@/utils/dates';
 import { describePositions, describeSides } from '@/utils/profileText';
@@ -16,6 +17,8 @@ import type { Game, Resume } from '@contract/resume';
 import FactLines from './FactLines';
 import MeasurementStats from './MeasurementStats';
 
+const MAX_NOTE_LINES = 5;
+
 interface FactsCardProps {
   resume: Resume;
   actions: ReactNode;
@@ -24,6 +27,7 @@ interface FactsCardProps {
 /** The summary of a resume, which overlaps the hero. */
 function FactsCard({ resume, actions }: FactsCardProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { profile, games, measurements } = resume;
   const nextGame = games.items.find(
     game => game.startAt === null || Date.parse(game.startAt) > Date.now(),
@@ -43,8 +47,8 @@ function FactsCard({ resume, actions }: FactsCardProps): ReactElement {
   return (
     <Card variant="raised" style={styles.card}>
       {hasLead && (
-        <View style={styles.lead}>
-          <View style={styles.leadText}>
+        <View style={isTextLarge ? styles.stackedLead : styles.lead}>
+          <View style={!isTextLarge && styles.leadText}>
             {positions ? (
               <AppText variant="bodyStrong">{positions}</AppText>
             ) : null}
@@ -58,7 +62,11 @@ function FactsCard({ resume, actions }: FactsCardProps): ReactElement {
               <FirstFactsButton profile={profile} />
             )}
           </View>
-          {nextGame && <NextGameNote game={nextGame} />}
+          {nextGame && (
+            <View style={!isTextLarge && styles.note}>
+              <NextGameNote game={nextGame} />
+            </View>
+          )}
         </View>
       )}
       <MeasurementStats measurements={measurements.items} />
@@ -107,12 +115,15 @@ function NextGameNote({ game }: { game: Game }): ReactElement {
     ? `${day}, ${formatTime(game.startLocal).replace(':00', '')}`
     : day;
   const lines = [t('people.facts.nextGame'), start, describeOpponent(t, game)];
-  return <Note isCompact text={lines.join('\n')} style={styles.note} />;
+  return (
+    <Note isCompact text={lines.join('\n')} numberOfLines={MAX_NOTE_LINES} />
+  );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   lead: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  stackedLead: { gap: spacing.lg },
   leadText: { flex: 1 },
   firstFactsButton: {
     alignSelf: 'flex-start',

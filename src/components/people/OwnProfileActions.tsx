@@ -45,21 +45,23 @@ function OwnProfileActions({ profile }: OwnProfileActionsProps): ReactElement {
         onPress={hasPlayerFacts ? () => setIsMenuOpen(true) : openProfileForm}
         style={styles.button}
       />
-      <Button
-        variant="secondary"
-        isCompact
-        icon="share"
-        label={t('common.share')}
-        aria-label={t('people.profile.shareResume')}
-        onPress={() => navigation.navigate('ShareResume')}
-        style={styles.button}
-      />
-      <IconButton
-        variant="outlined"
-        icon="user-round-search"
-        label={t('people.search.title')}
-        onPress={() => navigation.navigate('SearchPeople')}
-      />
+      <View style={styles.group}>
+        <Button
+          variant="secondary"
+          isCompact
+          icon="share"
+          label={t('common.share')}
+          aria-label={t('people.profile.shareResume')}
+          onPress={() => navigation.navigate('ShareResume')}
+          style={styles.button}
+        />
+        <IconButton
+          variant="outlined"
+          icon="user-round-search"
+          label={t('people.search.title')}
+          onPress={() => navigation.navigate('SearchPeople')}
+        />
+      </View>
       <ActionSheet
         title={t('people.edit.title')}
         actions={editActions}
@@ -90,7 +92,14 @@ function hasAnyPlayerFact(profile: Profile): boolean {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  // Wraps as one, so that the search button never has a row to itself.
+  group: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });
 
 export default OwnProfileActions;

@@ -52,7 +52,7 @@ const MemoizedFollowableRow = memo(FollowableRow);
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter },
-  followButton: { minWidth: 94, maxWidth: '42%' },
+  followButton: { minWidth: 94 },
 });
 
 export default PeopleList;

@@ -1,7 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 
 import ActionBar from '@/components/ActionBar';
 import Button from '@/components/Button';
@@ -9,6 +8,7 @@ import ListRow from '@/components/ListRow';
 import Sheet from '@/components/Sheet';
 import { useConfirm, useDiscardGuard } from '@/hooks/confirm';
 import { useSaveImportedGames } from '@/hooks/scheduleImport';
+import { useClosePage } from '@/hooks/useClosePage';
 import { spacing } from '@/style/theme';
 import { correctRow, isSkipped, type ImportRow } from '@/utils/importRows';
 import { showToast } from '@/utils/toast';
@@ -40,7 +40,7 @@ function ImportReview({
   onPressChangeFile,
 }: ImportReviewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closePage = useClosePage();
   const confirm = useConfirm();
   const saveGames = useSaveImportedGames();
   const [editedRow, setEditedRow] = useState<ImportRow | null>(null);
@@ -84,7 +84,7 @@ function ImportReview({
       onSuccess(count) {
         showToast(t('resume.import.saved', { count }), 'success');
         allowLeaving();
-        navigation.goBack();
+        closePage();
       },
     });
   };

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { spacing } from '@/style/theme';
 
 interface SettingsSectionProps {
@@ -13,8 +14,9 @@ function SettingsSection({
   title,
   children,
 }: SettingsSectionProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, !isTextLarge && styles.inset]}>
       <AppText role="heading" variant="heading">
         {title}
       </AppText>
@@ -24,7 +26,8 @@ function SettingsSection({
 }
 
 const styles = StyleSheet.create({
-  section: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+  section: { paddingTop: spacing.sm },
+  inset: { paddingHorizontal: spacing.lg },
 });
 
 export default SettingsSection;

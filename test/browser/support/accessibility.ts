@@ -2,18 +2,23 @@ import { expect, type Page } from '@playwright/test';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
 
-/** Fails if axe finds a serious or critical violation on the current screen. */
-export async function expectAccessible(page: Page) {
-  await page.evaluate(require('axe-core/axe.min.js').source);
+/** Returns the serious and critical violations that axe finds on the current screen. */
+export async function findAccessibilityViolations(page: Page) {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(require('axe-core/axe.min.js').source);
+  }
   const { violations } = await page.evaluate(() =>
     window.axe.run({ resultTypes: ['violations'], preload: false }),
   );
-  const failures = violations
+  return violations
     .filter(violation => FAILING_IMPACTS.includes(violation.impact))
     .flatMap(violation =>
       violation.nodes.map(
         node => `${violation.id}: ${node.failureSummary} ${node.html}`,
       ),
     );
-  expect(failures).toEqual([]);
+}
+
+export async function expectAccessible(page: Page) {
+  expect(await findAccessibilityViolations(page)).toEqual([]);
 }

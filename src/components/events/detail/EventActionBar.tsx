@@ -1,19 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ActionBar from '@/components/ActionBar';
 import Button from '@/components/Button';
 import AttendanceButtons from '@/components/events/detail/AttendanceButtons';
 import FieldRow from '@/components/FieldRow';
-import ShareEventButton from '@/components/sharing/ShareEventButton';
-import { useAddToCalendar } from '@/hooks/events';
 import { isFrozen, isSeekingPlayer } from '@contract/eventRules';
 import type { EventDetail } from '@contract/events';
 
-function EventActionBar({ event }: { event: EventDetail }): ReactElement {
+interface EventActionBarProps {
+  event: EventDetail;
+  /** Shown above the main actions. */
+  children: ReactNode;
+}
+
+function EventActionBar({
+  event,
+  children,
+}: EventActionBarProps): ReactElement {
   return (
     <ActionBar isRaised>
+      {children}
       {event.isHost ? (
         <HostActions event={event} />
       ) : (
@@ -30,49 +38,33 @@ function HostActions({ event }: { event: EventDetail }): ReactElement {
   const needsPlayers = isSeekingPlayer(event.type) && event.status === 'open';
 
   return (
-    <>
-      {!isFrozen(event.status) && (
-        <FieldRow>
-          <Button
-            variant="secondary"
-            icon="pencil"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('EventForm', params)}
-          />
-          {event.shareUrl !== null && (
-            <ShareEventButton title={event.title} url={event.shareUrl} />
-          )}
-        </FieldRow>
-      )}
-      <FieldRow isContentSized={event.pendingCount > 0}>
+    <FieldRow isContentSized={event.pendingCount > 0}>
+      <Button
+        variant={needsPlayers ? 'secondary' : 'primary'}
+        icon="users-round"
+        label={
+          event.pendingCount > 0
+            ? t('events.host.attendeesWithRequests', {
+                count: event.pendingCount,
+              })
+            : t('events.host.attendees')
+        }
+        onPress={() => navigation.navigate('Attendees', params)}
+      />
+      {needsPlayers && (
         <Button
-          variant={needsPlayers ? 'secondary' : 'primary'}
-          icon="users-round"
-          label={
-            event.pendingCount > 0
-              ? t('events.host.attendeesWithRequests', {
-                  count: event.pendingCount,
-                })
-              : t('events.host.attendees')
-          }
-          onPress={() => navigation.navigate('Attendees', params)}
+          icon="user-round-search"
+          label={t('events.host.findPlayers')}
+          onPress={() => navigation.navigate('Candidates', params)}
         />
-        {needsPlayers && (
-          <Button
-            icon="user-round-search"
-            label={t('events.host.findPlayers')}
-            onPress={() => navigation.navigate('Candidates', params)}
-          />
-        )}
-      </FieldRow>
-    </>
+      )}
+    </FieldRow>
   );
 }
 
 function GuestActions({ event }: { event: EventDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const addToCalendar = useAddToCalendar(event);
 
   if (isFrozen(event.status)) {
     return (
@@ -86,23 +78,7 @@ function GuestActions({ event }: { event: EventDetail }): ReactElement {
       />
     );
   }
-  return (
-    <>
-      <FieldRow isContentSized>
-        <Button
-          variant="secondary"
-          icon="calendar-plus"
-          label={t('events.detail.addToCalendar')}
-          isLoading={addToCalendar.isPending}
-          onPress={addToCalendar.mutate}
-        />
-        {event.shareUrl !== null && (
-          <ShareEventButton title={event.title} url={event.shareUrl} />
-        )}
-      </FieldRow>
-      <AttendanceButtons event={event} />
-    </>
-  );
+  return <AttendanceButtons event={event} />;
 }
 
 export default EventActionBar;

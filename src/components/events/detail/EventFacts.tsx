@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/assets/svg';
 import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, radii, spacing } from '@/style/theme';
 import { isForAllAges, isShortFeeNote } from '@/utils/eventLabels';
 import { formatAges, formatRange, joinDetails } from '@/utils/format';
@@ -14,6 +15,7 @@ import { formatPosition } from '@contract/positions';
 
 function EventFacts({ event }: { event: SportEvent }): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { position, level, pitchStyle, feeNote } = event;
   const positionLabel = isSeekingPlayer(event.type)
     ? t('events.fields.positionNeeded')
@@ -50,7 +52,12 @@ function EventFacts({ event }: { event: SportEvent }): ReactElement {
           <View
             key={label}
             accessible
-            style={[styles.column, index > 0 && styles.dividedColumn]}>
+            style={[
+              styles.column,
+              isTextLarge
+                ? styles.wrappedColumn
+                : index > 0 && styles.dividedColumn,
+            ]}>
             <AppText variant="caption" color="muted">
               {label}
             </AppText>
@@ -118,6 +125,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   column: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  wrappedColumn: { minWidth: '50%' },
   dividedColumn: { borderLeftWidth: 1, borderLeftColor: colors.rule },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rowText: { flex: 1 },

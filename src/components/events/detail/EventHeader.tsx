@@ -6,7 +6,13 @@ import AppText from '@/components/AppText';
 import BackButton from '@/components/BackButton';
 import Icon from '@/components/Icon';
 import ReportButton from '@/components/safety/ReportButton';
-import { colors, radii, sizes, spacing } from '@/style/theme';
+import {
+  colors,
+  radii,
+  sizes,
+  spacing,
+  LIMITED_FONT_SCALE,
+} from '@/style/theme';
 import { joinDetails } from '@/utils/format';
 import { EVENT_TYPE_ICONS } from '@/utils/options';
 import type { SportEvent } from '@contract/events';
@@ -28,7 +34,11 @@ function EventHeader({ event }: { event: SportEvent }): ReactElement {
       <BackButton />
       <View style={styles.pill}>
         <Icon name={EVENT_TYPE_ICONS[event.type]} size={14} color={color} />
-        <AppText variant="overline" color={color} style={styles.pillText}>
+        <AppText
+          variant="overline"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          color={color}
+          style={styles.pillText}>
           {joinDetails([
             t(`labels.eventType.${event.type}`),
             t(`events.status.${event.status}`),
@@ -54,6 +64,7 @@ const styles = StyleSheet.create({
   report: { marginRight: -spacing.sm },
   pill: {
     marginLeft: 'auto',
+    marginVertical: spacing.xs,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -23,7 +23,7 @@ function EventOverview({ event }: { event: SportEvent }): ReactElement {
   return (
     <View style={styles.overview}>
       <View style={styles.bodyBackground} />
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+      <AppText role="heading" variant="title">
         {event.title}
       </AppText>
       <View style={styles.timeRow}>

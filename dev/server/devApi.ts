@@ -38,6 +38,7 @@ export async function createDevApi(
   assertProgramExists(config.ffmpegPath, 'FFMPEG_PATH');
   assertProgramExists(config.ffprobePath, 'FFPROBE_PATH');
   await assertPortIsFree(HOST, API_PORT, 'PORT');
+  console.log('Preparing the database (the first start loads the places)…');
   await prepareDatabase();
 
   const logger = pino({ level: process.env.LOG_LEVEL ?? 'warn' });

@@ -50,7 +50,10 @@ function listRelatedPositions(position: Position | null): Position[] {
   return [...listMatchingPositions(position), 'utility'];
 }
 
-/** `rank` compares element by element, lowest first: availability, position, age, kind of play, distance. */
+/**
+ * `rank` compares element by element, lowest first: availability, position, age, kind of play, distance.
+ * Availability does not count above `ageMax`, since leagues do not let a player play down.
+ */
 function selectRankedCandidates(
   event: EventRow,
   now: Date,
@@ -58,7 +61,7 @@ function selectRankedCandidates(
   const neededPosition = findPosition(event.position);
   return sql`(
     select pool.*, array[
-      (not is_available)::integer,
+      ((not is_available or age > ${event.ageMax}) is true)::integer,
       case
         when ${neededPosition} = any(positions) then 0
         when positions && ${listRelatedPositions(neededPosition)} then 1

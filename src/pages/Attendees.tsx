@@ -65,6 +65,8 @@ function LoadedAttendees({ event }: { event: EventDetail }): ReactElement {
   );
   const exportRoster = useExportRoster(event);
   const hasNumbers = event.type === 'tryout';
+  const isAvailability = event.type === 'sub_available';
+  const hasRoster = !isAvailability && event.attendeeCount > 0;
   const checkInNote = {
     headline: `${event.checkedInCount}/${event.attendeeCount}`,
     text: t('hosting.attendees.checkedIn'),
@@ -72,10 +74,7 @@ function LoadedAttendees({ event }: { event: EventDetail }): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      <EventBanner
-        event={event}
-        note={event.attendeeCount > 0 ? checkInNote : undefined}
-      />
+      <EventBanner event={event} note={hasRoster ? checkInNote : undefined} />
       {statuses.length > 1 && (
         <SegmentedControl
           label={t('hosting.attendees.title')}
@@ -110,9 +109,13 @@ function LoadedAttendees({ event }: { event: EventDetail }): ReactElement {
   return (
     <Page>
       <PageHeader
-        title={t('hosting.attendees.title')}
+        title={
+          isAvailability
+            ? t('hosting.responses.title')
+            : t('hosting.attendees.title')
+        }
         trailing={
-          event.attendeeCount > 0 && (
+          hasRoster && (
             <Button
               isCompact
               variant="link"
@@ -134,6 +137,7 @@ function LoadedAttendees({ event }: { event: EventDetail }): ReactElement {
             eventId={event.id}
             attendee={item}
             hasNumber={hasNumbers}
+            hasCheckIn={!isAvailability}
             isEditable={!isFrozen(event.status)}
             onSelect={setSelection}
           />
@@ -179,6 +183,9 @@ function NoAttendees({
         onPressAction={onClearSearch}
       />
     );
+  }
+  if (event.type === 'sub_available') {
+    return <EmptyState icon="hand" message={t('hosting.responses.empty')} />;
   }
   if (isFrozen(event.status)) {
     return (

@@ -19,13 +19,13 @@ import { useCandidates, useInvitations } from '@/hooks/hosting';
 import { spacing } from '@/style/theme';
 import type { PageProps } from '@/type/navigation';
 import { formatTimestamp } from '@/utils/dates';
-import { getSpotsLeft } from '@contract/eventRules';
+import { getAgeWarning, getSpotsLeft } from '@contract/eventRules';
 import type { EventDetail } from '@contract/events';
 
 const SEGMENTS = ['suggested', 'invited'] as const;
 
 interface ListProps {
-  eventId: string;
+  event: EventDetail;
   header: ReactElement;
 }
 
@@ -73,10 +73,10 @@ function LoadedCandidates({ event }: { event: EventDetail }): ReactElement {
       <PageHeader title={t('hosting.candidates.title')} />
       <OfflineBanner />
       {segment === 'suggested' ? (
-        <CandidateList eventId={event.id} header={header} />
+        <CandidateList event={event} header={header} />
       ) : (
         <InvitationList
-          eventId={event.id}
+          event={event}
           header={header}
           onPressSuggested={() => setSegment('suggested')}
         />
@@ -85,15 +85,19 @@ function LoadedCandidates({ event }: { event: EventDetail }): ReactElement {
   );
 }
 
-function CandidateList({ eventId, header }: ListProps): ReactElement {
+function CandidateList({ event, header }: ListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <PagedList
-      query={useCandidates(eventId)}
+      query={useCandidates(event.id)}
       keyExtractor={candidate => candidate.userId}
       renderItem={({ item }) => (
-        <CandidateCard eventId={eventId} candidate={item} />
+        <CandidateCard
+          eventId={event.id}
+          candidate={item}
+          isOverAge={getAgeWarning(event, item.age) === 'older'}
+        />
       )}
       ListHeaderComponent={header}
       empty={
@@ -110,14 +114,14 @@ function CandidateList({ eventId, header }: ListProps): ReactElement {
 }
 
 function InvitationList({
-  eventId,
+  event,
   header,
   onPressSuggested,
 }: ListProps & { onPressSuggested: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedList
-      query={useInvitations(eventId)}
+      query={useInvitations(event.id)}
       keyExtractor={invitation => invitation.userId}
       renderItem={({ item }) => (
         <PersonRow
@@ -127,7 +131,7 @@ function InvitationList({
           })}
           trailing={
             <InviteControl
-              eventId={eventId}
+              eventId={event.id}
               userId={item.userId}
               status={item.status}
               label={t('hosting.invitations.invitePerson', {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 
+import ParentNotice from '@/components/family/ParentNotice';
 import ProfileSwitcher from '@/components/family/ProfileSwitcher';
 import IconButton from '@/components/IconButton';
 import Page from '@/components/Page';
@@ -42,6 +43,7 @@ function Profile(): ReactElement {
       }
       actions={<OwnProfileActions profile={resume.profile} />}>
       <ProfileSwitcher />
+      {resume.profile.role === 'parent' && <ParentNotice />}
     </ResumeView>
   );
 }

@@ -233,7 +233,7 @@ export function getSuggestedTitle({
     return '';
   }
   const player = position
-    ? t(`labels.position.${position}`)
+    ? t(`events.form.playerByPosition.${position}`)
     : t('labels.role.player');
   return joinDetails([
     isSeekingPlayer(type)

@@ -16,7 +16,12 @@ const MAX_SHORT_FEE_NOTE_LENGTH = 20;
 const MAX_SHORT_FEE_WORD_LENGTH = 10;
 
 export type EventStampKind =
-  ActiveAttendanceStatus | 'cancelled' | 'past' | 'full' | 'filled';
+  | ActiveAttendanceStatus
+  | 'responded'
+  | 'cancelled'
+  | 'past'
+  | 'full'
+  | 'filled';
 
 /** Returns null for an open event that nobody in the viewer's family attends. */
 export function getStampKind(
@@ -30,7 +35,7 @@ export function getStampKind(
     event.familyAttendances.some(attendance => attendance.status === candidate),
   );
   if (attendanceStatus) {
-    return attendanceStatus;
+    return event.type === 'sub_available' ? 'responded' : attendanceStatus;
   }
   if (status === 'full') {
     return event.isFilled ? 'filled' : 'full';

@@ -15,6 +15,7 @@ import {
   proxySocket,
   typeAndSend,
 } from './support/chat';
+import { getBanners } from './support/notifications';
 
 /** Scrolls to the start of the thread, and returns the text of every bubble, oldest first. */
 async function readWholeThread(page, firstText: string) {
@@ -85,7 +86,7 @@ test('a thread fetches a message whose frame was lost', async ({
   ]);
 });
 
-test('a thread fetches its last message when only the push arrives', async ({
+test('a push for the open thread shows its message instead of a banner', async ({
   server,
   openApp,
 }) => {
@@ -98,6 +99,7 @@ test('a thread fetches its last message when only the push arrives', async ({
   await server.advanceTime(2 * SECOND_MS);
 
   await expect(getThread(page).getByRole('button')).toHaveText(['Hi']);
+  expect(await getBanners(page).count()).toBe(0);
 });
 
 test('a message without an acknowledgement fails, and its retry is stored once', async ({

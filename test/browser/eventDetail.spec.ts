@@ -166,6 +166,20 @@ test('neither sibling joins when a seat is taken while the sheet is open', async
   expect((await getEvent(parent, event)).familyAttendances).toEqual([]);
 });
 
+test('after Respond, the main action opens a thread with the poster', async ({
+  server,
+  openApp,
+}) => {
+  const player = await createUser(server, { age: 37, displayName: 'Nate' });
+  const post = await createEvent(server, player, { type: 'sub_available' });
+  const page = await openApp(await createUser(server), `/events/${post.id}`);
+
+  await getButton(page, 'Respond').click();
+  await page.getByText('Message', { exact: true }).click();
+
+  await expect(page.getByPlaceholder('Write a message')).toBeVisible();
+});
+
 test('the host marks a sub request filled', async ({ server, openApp }) => {
   const coach = await createUser(server);
   const event = await createEvent(server, coach, { type: 'sub_needed' });

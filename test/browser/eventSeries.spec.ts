@@ -20,7 +20,6 @@ test('an instructor fills a twelve-week class of eight', async ({
   ).toBeChecked();
   await fillRequiredFields(instructorPage, 'Hitting lab');
   await instructorPage.getByRole('textbox', { name: 'Capacity' }).fill('8');
-  await getButton(instructorPage, /^More options/).click();
   await getSelect(instructorPage, 'Repeat weekly').selectOption('12 weeks');
   await getButton(instructorPage, 'Save').click();
   await expect(getButton(instructorPage, /^Weekly series/)).toContainText(

@@ -53,16 +53,12 @@ test('a parent signs up and both children join one camp', async ({
   await finishOnboarding(page);
 
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Family');
   await pressButton(page, 'Add a child');
   await page.getByLabel('Child’s name').fill('Anika Shah');
   await page.getByLabel('Birth year').fill(String(getBirthYear(15, now)));
   await page.getByRole('radio', { name: 'Softball' }).click();
   await expectAccessible(page);
   await pressButton(page, 'Save');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Back');
 
   await page.getByRole('tab', { name: 'Discover' }).click();
   await page.getByRole('button', { name: /Infield camp/ }).click();

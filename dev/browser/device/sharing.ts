@@ -1,4 +1,7 @@
+import { t } from 'i18next';
+
 import type { Sharing } from '@/type/device';
+import { showToast } from '@/utils/toast';
 
 function downloadFile(name: string, url: string): void {
   const link = document.createElement('a');
@@ -9,7 +12,10 @@ function downloadFile(name: string, url: string): void {
 
 /** Links go to the clipboard, and files are downloaded. */
 export const sharing: Sharing = {
-  shareLink: ({ url }) => navigator.clipboard.writeText(url),
+  async shareLink({ url }) {
+    await navigator.clipboard.writeText(url);
+    showToast(t('sharing.copied'));
+  },
   async shareTextFile({ name, contentType, text }) {
     const blob = new Blob([text], { type: contentType });
     downloadFile(name, URL.createObjectURL(blob));

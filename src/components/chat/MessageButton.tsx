@@ -9,7 +9,7 @@ import { useOpenConversation } from '@/hooks/chat';
 interface MessageButtonProps {
   userId: string;
   name: string;
-  variant?: 'button' | 'icon';
+  variant?: 'primary' | 'secondary' | 'icon';
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -17,7 +17,7 @@ interface MessageButtonProps {
 function MessageButton({
   userId,
   name,
-  variant = 'button',
+  variant = 'secondary',
   isCompact,
   style,
 }: MessageButtonProps): ReactElement {
@@ -38,7 +38,7 @@ function MessageButton({
   ) : (
     <Button
       icon="message-circle"
-      variant="secondary"
+      variant={variant}
       label={t('chat.message')}
       aria-label={accessibleName}
       isCompact={isCompact}

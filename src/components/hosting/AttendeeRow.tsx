@@ -20,6 +20,7 @@ interface AttendeeRowProps {
   attendee: Attendee;
   /** Shows the tryout number instead of the avatar. */
   hasNumber: boolean;
+  hasCheckIn: boolean;
   isEditable: boolean;
   onSelect: (selection: AttendeeSelection) => void;
 }
@@ -28,6 +29,7 @@ function AttendeeRow({
   eventId,
   attendee,
   hasNumber,
+  hasCheckIn,
   isEditable,
   onSelect,
 }: AttendeeRowProps): ReactElement {
@@ -66,7 +68,7 @@ function AttendeeRow({
               userId={guardian?.id ?? userId}
               name={guardian?.displayName ?? displayName}
             />
-            {status === 'joined' && (
+            {hasCheckIn && status === 'joined' && (
               <CheckInBox
                 eventId={eventId}
                 attendee={attendee}

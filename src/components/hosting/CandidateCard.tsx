@@ -18,11 +18,13 @@ import type { Candidate } from '@contract/hosting';
 interface CandidateCardProps {
   eventId: string;
   candidate: Candidate;
+  isOverAge: boolean;
 }
 
 function CandidateCard({
   eventId,
   candidate,
+  isOverAge,
 }: CandidateCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -61,6 +63,14 @@ function CandidateCard({
         onPress={() => navigation.navigate('UserProfile', { userId })}
       />
       <View style={styles.reasons}>
+        {isOverAge && (
+          <View style={[styles.reason, styles.warning]}>
+            <Icon name="triangle-alert" size={13} />
+            <AppText variant="captionStrong" style={styles.reasonText}>
+              {t('hosting.candidates.overAge')}
+            </AppText>
+          </View>
+        )}
         {candidate.reasons.map(reason => (
           <View key={reason} style={styles.reason}>
             <Icon name="check" size={13} color="deepGreen" />
@@ -106,6 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.tint,
   },
+  warning: { backgroundColor: colors.note },
   reasonText: { flexShrink: 1 },
   highlights: { marginTop: spacing.md },
 });

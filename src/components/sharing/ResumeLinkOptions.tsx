@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
+import ListRow from '@/components/ListRow';
 import SectionHeader from '@/components/SectionHeader';
 import Toggle from '@/components/Toggle';
 import { useUpdateResumeLink } from '@/hooks/sharing';
+import { useOwnUser } from '@/hooks/users';
 import { spacing } from '@/style/theme';
 import type { ResumeLink, ResumeLinkPatch } from '@contract/sharing';
 
@@ -21,11 +24,17 @@ function ResumeLinkOptions({
   link,
 }: ResumeLinkOptionsProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useOwnUser().data;
   const updateLink = useUpdateResumeLink(ownerId);
   const options = {
     ...link,
     ...(updateLink.isPending && updateLink.variables),
   };
+  const lacksContactDetails =
+    isOwn && user && !user.contactEmail && !user.contactPhone;
+  const needsGuardian =
+    isOwn && link.isOwnerMinor && !link.isGuardian && !link.showGameDetails;
 
   const renderToggle = (name: keyof ResumeLinkPatch, isEditable: boolean) => (
     <Toggle
@@ -46,12 +55,28 @@ function ResumeLinkOptions({
       </AppText>
       {renderToggle('showSchool', isOwn)}
       {renderToggle('showContact', isOwn)}
+      {options.showContact && lacksContactDetails && (
+        <ListRow
+          icon="triangle-alert"
+          title={t('sharing.link.addContact')}
+          caption={t('sharing.link.addContactHint')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      )}
       {renderToggle('showSchedule', isOwn)}
       {link.isOwnerMinor &&
         renderToggle(
           'showGameDetails',
           link.isGuardian || link.showGameDetails,
         )}
+      {options.showSchedule && needsGuardian && (
+        <ListRow
+          icon="shield"
+          title={t('sharing.link.askGuardian')}
+          caption={t('sharing.link.askGuardianHint')}
+          onPress={() => navigation.navigate('Family')}
+        />
+      )}
     </View>
   );
 }

@@ -88,6 +88,16 @@ describe('candidates', () => {
     );
   });
 
+  it('rank an available player who is too old below one of the right age', async () => {
+    const older = await createCandidate({ age: 17 });
+    await postAvailability(older);
+    const rightAge = await createCandidate();
+    expect((await listCandidates()).map(({ userId }) => userId)).toEqual([
+      rightAge.id,
+      older.id,
+    ]);
+  });
+
   it('say why each fits', async () => {
     await createCandidate({ level: 'AA' });
     expect(await listCandidates()).toMatchObject([

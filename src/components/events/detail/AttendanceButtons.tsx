@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/Button';
+import MessageButton from '@/components/chat/MessageButton';
 import AttendanceForm from '@/components/events/detail/AttendanceForm';
 import FieldRow from '@/components/FieldRow';
 import Sheet from '@/components/Sheet';
@@ -29,8 +30,9 @@ function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
     action: AttendanceAction;
     isOpen: boolean;
   }>({ action: 'join', isOpen: false });
+  const isAvailability = event.type === 'sub_available';
   const hasFamily =
-    event.type !== 'sub_available' &&
+    !isAvailability &&
     event.participants.some(
       ({ isSelf, isManageable }) => isManageable && !isSelf,
     );
@@ -63,6 +65,16 @@ function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
     action: AttendanceAction,
     participant: Participant,
   ) => {
+    if (action === 'leave' && isAvailability) {
+      return confirm({
+        title: t('events.leave.response.title'),
+        message: t('events.leave.response.message', {
+          name: event.host.displayName,
+        }),
+        confirmLabel: labels.leave,
+        isDestructive: true,
+      });
+    }
     if (action === 'leave') {
       return confirm({
         title: t('events.leave.title'),
@@ -114,6 +126,13 @@ function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
         {isAvailable('leave') && renderButton('leave')}
         {(isAvailable('join') || !isAvailable('leave')) && renderButton('join')}
         {isAvailable('waitlist') && renderButton('waitlist')}
+        {isAvailability && isAvailable('leave') && (
+          <MessageButton
+            variant="primary"
+            userId={event.host.id}
+            name={event.host.displayName}
+          />
+        )}
       </FieldRow>
       <Sheet
         title={
@@ -140,14 +159,22 @@ function getActionLabels(
   t: TFunction,
   event: EventDetail,
 ): Record<AttendanceAction, string> {
+  const waitlist = t('events.join.waitlist');
+  if (event.type === 'sub_available') {
+    return {
+      join: t('events.join.respond'),
+      waitlist,
+      leave: t('events.leave.response.action'),
+    };
+  }
   const joinLabel = event.requiresApproval
     ? t('events.join.request')
     : t('events.join.join');
   const statuses = new Set(event.familyAttendances.map(({ status }) => status));
   const [sharedStatus] = statuses.size === 1 ? statuses : (['joined'] as const);
   return {
-    join: event.type === 'sub_available' ? t('events.join.respond') : joinLabel,
-    waitlist: t('events.join.waitlist'),
+    join: joinLabel,
+    waitlist,
     leave: t(`events.leave.action.${sharedStatus}`),
   };
 }

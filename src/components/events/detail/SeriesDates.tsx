@@ -24,12 +24,15 @@ function SeriesDates({
     return null;
   }
   const options = event.seriesDates.map(
-    ({ id, startLocal, status, isAttending }) => ({
+    ({ id, startLocal, status, spotsLeft, isAttending }) => ({
       value: id,
       label: joinDetails([
         formatDate(startLocal),
         formatTime(startLocal),
         status !== 'open' && t(`events.status.${status}`),
+        status === 'open' &&
+          spotsLeft !== null &&
+          t('events.detail.spotCount', { count: spotsLeft }),
         isAttending && t('events.detail.signedUp'),
       ]),
     }),

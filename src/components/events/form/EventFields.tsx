@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AudienceFields from '@/components/events/form/AudienceFields';
 import ChildField from '@/components/events/form/ChildField';
 import MoreOptions from '@/components/events/form/MoreOptions';
+import RepeatField from '@/components/events/form/RepeatField';
 import TimeAndPlaceFields from '@/components/events/form/TimeAndPlaceFields';
 import RadioGroup from '@/components/RadioGroup';
 import TextField from '@/components/TextField';
@@ -36,6 +37,7 @@ function EventFields({
   const { t } = useTranslation();
   const { values, setValues } = form;
   const isAvailability = values.type === 'sub_available';
+  const isOftenWeekly = isAvailability || values.type === 'class';
 
   // A saved event cannot become an availability post, nor stop being one.
   const typeOptions = useMemo(
@@ -103,9 +105,15 @@ function EventFields({
       />
       {!isDescriptionLast && descriptionField}
       <TimeAndPlaceFields form={form} />
+      {!isEditing && isOftenWeekly && <RepeatField form={form} />}
       <AudienceFields form={form} />
       {isDescriptionLast && descriptionField}
-      <MoreOptions form={form} canRepeat={!isEditing} />
+      {/* The key reopens the group when a chosen repeat moves into it. */}
+      <MoreOptions
+        key={String(isOftenWeekly)}
+        form={form}
+        hasRepeatField={!isEditing && !isOftenWeekly}
+      />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
+import RepeatField from '@/components/events/form/RepeatField';
 import FieldRow from '@/components/FieldRow';
 import Icon from '@/components/Icon';
 import Select from '@/components/Select';
@@ -10,7 +11,6 @@ import Toggle from '@/components/Toggle';
 import Touchable from '@/components/Touchable';
 import type { SchemaForm } from '@/hooks/form';
 import { colors, radii, spacing } from '@/style/theme';
-import { addToLocal, formatDate } from '@/utils/dates';
 import type { EventFormValues } from '@/utils/eventForm';
 import { joinDetails } from '@/utils/format';
 import {
@@ -18,46 +18,27 @@ import {
   getLevelOptions,
   getPitchStyleOptions,
 } from '@/utils/options';
-import { EVENT_LIMITS } from '@contract/eventRequests';
-
-const WEEK_COUNTS = Array.from(
-  { length: EVENT_LIMITS.seriesDates - 1 },
-  (_, index) => index + 2,
-);
 
 interface MoreOptionsProps {
   form: SchemaForm<EventFormValues>;
-  canRepeat: boolean;
+  hasRepeatField: boolean;
 }
 
 /** The optional settings, collapsed unless one of them is set when the form opens. */
-function MoreOptions({ form, canRepeat }: MoreOptionsProps): ReactElement {
+function MoreOptions({ form, hasRepeatField }: MoreOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const {
-    type,
-    sport,
-    startAt,
-    repeatWeeks,
-    level,
-    pitchStyle,
-    requiresApproval,
-  } = form.values;
+  const { type, sport, repeatWeeks, level, pitchStyle, requiresApproval } =
+    form.values;
   const [isExpanded, setIsExpanded] = useState(
-    Boolean(repeatWeeks || level || pitchStyle || requiresApproval),
+    Boolean(
+      (hasRepeatField && repeatWeeks) ||
+      level ||
+      pitchStyle ||
+      requiresApproval,
+    ),
   );
   const canRequireApproval = type !== 'sub_available';
 
-  const repeatOptions = useMemo(
-    () =>
-      addEmptyOption(
-        t('events.form.noRepeat'),
-        WEEK_COUNTS.map(weeks => ({
-          value: weeks,
-          label: t('events.form.weekCount', { weeks }),
-        })),
-      ),
-    [t],
-  );
   const levelOptions = useMemo(
     () => addEmptyOption(t('events.filters.any'), getLevelOptions(t, sport)),
     [t, sport],
@@ -77,7 +58,7 @@ function MoreOptions({ form, canRepeat }: MoreOptionsProps): ReactElement {
           <AppText variant="bodyStrong">{t('events.form.moreOptions')}</AppText>
           <AppText variant="caption" color="muted">
             {joinDetails([
-              canRepeat && t('events.fields.repeatWeeks'),
+              hasRepeatField && t('events.fields.repeatWeeks'),
               t('events.fields.level'),
               canRequireApproval && t('events.fields.requiresApproval'),
             ])}
@@ -90,22 +71,7 @@ function MoreOptions({ form, canRepeat }: MoreOptionsProps): ReactElement {
       </Touchable>
       {isExpanded && (
         <>
-          {canRepeat && (
-            <Select
-              label={t('events.fields.repeatWeeks')}
-              hint={
-                repeatWeeks
-                  ? t('events.form.lastDate', {
-                      date: formatDate(
-                        addToLocal(startAt, repeatWeeks - 1, 'week'),
-                      ),
-                    })
-                  : undefined
-              }
-              options={repeatOptions}
-              {...form.getFieldProps('repeatWeeks')}
-            />
-          )}
+          {hasRepeatField && <RepeatField form={form} />}
           <FieldRow>
             <Select
               label={t('events.fields.level')}

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -11,6 +16,10 @@ import Page from '@/components/Page';
 import PageHeader from '@/components/PageHeader';
 import { ErrorScrollContext, useErrorScroll } from '@/hooks/errorScroll';
 import { spacing } from '@/style/theme';
+
+export const FormScrollContext = createContext<RefObject<ScrollView | null>>({
+  current: null,
+});
 
 interface FormPageProps {
   title: string;
@@ -56,7 +65,9 @@ function FormPage({
       <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View ref={contentRef} style={styles.fields}>
           <ErrorScrollContext value={scrollToField}>
-            {children}
+            <FormScrollContext value={scrollViewRef}>
+              {children}
+            </FormScrollContext>
           </ErrorScrollContext>
         </View>
       </ScrollView>

@@ -6,7 +6,6 @@ import BallfieldMap from '@/components/BallfieldMap';
 import { colors } from '@/style/theme';
 import type { Maps, PinMapProps } from '@/type/device';
 import { getDirectionsUrl } from '@/utils/directions';
-import type { Point } from '@contract/geo';
 
 /** About one kilometer of latitude. */
 const MAP_SPAN_DEGREES = 0.01;
@@ -31,10 +30,10 @@ function GooglePinMap({ point, label, style }: PinMapProps): JSX.Element {
   );
 }
 
-async function openDirections(destination: Point): Promise<void> {
+async function openDirections(destination: string): Promise<void> {
   await Linking.openURL(
     Platform.OS === 'ios'
-      ? `https://maps.apple.com/?daddr=${destination.lat},${destination.lng}`
+      ? `https://maps.apple.com/?daddr=${encodeURIComponent(destination)}`
       : getDirectionsUrl(destination),
   );
 }

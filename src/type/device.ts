@@ -158,7 +158,8 @@ export interface PinMapProps {
 export interface Maps {
   /** A map with one pin. It ignores gestures, so a page can scroll over it. */
   PinMap: ComponentType<PinMapProps>;
-  openDirections(destination: Point): Promise<void>;
+  /** `destination` is a street address or `lat,lng`. */
+  openDirections(destination: string): Promise<void>;
 }
 
 /** Every platform capability that the app uses. An entry point passes it to `App`. */

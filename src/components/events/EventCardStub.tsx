@@ -68,6 +68,10 @@ function SpotCount({
   const spotsLeft = getSpotsLeft(event);
 
   if (spotsLeft === null) {
+    const availabilityText =
+      event.attendeeCount > 0
+        ? t('events.detail.responseCount', { count: event.attendeeCount })
+        : t('events.card.toSub');
     return (
       <>
         <AppText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -78,7 +82,7 @@ function SpotCount({
           isCentered
           maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {event.type === 'sub_available'
-            ? t('events.card.toSub')
+            ? availabilityText
             : t('events.goingCount', { count: event.attendeeCount })}
         </AppText>
       </>

@@ -26,10 +26,10 @@ test('creates no Google map without a key', () => {
 });
 
 test('opens directions in the maps app of the platform', async () => {
-  await createMaps(false).openDirections(POINT);
+  await createMaps(false).openDirections('33.02,-96.7');
   expect(Linking.openURL).toHaveBeenCalledWith(
     Platform.select({
-      ios: 'https://maps.apple.com/?daddr=33.02,-96.7',
+      ios: 'https://maps.apple.com/?daddr=33.02%2C-96.7',
       android:
         'https://www.google.com/maps/dir/?api=1&destination=33.02%2C-96.7',
     }),

@@ -36,6 +36,10 @@ function HostActions({ event }: { event: EventDetail }): ReactElement {
   const navigation = useNavigation();
   const params = { eventId: event.id };
   const needsPlayers = isSeekingPlayer(event.type) && event.status === 'open';
+  const listLabel =
+    event.type === 'sub_available'
+      ? t('hosting.responses.title')
+      : t('events.host.attendees');
 
   return (
     <FieldRow isContentSized={event.pendingCount > 0}>
@@ -47,7 +51,7 @@ function HostActions({ event }: { event: EventDetail }): ReactElement {
             ? t('events.host.attendeesWithRequests', {
                 count: event.pendingCount,
               })
-            : t('events.host.attendees')
+            : listLabel
         }
         onPress={() => navigation.navigate('Attendees', params)}
       />

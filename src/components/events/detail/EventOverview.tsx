@@ -11,6 +11,7 @@ import Touchable from '@/components/Touchable';
 import { useDevice } from '@/hooks/useDevice';
 import { useOwnUser } from '@/hooks/users';
 import { colors, radii, sizes, spacing } from '@/style/theme';
+import { getDestination } from '@/utils/directions';
 import { formatVenueTimeRange } from '@/utils/dates';
 import { getStampKind, isShortFeeNote } from '@/utils/eventLabels';
 import { formatDistance, joinDetails } from '@/utils/format';
@@ -57,7 +58,7 @@ function VenuePolaroid({ event }: { event: SportEvent }): ReactElement {
   const placeName = <AppText variant="label">{event.placeName}</AppText>;
 
   const onPressDirections = () =>
-    openDirections(point).catch(() =>
+    openDirections(getDestination(event)).catch(() =>
       showToast(t('events.detail.noDirections'), 'error'),
     );
 

@@ -1,10 +1,17 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  useContext,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import RepeatField from '@/components/events/form/RepeatField';
 import FieldRow from '@/components/FieldRow';
+import { FormScrollContext } from '@/components/FormPage';
 import Icon from '@/components/Icon';
 import Select from '@/components/Select';
 import Toggle from '@/components/Toggle';
@@ -37,6 +44,8 @@ function MoreOptions({ form, hasRepeatField }: MoreOptionsProps): ReactElement {
       requiresApproval,
     ),
   );
+  const scrollViewRef = useContext(FormScrollContext);
+  const isScrollPending = useRef(false);
   const canRequireApproval = type !== 'sub_available';
 
   const levelOptions = useMemo(
@@ -48,11 +57,24 @@ function MoreOptions({ form, hasRepeatField }: MoreOptionsProps): ReactElement {
     [t],
   );
 
+  const onPressHeader = () => {
+    isScrollPending.current = !isExpanded;
+    setIsExpanded(!isExpanded);
+  };
+
+  // The group ends the form, so its fields open below the viewport.
+  const onLayoutFields = () => {
+    if (isScrollPending.current) {
+      isScrollPending.current = false;
+      scrollViewRef.current?.scrollToEnd();
+    }
+  };
+
   return (
     <>
       <Touchable
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={onPressHeader}
         style={styles.header}>
         <View style={styles.headerText}>
           <AppText variant="bodyStrong">{t('events.form.moreOptions')}</AppText>
@@ -70,7 +92,7 @@ function MoreOptions({ form, hasRepeatField }: MoreOptionsProps): ReactElement {
         />
       </Touchable>
       {isExpanded && (
-        <>
+        <View onLayout={onLayoutFields} style={styles.fields}>
           {hasRepeatField && <RepeatField form={form} />}
           <FieldRow>
             <Select
@@ -93,7 +115,7 @@ function MoreOptions({ form, hasRepeatField }: MoreOptionsProps): ReactElement {
               {...form.getFieldProps('requiresApproval')}
             />
           )}
-        </>
+        </View>
       )}
     </>
   );
@@ -110,6 +132,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   headerText: { flex: 1 },
+  fields: { gap: spacing.md },
 });
 
 export default MoreOptions;

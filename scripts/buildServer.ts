@@ -8,6 +8,8 @@ buildSync({
   packages: 'external',
   platform: 'node',
   target: 'node20',
+  // React renders the public pages several times slower in its default, development mode.
+  banner: { js: `'use strict'; process.env.NODE_ENV ??= 'production';` },
   sourcemap: true,
   logLevel: 'info',
 });

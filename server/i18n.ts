@@ -21,8 +21,27 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
+/** Remembers each text that takes no values, because a long page asks for the same label in every row. */
+function createTranslator(language: Language): TFunction {
+  const translate = i18n.getFixedT(language) as (
+    key: string,
+    values?: object,
+  ) => string;
+  const labels = new Map<string, string>();
+  return ((key: string, values?: object) => {
+    if (values) {
+      return translate(key, values);
+    }
+    const label = labels.get(key) ?? translate(key);
+    labels.set(key, label);
+    return label;
+  }) as TFunction;
+}
+
+const TRANSLATORS = { en: createTranslator('en'), es: createTranslator('es') };
+
 export function getTranslator(language: Language): TFunction {
-  return i18n.getFixedT(language);
+  return TRANSLATORS[language];
 }
 
 /** For a `key` that is only known at run time. */

@@ -198,17 +198,15 @@ async function updateAttendees(
 
   const notified = edits
     .filter(edit => hasChanged(edit, NOTIFIED_FIELDS))
-    .flatMap(({ previous, current }) =>
-      getAttendances(current)
+    .flatMap(({ previous, current }) => {
+      const details = {
+        previous: toSchedule(previous),
+        current: toSchedule(current),
+      };
+      return getAttendances(current)
         .filter(({ status }) => isActiveAttendance(status))
-        .map(attendance => ({
-          ...attendance,
-          details: {
-            previous: toSchedule(previous),
-            current: toSchedule(current),
-          },
-        })),
-    );
+        .map(({ eventId, userId }) => ({ eventId, userId, details }));
+    });
   await notifyAttendees(transaction, context, 'updated', dates, notified);
 
   // Turning approval off admits the requests that were waiting for it.

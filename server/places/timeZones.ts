@@ -2,7 +2,7 @@ import { find as findTimeZones } from 'geo-tz/all';
 import moment from 'moment-timezone';
 
 import type { Point } from '@contract/geo';
-import { MINUTE_MS } from '@contract/time';
+import { DAY_MS, MINUTE_MS } from '@contract/time';
 import { ApiError } from '../http/errors';
 
 // The rules come from moment-timezone, because those built into Node go stale.
@@ -21,6 +21,21 @@ export function findTimeZone(point: Point): string {
   return findTimeZones(point.lat, point.lng)[0];
 }
 
+function getZone(timeZone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) {
+    throw new Error(`timeZone is not an IANA zone: ${timeZone}`);
+  }
+  return zone;
+}
+
+/** `wallClockMs` is a wall-clock time read as UTC. A repeated time means the first. */
+function toInstant(wallClockMs: number, timeZone: string): Date {
+  return new Date(
+    wallClockMs + getZone(timeZone).parse(wallClockMs) * MINUTE_MS,
+  );
+}
+
 /**
  * Reads ISO 8601 `text`: with an offset as an instant, and without one as
  * wall-clock time in `timeZone`, where a repeated time means the first.
@@ -31,15 +46,16 @@ export function resolveInstant(
   timeZone: string,
   fieldName: string,
 ): Date {
-  const time = moment.tz(text, moment.ISO_8601, true, timeZone);
-  if (!time.isValid()) {
+  const wallClock = moment.utc(text, moment.ISO_8601, true);
+  if (!wallClock.isValid()) {
     throw new ApiError(400, 'places.errors.invalid_time', { field: fieldName });
   }
-  const wallClock = moment.utc(text, moment.ISO_8601);
-  if (
-    !UTC_OFFSET_SUFFIX.test(text) &&
-    time.format(LOCAL_TIME_FORMAT) !== wallClock.format(LOCAL_TIME_FORMAT)
-  ) {
+  if (UTC_OFFSET_SUFFIX.test(text)) {
+    return wallClock.toDate();
+  }
+  const instant = toInstant(wallClock.valueOf(), timeZone);
+  const { local } = describeLocalTime(instant, timeZone);
+  if (!wallClock.toISOString().startsWith(local)) {
     throw new ApiError(400, 'places.errors.nonexistent_time', {
       field: fieldName,
       values: {
@@ -48,15 +64,18 @@ export function resolveInstant(
       },
     });
   }
-  return time.toDate();
+  return instant;
+}
+
+/** Returns the last millisecond of the local day that holds `instant`. */
+export function getEndOfDay(instant: Date, timeZone: string): Date {
+  const [date] = describeLocalTime(instant, timeZone).local.split('T');
+  return toInstant(Date.parse(date) + DAY_MS - 1, timeZone);
 }
 
 /** Reads the zone's rules directly: this runs for each row of a list, and a moment is slow to build. */
 export function describeLocalTime(instant: Date, timeZone: string): LocalTime {
-  const zone = moment.tz.zone(timeZone);
-  if (!zone) {
-    throw new Error(`timeZone is not an IANA zone: ${timeZone}`);
-  }
+  const zone = getZone(timeZone);
   const timestamp = instant.getTime();
   const wallClock = new Date(timestamp - zone.utcOffset(timestamp) * MINUTE_MS);
   return {

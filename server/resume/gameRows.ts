@@ -1,10 +1,10 @@
 import type { Selectable } from 'kysely';
-import moment from 'moment-timezone';
 
 import type { Game, GameInput } from '@contract/resume';
 import {
   describeLocalTime,
   findTimeZone,
+  getEndOfDay,
   resolveInstant,
 } from '../places/timeZones';
 import type { SectionView } from './section';
@@ -55,7 +55,7 @@ export function toGameColumns(
     timeZone,
     hasTime,
     startAt,
-    dayEndAt: moment.tz(startAt, timeZone).endOf('day').toDate(),
+    dayEndAt: getEndOfDay(startAt, timeZone),
   };
 }
 

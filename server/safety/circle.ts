@@ -54,9 +54,7 @@ export async function listCircle(
     )
     .select([
       ...USER_SUMMARY_COLUMNS,
-      sql<CircleMember['reasons']>`array_agg(distinct membership.reason)`.as(
-        'reasons',
-      ),
+      sql<CircleMember['reasons']>`array_agg(membership.reason)`.as('reasons'),
     ])
     .where(
       canListUser(
@@ -79,7 +77,10 @@ export async function listCircle(
     rows,
     limit,
     row => [row.displayName, row.id],
-    row => ({ ...toUserSummary(context, row), reasons: row.reasons }),
+    row => ({
+      ...toUserSummary(context, row),
+      reasons: [...new Set(row.reasons)].sort(),
+    }),
   );
 }
 

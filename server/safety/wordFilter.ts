@@ -27,7 +27,7 @@ export async function flagPublicText(
   context: Context,
   { texts, ...target }: PublicText,
 ): Promise<void> {
-  const text = texts
+  const text = [...new Set(texts)]
     .filter(candidate => candidate && matcher.hasMatch(candidate))
     .join('\n');
   if (!text) {

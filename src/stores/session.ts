@@ -1,8 +1,6 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
 
-import type { Unsubscribe } from '@/type/device';
-
 export const sessionSchema = v.object({
   accountToken: v.nullable(v.string()),
   /** Null until onboarding creates the account's own profile. */
@@ -47,7 +45,7 @@ export function selectIsActingAsChild(session: Session): boolean {
 }
 
 /** Calls `listener` on sign-in, on a profile switch and on sign-out. */
-export function subscribeToProfileChange(listener: () => void): Unsubscribe {
+export function subscribeToProfileChange(listener: () => void): () => void {
   return useSessionStore.subscribe((session, previousSession) => {
     if (
       selectActiveProfileId(session) !== selectActiveProfileId(previousSession)
@@ -57,7 +55,7 @@ export function subscribeToProfileChange(listener: () => void): Unsubscribe {
   });
 }
 
-export function subscribeToSignOut(listener: () => void): Unsubscribe {
+export function subscribeToSignOut(listener: () => void): () => void {
   return useSessionStore.subscribe((session, previousSession) => {
     if (previousSession.accountToken && !session.accountToken) {
       listener();

@@ -16,9 +16,15 @@ export function buildImportKey({ identity, draft }: ScheduleEntry): string {
   return hashText(identity) + hashText(`${draft.startAt} ${draft.placeName}`);
 }
 
+export function getEntryHash(importKey: string): string {
+  return importKey.slice(0, HASH_LENGTH);
+}
+
 export function isSameEntry(
   importKey: string,
   otherKey: string | null,
 ): boolean {
-  return importKey.slice(0, HASH_LENGTH) === otherKey?.slice(0, HASH_LENGTH);
+  return (
+    otherKey !== null && getEntryHash(importKey) === getEntryHash(otherKey)
+  );
 }

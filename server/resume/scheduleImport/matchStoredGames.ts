@@ -1,7 +1,8 @@
+import { groupBy } from '@contract/groupBy';
 import type { ImportItem } from '@contract/scheduleImport';
 import { DAY_MS } from '@contract/time';
 import { describeGameStart, type GameColumns, type GameRow } from '../gameRows';
-import { isSameEntry } from './importKey';
+import { getEntryHash, isSameEntry } from './importKey';
 import type { CheckedEntry } from './readSchedule';
 
 /** Beyond this, an entry with a known UID is taken to be a game of another season. */
@@ -92,17 +93,33 @@ export function matchStoredGames(
     storedGames.map(game => [getIdentity(game), game]),
   );
   const identities = entries.map(entry => getIdentity(entry.columns));
-  const unmatchedGames = new Set(
-    storedGames.filter(game => !identities.includes(getIdentity(game))),
+  const gamesByEntry = groupBy(
+    storedGames,
+    game => game.importKey && getEntryHash(game.importKey),
   );
+  const gamesByDay = groupBy(storedGames, game => game.dayEndAt.getTime());
+  const unmatchedGames = new Set(storedGames);
+  for (const game of identities.flatMap(
+    identity => gamesByIdentity.get(identity) ?? [],
+  )) {
+    unmatchedGames.delete(game);
+  }
+  const seenIdentities = new Set<string>();
 
   return entries.map((entry, index) => {
-    if (identities.indexOf(identities[index]) < index) {
+    if (seenIdentities.has(identities[index])) {
       return toImportItem(entry, entry.columns, 'repeated');
     }
+    seenIdentities.add(identities[index]);
     const game =
       gamesByIdentity.get(identities[index]) ??
-      [...unmatchedGames].find(candidate => isEarlierVersion(candidate, entry));
+      [
+        ...(gamesByEntry.get(getEntryHash(entry.importKey)) ?? []),
+        ...(gamesByDay.get(entry.columns.dayEndAt.getTime()) ?? []),
+      ].find(
+        candidate =>
+          unmatchedGames.has(candidate) && isEarlierVersion(candidate, entry),
+      );
     if (game) {
       unmatchedGames.delete(game);
     }

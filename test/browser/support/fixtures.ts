@@ -6,18 +6,9 @@ import {
   type Page,
 } from '@playwright/test';
 
-import { createSessionEntry } from '../../../dev/browser/storedSession';
 import type { TestServer } from '../../server/support/testServer';
+import { createPhonePage } from './phone';
 import { startSite, type Site } from './site';
-
-const PHONE_OPTIONS: BrowserContextOptions = {
-  viewport: { width: 390, height: 844 },
-  locale: 'en-US',
-  timezoneId: 'America/Chicago',
-  reducedMotion: 'reduce',
-  permissions: ['clipboard-read', 'clipboard-write'],
-};
-const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 /** Opens `path` on a new phone that is signed in as `user`, or signed out if `user` is null. */
 type OpenApp = (
@@ -51,27 +42,11 @@ export const test = base.extend<
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
     await provide(async (user, path = '/', options = {}) => {
-      const localStorage = user
-        ? [createSessionEntry(user.token, user.id ?? null)]
-        : [];
-      const context = await browser.newContext({
-        ...PHONE_OPTIONS,
-        baseURL: site.url,
-        storageState: {
-          cookies: [],
-          origins: [{ origin: site.url, localStorage }],
-        },
-        ...options,
-      });
-      contexts.push(context);
-      const page = await context.newPage();
+      const page = await createPhonePage(browser, site.url, user, options);
+      contexts.push(page.context());
       page.on('pageerror', error =>
         pageErrors.push(error.stack ?? error.message),
       );
-      const devTools = await context.newCDPSession(page);
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', {
-        insets: SAFE_AREA_INSETS,
-      });
       await page.goto(path);
       return page;
     });

@@ -1,4 +1,6 @@
+import type { AddressInfo } from 'node:net';
 import { resolve } from 'node:path';
+import type { Pool } from 'pg';
 import { mergeConfig, preview } from 'vite';
 
 import { createProxyConfig } from '../../../dev/vite/proxyConfig';
@@ -6,7 +8,7 @@ import { startTestServer } from '../../server/support/testServer';
 
 export const BUILD_DIRECTORY = resolve('.data/browser-tests');
 
-async function listEmptyTables(pool) {
+async function listEmptyTables(pool: Pool) {
   const { rows } = await pool.query(
     `select tablename from pg_tables where schemaname = 'public'`,
   );
@@ -33,7 +35,8 @@ export async function startSite() {
       preview: { host: '127.0.0.1', port: 0 },
     }),
   );
-  const url = `http://127.0.0.1:${webServer.httpServer.address().port}`;
+  const { port } = webServer.httpServer.address() as AddressInfo;
+  const url = `http://127.0.0.1:${port}`;
   config.publicUrl = `${url}/api`;
   config.appLinkPrefix = `${url}/`;
 

@@ -194,6 +194,29 @@ describe('paging and read state', () => {
     expect(await getUnreadCount(user)).toBe(1);
   });
 
+  test('lists the rows up to throughId as read', async () => {
+    const user = await createUserWithEveryKind();
+    const [newest, second] = await listNotifications(user);
+    await user.post('/notifications/read', { throughId: second.id });
+    const unread = (await listNotifications(user)).filter(row => !row.read);
+    expect(unread).toEqual([newest]);
+  });
+
+  test('keeps rows read after a request with an earlier throughId', async () => {
+    const user = await createUserWithEveryKind();
+    const [newest, second] = await listNotifications(user);
+    await user.post('/notifications/read', { throughId: newest.id });
+    await user.post('/notifications/read', { throughId: second.id });
+    expect(await getUnreadCount(user)).toBe(0);
+  });
+
+  test('leaves a later row unread when throughId is past every id', async () => {
+    const { host, attendee } = await createAttendedEvent(server);
+    await host.post('/notifications/read', { throughId: '999999999' });
+    await requireSuccess(attendee.post('/follows', { followeeId: host.id }));
+    expect(await getUnreadCount(host)).toBe(1);
+  });
+
   test('does not mark the rows of another user', async () => {
     const { host, attendee } = await createAttendedEvent(server);
     const [{ id }] = await listNotifications(host);

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import {
   describeLocalTime,
   findTimeZone,
+  getEndOfDay,
   resolveInstant,
 } from '../../../server/places/timeZones';
 
@@ -94,4 +95,27 @@ test('describes the same wall-clock time as moment in every zone', () => {
     }),
     { seed: 9, numRuns: 500 },
   );
+});
+
+test.each([
+  [
+    'a 23-hour day',
+    'America/Chicago',
+    '2027-03-14T06:00Z',
+    '2027-03-15T04:59:59.999Z',
+  ],
+  [
+    'a 25-hour day',
+    'America/Chicago',
+    '2027-11-07T05:00Z',
+    '2027-11-08T05:59:59.999Z',
+  ],
+  [
+    'the day before a skipped midnight',
+    'America/Havana',
+    '2024-03-09T17:00Z',
+    '2024-03-10T04:59:59.999Z',
+  ],
+])('finds the end of %s', (_name, timeZone, instant, expected) => {
+  expect(getEndOfDay(new Date(instant), timeZone).toISOString()).toBe(expected);
 });

@@ -5,6 +5,7 @@ import { getDistanceKm } from '@contract/geo';
 import type { Person } from '@contract/people';
 import { requireSuccess } from '../support/apiClient';
 import { blockUser } from '../support/chat';
+import { createEvent, joinEvent } from '../support/events';
 import { setUpTestServer } from '../support/setUpTestServer';
 import {
   createChild,
@@ -78,6 +79,16 @@ describe('by name', () => {
       viewer,
     );
     expect(await searchNames({ q: 'quinn' })).toEqual(['Quinn Parent']);
+  });
+
+  test('finds a child only while the viewer is in their circle', async () => {
+    const child = await createChild(server, await createUser(server), {
+      displayName: 'Quillon',
+    });
+    await joinEvent(child, await createEvent(server, viewer));
+    expect(await searchNames({ q: 'quillon' })).toEqual(['Quillon']);
+    await requireSuccess(child.delete(`/circle/${viewer.id}`));
+    expect(await searchNames({ q: 'quillon' })).toEqual([]);
   });
 
   test('lists the nearest town first', async () => {
@@ -158,15 +169,13 @@ describe('by area', () => {
 
   test('matches the haversine distance to the town center, not to the home', async () => {
     await Promise.all(
-      fc
-        .sample(point, { seed: 7, numRuns: 20 })
-        .map((home, index) =>
-          createUser(server, {
-            displayName: `Area ${index}`,
-            homeLat: home.lat,
-            homeLng: home.lng,
-          }),
-        ),
+      fc.sample(point, { seed: 7, numRuns: 20 }).map((home, index) =>
+        createUser(server, {
+          displayName: `Area ${index}`,
+          homeLat: home.lat,
+          homeLng: home.lng,
+        }),
+      ),
     );
     const towns = await server.db
       .selectFrom('users')

@@ -6,6 +6,7 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Icon from '@/components/Icon';
 import Polaroid from '@/components/Polaroid';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, radii, spacing } from '@/style/theme';
 
 interface EmptyStateProps {
@@ -26,9 +27,10 @@ function EmptyState({
   icon,
   isCompact = false,
 }: EmptyStateProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.container, isCompact ? styles.compact : styles.full]}>
-      {!isCompact && (
+      {!isCompact && !isTextLarge && (
         <Polaroid tilt={-4} hasClip style={styles.polaroid}>
           <View aria-hidden style={styles.picture}>
             {icon ? (
@@ -60,7 +62,7 @@ function EmptyState({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },
-  full: { flexGrow: 1, gap: spacing.lg, padding: spacing.xxl },
+  full: { flexGrow: 1, gap: spacing.lg, padding: spacing.xl },
   compact: {
     gap: spacing.sm,
     padding: spacing.lg,

@@ -12,7 +12,14 @@ import type { IconName } from '@/assets/svg';
 import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
 import Touchable from '@/components/Touchable';
-import { colors, radii, sizes, spacing } from '@/style/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
+import {
+  colors,
+  radii,
+  sizes,
+  spacing,
+  LIMITED_FONT_SCALE,
+} from '@/style/theme';
 
 interface RetryBannerProps {
   icon: IconName;
@@ -32,14 +39,21 @@ function RetryBanner({
   style,
 }: RetryBannerProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.banner, style]}>
-      <Icon name={icon} color="white" />
+      {!isTextLarge && <Icon name={icon} color="white" />}
       <View accessible aria-live="polite" style={styles.text}>
-        <AppText variant="label" color="white">
+        <AppText
+          variant="label"
+          color="white"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {title}
         </AppText>
-        <AppText variant="caption" color="white">
+        <AppText
+          variant="caption"
+          color="white"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {message}
         </AppText>
       </View>
@@ -51,7 +65,10 @@ function RetryBanner({
         {isRetrying ? (
           <ActivityIndicator aria-hidden color={colors.note} />
         ) : (
-          <AppText variant="label" color="note">
+          <AppText
+            variant="label"
+            color="note"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {t('common.retry')}
           </AppText>
         )}
@@ -64,7 +81,7 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md,
     borderRadius: radii.row,
     backgroundColor: colors.ink,
   },

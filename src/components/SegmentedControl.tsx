@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Touchable from '@/components/Touchable';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import {
   colors,
   radii,
@@ -30,11 +31,17 @@ function SegmentedControl<Value extends OptionValue>({
   background = 'card',
   style,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View
       role="tablist"
       aria-label={label}
-      style={[styles.control, { backgroundColor: colors[background] }, style]}>
+      style={[
+        styles.control,
+        isTextLarge && styles.wrapping,
+        { backgroundColor: colors[background] },
+        style,
+      ]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -62,6 +69,7 @@ function SegmentedControl<Value extends OptionValue>({
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', borderRadius: radii.button },
+  wrapping: { flexWrap: 'wrap' },
   target: {
     minHeight: sizes.touchTarget,
     flexGrow: 1,

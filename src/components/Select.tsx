@@ -57,7 +57,7 @@ function Select<Value extends OptionValue>({
       ]}>
       <AppText
         color={selectedOption && value !== null ? 'ink' : 'muted'}
-        numberOfLines={1}
+
         style={inputStyles.value}>
         {valueText}
       </AppText>

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import ParentNotice from '@/components/family/ParentNotice';
 import ProfileSwitcher from '@/components/family/ProfileSwitcher';
 import IconButton from '@/components/IconButton';
+import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
 import OwnProfileActions from '@/components/people/OwnProfileActions';
 import ProfileHero from '@/components/people/ProfileHero';
@@ -28,6 +29,7 @@ function Profile(): ReactElement {
           title={t('people.profile.title')}
           trailing={<SettingsButton color="ink" />}
         />
+        <OfflineBanner />
         <QueryFallback query={query} />
       </Page>
     );

@@ -7,6 +7,7 @@ import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
 import ListRow from '@/components/ListRow';
 import Notice from '@/components/Notice';
+import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
 import PageHeader from '@/components/PageHeader';
 import ImportReview from '@/components/scheduleImport/ImportReview';
@@ -59,6 +60,7 @@ function ScheduleImport(): ReactElement {
   return (
     <Page>
       <PageHeader title={t('resume.import.title')} />
+      <OfflineBanner />
       {error !== null && (
         <Notice tone="error" text={error} style={styles.error} />
       )}

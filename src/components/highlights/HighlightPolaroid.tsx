@@ -48,30 +48,33 @@ function HighlightPolaroid({
         aspectRatio={6 / 5}
         tilt={TILTS[index % TILTS.length]}>
         <HighlightThumbnail highlight={highlight} />
-        {onPressEdit ? (
+        {onPressEdit && (
           <View style={styles.editOverlay}>
             <Icon name="pencil" size={24} color="white" />
           </View>
-        ) : (
-          <View style={styles.duration}>
-            <Icon name="play" size={10} color="white" />
-            <AppText variant="captionStrong" color="white">
-              {duration}
-            </AppText>
-          </View>
         )}
       </Polaroid>
+      {!onPressEdit && (
+        <View style={styles.duration}>
+          <Icon name="play" size={10} color="white" />
+          <AppText variant="captionStrong" color="white">
+            {duration}
+          </AppText>
+        </View>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   duration: {
-    alignSelf: 'flex-start',
+    position: 'absolute',
+    top: 9,
+    left: 9,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
-    margin: spacing.xs,
+
     paddingHorizontal: spacing.xs,
     borderRadius: radii.input,
     backgroundColor: colors.ink,

@@ -9,6 +9,7 @@ import QueryContent from '@/components/QueryContent';
 import SectionHeader from '@/components/SectionHeader';
 import Sheet from '@/components/Sheet';
 import { useHighlights } from '@/hooks/highlights';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { spacing } from '@/style/theme';
 import { showToast } from '@/utils/toast';
 import type { Highlight } from '@contract/highlights';
@@ -26,6 +27,7 @@ function HighlightsSection({
   isOwn,
 }: HighlightsSectionProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const query = useHighlights(ownerId);
   const [isEditing, setIsEditing] = useState(false);
@@ -100,7 +102,9 @@ function HighlightsSection({
           ) : (
             <View style={styles.grid}>
               {highlights.map((highlight, index) => (
-                <View key={highlight.id} style={styles.cell}>
+                <View
+                  key={highlight.id}
+                  style={[styles.cell, isTextLarge && styles.wideCell]}>
                   <HighlightPolaroid
                     highlight={highlight}
                     index={index}
@@ -139,6 +143,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.xs,
   },
   cell: { width: '33.3%', paddingHorizontal: spacing.xs },
+  wideCell: { width: '50%' },
 });
 
 export default HighlightsSection;

@@ -42,23 +42,17 @@ function NotificationRow({
   const elapsedTime = formatElapsedTime(notification.createdAt);
   const childLabel =
     childName && t('notifications.forChild', { name: childName });
-  const accessibleName = [
-    !read && t('notifications.unread'),
-    childLabel,
-    title,
-    elapsedTime,
-    body,
-    detail,
-  ]
-    .filter(Boolean)
-    .join(', ');
 
   return (
     <Touchable
-      aria-label={accessibleName}
       onPress={onPress}
       style={[styles.row, !read && styles.unreadRow]}>
-      <NotificationIcon notification={notification} />
+      <View
+        role="img"
+        aria-hidden={read}
+        aria-label={read ? undefined : t('notifications.unread')}>
+        <NotificationIcon notification={notification} />
+      </View>
       <View style={[styles.text, read && styles.divider]}>
         {childLabel ? (
           <AppText variant="captionStrong" color="deepGreen">

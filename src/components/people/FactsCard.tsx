@@ -18,6 +18,7 @@ import FactLines from './FactLines';
 import MeasurementStats from './MeasurementStats';
 
 const MAX_NOTE_LINES = 5;
+const NO_BREAK_SPACE = '\u00a0';
 
 interface FactsCardProps {
   resume: Resume;
@@ -112,7 +113,7 @@ function NextGameNote({ game }: { game: Game }): ReactElement {
   const { t } = useTranslation();
   const day = formatRelativeDay(game.date);
   const start = game.startLocal
-    ? `${day}, ${formatTime(game.startLocal).replace(':00', '')}`
+    ? `${day}, ${formatTime(game.startLocal).replace(':00', '').replace(' ', NO_BREAK_SPACE)}`
     : day;
   const lines = [t('people.facts.nextGame'), start, describeOpponent(t, game)];
   return (

@@ -7,6 +7,7 @@ import Button from '@/components/Button';
 import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
 import Touchable from '@/components/Touchable';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, radii, spacing } from '@/style/theme';
 import { getLocalDate } from '@/utils/dates';
 import { isImportable, isSkipped, type ImportRow } from '@/utils/importRows';
@@ -101,13 +102,22 @@ interface ProblemRowProps {
 
 function ProblemRow({ problem, onPressFix }: ProblemRowProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const needsFix = !isSkipped(problem);
   const rowLabel = t('resume.import.row', { row: problem.row });
   const actionLabel = needsFix ? t('resume.import.fix') : t('common.add');
 
   return (
-    <View style={[styles.row, styles.problem, needsFix && styles.needsFix]}>
-      <View accessible style={styles.content}>
+    <View
+      style={[
+        styles.row,
+        styles.problem,
+        isTextLarge && styles.stacked,
+        needsFix && styles.needsFix,
+      ]}>
+      <View
+        accessible
+        style={[styles.content, isTextLarge && styles.stackedContent]}>
         <Icon
           name={needsFix ? 'triangle-alert' : 'calendar-x'}
           size={CHECKBOX_SIZE}
@@ -140,6 +150,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   problem: { paddingRight: spacing.md },
+  stacked: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.md,
+  },
+  stackedContent: { minWidth: '100%' },
   needsFix: { backgroundColor: colors.urgent },
   content: {
     flex: 1,

@@ -27,5 +27,5 @@ export function getBell(page: Page) {
 }
 
 export function getUnreadRows(page: Page) {
-  return page.getByRole('button', { name: /^Unread, / });
+  return page.getByRole('button', { name: /^Unread / });
 }

@@ -9,11 +9,13 @@ import Card from '@/components/Card';
 import MessageButton from '@/components/chat/MessageButton';
 import Icon from '@/components/Icon';
 import Touchable from '@/components/Touchable';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { spacing } from '@/style/theme';
 import type { SportEvent } from '@contract/events';
 
 function HostCard({ event }: { event: SportEvent }): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const { host } = event;
 
@@ -22,7 +24,7 @@ function HostCard({ event }: { event: SportEvent }): ReactElement {
       <Touchable
         onPress={() => navigation.navigate('UserProfile', { userId: host.id })}
         style={styles.profileLink}>
-        <Avatar user={host} />
+        {!isTextLarge && <Avatar user={host} />}
         <View style={styles.text}>
           <AppText variant="caption" color="muted">
             {event.type === 'sub_available'

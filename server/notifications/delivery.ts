@@ -11,7 +11,7 @@ import type { NotificationKey } from './tables';
 import { renderNotification } from './text';
 
 /** Bounds how long one delivery job occupies the event loop. */
-const FAMILIES_PER_JOB = 100;
+const FAMILIES_PER_JOB = 50;
 
 /** Sends each row to its sockets, and one push and one mail to each family for each target. */
 export const deliverNotificationsJob = defineJob<{ keys: NotificationKey[] }>({

@@ -1,7 +1,22 @@
+import { LRUCache } from 'lru-cache';
+
 import { LANGUAGES, type DistanceUnit, type Language } from '@contract/enums';
 import { joinDetails } from '@contract/formatting';
 import { KM_PER_MILE } from '@contract/geo';
 import { describeLocalTime } from '../places/timeZones';
+
+const textCache = new LRUCache<string, string>({ max: 1000 });
+
+/** For text that is the same for thousands of recipients. `keyParts` must hold every input of `buildText`. */
+export function getCachedText(
+  keyParts: string[],
+  buildText: () => string,
+): string {
+  const key = keyParts.join();
+  const text = textCache.get(key) ?? buildText();
+  textCache.set(key, text);
+  return text;
+}
 
 /** Returns a UTC format for each language. Building one costs far more than using it. */
 export function createFormats(

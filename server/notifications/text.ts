@@ -4,7 +4,7 @@ import type { Notification } from '@contract/notifications';
 import type { Context } from '../context';
 import { getTranslator } from '../i18n';
 import { toUserSummary } from '../users/summary';
-import { formatDistance, formatVenueTime } from './formatting';
+import { formatDistance, formatVenueTime, getCachedText } from './formatting';
 import { isMuted, type EventFacts, type NotificationRecord } from './records';
 import { describeUpdate } from './updateText';
 
@@ -13,9 +13,11 @@ function getTitle(record: NotificationRecord, language: Language): string {
   const { kind, event, details } = record;
   const name = record.actor?.displayName ?? t('notifications.someone');
   if (kind === 'nearby_event' && event) {
-    return t('notifications.typeNearby', {
-      type: t(`labels.eventType.${event.type}`),
-    });
+    return getCachedText(['title', event.type, language], () =>
+      t('notifications.typeNearby', {
+        type: t(`labels.eventType.${event.type}`),
+      }),
+    );
   }
   if (kind === 'joined' && event?.type === 'sub_available') {
     return t('notifications.responded', { name });
@@ -56,8 +58,10 @@ function getEventDetail(
   language: Language,
 ): string {
   const t = getTranslator(language);
-  const time = formatVenueTime(event.startAt, event.timeZone, language);
-  const { attendeeCount: count, capacity } = event;
+  const { startAt, timeZone, attendeeCount: count, capacity } = event;
+  const time = getCachedText(['time', startAt, timeZone, language], () =>
+    formatVenueTime(startAt, timeZone, language),
+  );
   switch (record.kind) {
     case 'nearby_event':
       return joinDetails([

@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import type { Tables } from '../db/tables';
 import { createNotFoundError } from '../http/errors';
 import { selectAudienceIds, selectReadingGuardianIds } from './messagingRules';
-import { canListUser } from './predicates';
+import { canListUser, type Viewer } from './predicates';
 
 type ViewerRole = Conversation['viewerRole'];
 
@@ -41,12 +41,12 @@ export interface ConversationAccess {
   audienceIds: string[];
 }
 
-export function selectViewerRole(actor: Actor): RawBuilder<ViewerRole> {
+export function selectViewerRole(actor: Viewer): RawBuilder<ViewerRole> {
   return sql<ViewerRole>`case ${actor.userId}::uuid
     when owner.id then 'member' when owner.manager_id then 'manager' else 'guardian' end`;
 }
 
-export function selectVisibleSince(actor: Actor): RawBuilder<Date> {
+export function selectVisibleSince(actor: Viewer): RawBuilder<Date> {
   return sql<Date>`case ${selectViewerRole(actor)} when 'guardian' then viewer_link.linked_at else 'epoch' end`;
 }
 
@@ -55,7 +55,7 @@ export function selectVisibleSince(actor: Actor): RawBuilder<Date> {
  * from its members but not from a linked guardian, so that blocking a teen
  * cannot conceal what was written to them.
  */
-export function selectVisibleSides(context: Context, actor: Actor): SideQuery {
+export function selectVisibleSides(context: Context, actor: Viewer): SideQuery {
   const now = context.clock.now();
   return context.preparedDb
     .selectFrom('conversationMembers as member')
@@ -70,7 +70,7 @@ export function selectVisibleSides(context: Context, actor: Actor): SideQuery {
     .leftJoin('guardianships as viewerLink', join =>
       join
         .onRef('viewerLink.minorId', '=', 'member.userId')
-        .on('viewerLink.guardianId', '=', actor.userId),
+        .on(sql<boolean>`viewer_link.guardian_id = ${actor.userId}`),
     )
     .where(
       sql<boolean>`(owner.id = ${actor.userId}

@@ -17,6 +17,7 @@ import {
   selectVisibleSides,
   selectVisibleSince,
   type SideQuery,
+  type Viewer,
 } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
@@ -119,7 +120,7 @@ function toConversation(context: Context, row: ConversationRow): Conversation {
 }
 
 /** Selects the sides of the actor and of the profiles that the actor runs. */
-function isInboxMember(actor: Actor): RawBuilder<boolean> {
+function isInboxMember(actor: Viewer): RawBuilder<boolean> {
   return sql<boolean>`member.user_id = any(
     ${actor.userId}::uuid || array(select id from users where manager_id = ${actor.userId}))`;
 }
@@ -195,16 +196,22 @@ export async function listConversations(
 }
 
 /** Counts the conversations that have an unread message or an unanswered request. */
-export function getUnreadSummary(
+export function selectUnreadSummary(
   context: Context,
-  actor: Actor,
-): Promise<UnreadSummary> {
+  actor: Viewer,
+): SideQuery<UnreadSummary> {
   return selectVisibleSides(context, actor)
     .where(isInboxMember(actor))
     .select(sql<number>`count(*)::integer`.as('conversationCount'))
     .where(
       sql<boolean>`(member.unread_count > 0
         or (member.request_status = 'open' and ${requiresMessageRequest('other', 'owner', context.clock.now())}))`,
-    )
-    .executeTakeFirstOrThrow();
+    );
+}
+
+export function getUnreadSummary(
+  context: Context,
+  actor: Actor,
+): Promise<UnreadSummary> {
+  return selectUnreadSummary(context, actor).executeTakeFirstOrThrow();
 }

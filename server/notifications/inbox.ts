@@ -9,6 +9,7 @@ import {
   type Notification,
   type UnreadCount,
 } from '@contract/notifications';
+import type { Viewer } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { buildPage, decodeCursor } from '../http/cursor';
@@ -20,7 +21,7 @@ const MAX_COUNTED_ROWS = 1000;
 const MAX_BIGINT = '9223372036854775807';
 
 /** Array of the actor's profile and those that it runs. */
-function selectInboxUserIds(actor: Actor): RawBuilder<string[]> {
+function selectInboxUserIds(actor: Viewer): RawBuilder<string[]> {
   return sql`(${actor.userId}::uuid || array(select id from users where manager_id = ${actor.userId}))`;
 }
 
@@ -50,21 +51,26 @@ export async function listNotifications(
   );
 }
 
-export async function countUnreadNotifications(
+export function selectUnreadCount(
+  actor: Viewer,
+  now: Date,
+): RawBuilder<number> {
+  return sql<number>`(
+    select count(*)::integer from (
+      select from unnest(${selectInboxUserIds(actor)}) as member (id), lateral (
+        select * from notifications where user_id = member.id
+        order by notifications.id desc limit ${sql.lit(MAX_COUNTED_ROWS)}) as notifications
+      where not ${IS_READ} and ${isListedNotification(now)}
+      limit ${sql.lit(MAX_UNREAD_COUNT)}) as unread)`;
+}
+
+export function countUnreadNotifications(
   context: Context,
   actor: Actor,
 ): Promise<UnreadCount> {
-  const { rows } = await sql<UnreadCount>`
-    select count(*)::integer from (
-      select from unnest(${selectInboxUserIds(actor)}) as member (id),
-        lateral (
-          select * from notifications where user_id = member.id
-          order by notifications.id desc limit ${sql.lit(MAX_COUNTED_ROWS)}) as notifications
-      where not ${IS_READ} and ${isListedNotification(context.clock.now())}
-      limit ${sql.lit(MAX_UNREAD_COUNT)}) as unread`.execute(
-    context.preparedDb,
-  );
-  return rows[0];
+  return context.preparedDb
+    .selectNoFrom(selectUnreadCount(actor, context.clock.now()).as('count'))
+    .executeTakeFirstOrThrow();
 }
 
 /** Each mark stops at an existing row, so that it never covers a later notification. */

@@ -6,6 +6,24 @@ import { findChromiumPath } from './test/findChromiumPath';
 // Keeps the workers' pools within PostgreSQL's default of 100 connections.
 const MAX_WORKERS = 3;
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // The address bar's hidden popups cost a second of CPU in each new context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  // The flag replaces Playwright's own list, so the entries that apply are repeated.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'AimEnabled',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/globalSetup.ts',
@@ -21,6 +39,7 @@ export default defineConfig({
       args: [
         '--disable-background-networking',
         '--disable-gpu',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       ],
     },

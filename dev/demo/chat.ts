@@ -24,7 +24,7 @@ const CONVERSATIONS: DemoConversation[] = [
   ] },
   { members: ['maya', 'thunder'], messages: [
     ['maya', 2 * DAY_MINUTES + 25, 'Which uniforms this weekend?'],
-    ['thunder', 2 * DAY_MINUTES, 'Navy jerseys Saturday, warm-ups at 3.'],
+    ['thunder', 2 * DAY_MINUTES, 'Navy jerseys for the scrimmage.'],
   ] },
   { members: ['maya', 'luis'], messages: [
     ['maya', DAY_MINUTES + 70, 'The tee drill is already helping. Thank you!'],
@@ -41,7 +41,7 @@ const CONVERSATIONS: DemoConversation[] = [
   ] },
   { members: ['maya', 'jordan'], unreadCount: 1, messages: [
     ['maya', 95, 'Our catcher is out next week. Know anyone?'],
-    ['jordan', 10, 'I can catch on the 18th if you need me'],
+    ['jordan', 10, 'I can catch next weekend if you need me'],
   ] },
   { members: ['maya', 'heat'], unreadCount: 2, messages: [
     ['maya', 6 * DAY_MINUTES, 'Happy to sub any time you’re short an infielder.'],

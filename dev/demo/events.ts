@@ -10,6 +10,7 @@ import { inviteUser } from '../../server/hosting/invite';
 import type { Demo, DemoUserKey } from './demoUser';
 
 const TIME_ZONE = 'America/Chicago';
+const TUESDAY = 2;
 
 // prettier-ignore
 const VENUES = {
@@ -26,6 +27,8 @@ interface DemoEvent {
   host: DemoUserKey;
   /** Days from today. */
   day: number;
+  /** Moves the date forward to this ISO weekday. */
+  weekday?: number;
   hours: [start: string, end: string];
   venue: keyof typeof VENUES;
   fields: Pick<EventInput, 'type' | 'title'> &
@@ -52,7 +55,7 @@ const DEMO_EVENTS: DemoEvent[] = [
     fields: { type: 'tryout', title: 'Lady Hawks tryout', classLevel: '16U', ageMin: 14, ageMax: 16, capacity: 24, level: 'A', pitchStyle: 'fastpitch', feeNote: '$25 at the gate', description: 'We’re adding two middle infielders and a pitcher. Expect timed sprints, defense and live at-bats. Bring cleats, a glove and water.' } },
   { host: 'luis', day: 1, hours: ['13:00', '14:00'], venue: 'legacy', attendees: ['jordan', 'marisol', 'tessa', 'mara'],
     fields: { type: 'class', title: 'Slap hitting with Coach Luis', classLevel: '16U', capacity: 3, feeNote: '$40', description: 'Footwork, the soft slap and reading the defense. Small group.' } },
-  { host: 'thunder', day: 1, hours: ['16:00', '18:00'], venue: 'heritage', attendees: ['maya', 'avery', 'elena'], announcement: 'Wear the blue jerseys. Warm-ups start at 3:15.',
+  { host: 'thunder', day: 1, hours: ['16:00', '18:00'], venue: 'heritage', attendees: ['maya', 'avery', 'elena'], announcement: 'Wear the navy jerseys. Warm-ups start at 3:15.',
     fields: { type: 'scrimmage', title: 'Thunder vs. Allen Storm', classLevel: '16U', description: 'Seven innings with free substitution.' } },
   { host: 'margo', day: 1, hours: ['19:00', '21:00'], venue: 'warren', attendees: ['tessa', 'mara'],
     fields: { type: 'camp', title: 'Infield camp under the lights', classLevel: '18U', ageMin: 15, capacity: 14, feeNote: '$35' } },
@@ -60,8 +63,10 @@ const DEMO_EVENTS: DemoEvent[] = [
     fields: { type: 'camp', title: 'Speed and baserunning camp', classLevel: 'High School', capacity: 20 } },
   { host: 'elena', day: 2, hours: ['13:00', '17:00'], venue: 'spirit',
     fields: { type: 'sub_needed', title: 'Storm 12U need a catcher', classLevel: '12U', position: 'catcher', capacity: 1, description: 'Two pool games. Bring your own gear and we’ll have a jersey for you.' } },
-  { host: 'ray', day: 4, hours: ['18:00', '22:00'], venue: 'breckinridge',
-    fields: { type: 'sub_available', title: 'Outfielder, free one night a week', classLevel: 'Adult', position: 'outfield', pitchStyle: 'slowpitch', repeatWeeks: 10 } },
+  { host: 'marcus', day: 3, weekday: TUESDAY, hours: ['19:30', '21:00'], venue: 'heritage', attendees: ['ray'],
+    fields: { type: 'sub_needed', title: 'Coed slowpitch needs two outfielders', classLevel: 'Adult', position: 'outfield', capacity: 2, level: 'Rec', pitchStyle: 'slowpitch' } },
+  { host: 'ray', day: 3, weekday: TUESDAY, hours: ['18:00', '22:00'], venue: 'breckinridge', attendees: ['marcus'],
+    fields: { type: 'sub_available', title: 'Outfielder, free on Tuesdays', classLevel: 'Adult', position: 'outfield', pitchStyle: 'slowpitch', repeatWeeks: 10 } },
   { host: 'luis', day: 5, hours: ['18:00', '19:00'], venue: 'legacy', attendees: ['maya', 'avery', 'marisol', 'jordan', 'mara'],
     fields: { type: 'class', title: 'Hitting lab with Coach Luis', classLevel: '16U', capacity: 8, repeatWeeks: 12, feeNote: '$30 a week', description: 'Video, tee work and front toss, with exit velocity measured every week.' } },
   { host: 'marlins', day: 6, hours: ['18:00', '19:30'], venue: 'warren', attendees: ['marisol', 'mara'],
@@ -83,6 +88,9 @@ async function seedEvent(demo: Demo, event: DemoEvent): Promise<void> {
   const { users } = demo;
   const host = users[event.host];
   const date = getFirstDay(demo.context.clock.now()).add(event.day, 'days');
+  if (event.weekday) {
+    date.add((event.weekday - date.isoWeekday() + 7) % 7, 'days');
+  }
   const [startAt, endAt] = event.hours.map(
     time => `${date.format('YYYY-MM-DD')}T${time}`,
   );

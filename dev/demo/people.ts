@@ -35,7 +35,7 @@ function listProfiles(year: number): [DemoUserKey, UserPatch][] {
     ['ray', { positions: ['first_base', 'outfield'], bats: 'right', throws: 'right', level: 'Rec', pitchStyle: 'slowpitch', openToSub: true, bio: 'Free most Tuesday nights. I show up early and bring the cooler.' }],
     ['anika', { positions: ['catcher', 'infield'], bats: 'right', throws: 'right', pitchStyle: 'fastpitch', openToSub: true }],
     ['rohan', { positions: ['second_base'], bats: 'right', throws: 'right' }],
-    ['dana', { bio: 'Head coach of Frisco Heat 16U. We teach the short game, and everybody runs.', contactEmail: 'dana@friscoheat.example', contactPhone: '(972) 555-0142', contactVisible: true }],
+    ['dana', { bio: 'Head coach of the Frisco Lady Hawks. We teach the short game, and everybody runs.', contactEmail: 'dana@friscoheat.example', contactPhone: '(972) 555-0142', contactVisible: true }],
     ['luis', { bio: 'Hitting lessons for ages 8 and up, with video at every session.', contactEmail: 'luis@ortegahitting.example', contactVisible: true }],
     ['heat', { bio: 'Select fastpitch out of Frisco. Two practices a week and eight tournaments a season.' }],
     ['thunder', { bio: 'Plano’s home for competitive fastpitch. Come watch us play.' }],

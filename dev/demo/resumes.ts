@@ -23,7 +23,7 @@ const EXPERIENCE: [owner: DemoUserKey, kind: ExperienceKind, organization: strin
   ['ray', 'playing', 'Richardson Old Gloves', 'First base', 9],
   ['anika', 'playing', 'Plano Fireflies 12U', 'Catcher', 1],
   ['rohan', 'playing', 'Plano Hornets 10U', 'Second base', 1],
-  ['dana', 'coaching', 'Frisco Heat 16U', 'Head coach', 6],
+  ['dana', 'coaching', 'Frisco Lady Hawks', 'Head coach', 6],
   ['dana', 'playing', 'Red River College', 'Third base', 19, 15, 'Two-time all-conference.'],
   ['elena', 'coaching', 'Allen Storm', 'Head coach', 4],
   ['luis', 'instructing', 'Ortega Hitting Lab', 'Founder', 8],
@@ -57,7 +57,7 @@ const MEASUREMENTS: [owner: DemoUserKey, kind: MeasurementKind, value: number, d
 ];
 
 const THUNDER: DemoUserKey[] = ['thunder', 'maya', 'marisol', 'avery'];
-const HEAT: DemoUserKey[] = ['heat', 'dana'];
+const HEAT: DemoUserKey[] = ['heat'];
 
 // prettier-ignore
 const GAMES: [owners: DemoUserKey[], daysAhead: number, time: string, opponent: string, homeAway: HomeAway, placeName: string][] = [
@@ -65,6 +65,7 @@ const GAMES: [owners: DemoUserKey[], daysAhead: number, time: string, opponent: 
   [THUNDER, 1, '16:00', 'Allen Storm', 'home', 'Heritage Yards'],
   [THUNDER, 8, '10:00', 'Frisco Heat 16U', 'away', 'Harold Bacchus Park'],
   [THUNDER, 15, '13:30', 'McKinney Force', 'neutral', 'Craig Ranch Ballfields'],
+  [['dana'], 9, '14:00', 'Allen Storm', 'home', 'Harold Bacchus Park'],
   [HEAT, 2, '18:00', 'Frisco Marlins 16U', 'away', 'Phillips Community Park'],
   [HEAT, 8, '10:00', 'Plano Thunder 16U', 'home', 'Harold Bacchus Park'],
   [['caleb'], 4, '19:00', 'Denton Drillers', 'home', 'Spirit Park'],

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { AttendanceAction } from '@/type/attendance';
 import { formatDate } from '@/utils/dates';
 import { formatRange, joinDetails } from '@/utils/format';
+import { MAX_MINOR_AGE } from '@contract/age';
 import {
   canJoin,
   canJoinWaitlist,
@@ -40,11 +41,26 @@ function isActionAllowed(
   }
 }
 
+/** True once all of the viewer's children attend a youth event. Join could then only add the parent by mistake. */
+function areAllChildrenAttending(event: EventDetail): boolean {
+  const children = event.participants.filter(
+    ({ isSelf, isManageable }) => isManageable && !isSelf,
+  );
+  return (
+    event.ageMax <= MAX_MINOR_AGE &&
+    children.length > 0 &&
+    children.every(({ status }) => isActiveAttendance(status))
+  );
+}
+
 /** The family members for whom the viewer can take `action`, children first. */
 export function getParticipantsForAction(
   event: EventDetail,
   action: AttendanceAction,
 ): Participant[] {
+  if (action !== 'leave' && areAllChildrenAttending(event)) {
+    return [];
+  }
   return event.participants
     .filter(
       ({ isSelf, isManageable }) =>

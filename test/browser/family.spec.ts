@@ -73,6 +73,7 @@ test('a parent signs up and both children join one camp', async ({
       return body.items.map(attendee => attendee.displayName).sort();
     })
     .toEqual(['Anika Shah', 'Rohan Shah']);
+  await expect(page.getByRole('button', { name: /^Join/ })).toHaveCount(0);
 });
 
 test('after a switch, a write belongs to the child who is named on screen', async ({

@@ -31,6 +31,7 @@ function SeriesDates({
         formatTime(startLocal),
         status !== 'open' && t(`events.status.${status}`),
         status === 'open' &&
+          !isAttending &&
           spotsLeft !== null &&
           t('events.detail.spotCount', { count: spotsLeft }),
         isAttending && t('events.detail.signedUp'),

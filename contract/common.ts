@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { MAX_AGE, MIN_AGE } from './age';
 import { CLASS_LEVELS, PERSONAL_COLORS, POSITIONS, ROLES } from './enums';
-import { MAX_RADIUS_KM, MIN_RADIUS_KM } from './geo';
+import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM, MIN_RADIUS_KM } from './geo';
 import { LIMITS } from './limits';
 import { normalizeClassLevel, normalizePosition } from './spellings';
 
@@ -125,3 +125,15 @@ export const errorResponseSchema = v.object({
   fields: v.optional(v.record(v.string(), v.string())),
 });
 export type ErrorResponse = v.InferOutput<typeof errorResponseSchema>;
+
+/** The circle of a search, as query parameters. */
+export const areaQuerySchema = v.object({
+  lat: v.optional(createQueryNumberSchema(latitudeSchema)),
+  lng: v.optional(createQueryNumberSchema(longitudeSchema)),
+  radiusKm: v.optional(
+    createQueryNumberSchema(
+      v.pipe(v.number(), v.minValue(MIN_RADIUS_KM), v.maxValue(MAX_RADIUS_KM)),
+    ),
+    DEFAULT_RADIUS_KM,
+  ),
+});

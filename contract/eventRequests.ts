@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import {
   ageSchema,
+  areaQuerySchema,
   classLevelSchema,
   createIntegerSchema,
   createQueryNumberSchema,
@@ -19,7 +20,6 @@ import {
   PITCH_STYLES,
   SPORTS,
 } from './enums';
-import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM, MIN_RADIUS_KM } from './geo';
 
 export const EVENT_LIMITS = {
   titleMinLength: 3,
@@ -176,18 +176,7 @@ export const eventSearchSchema = v.pipe(
   v.object({
     ...pageQuerySchema.entries,
     /** The search point defaults to the viewer's home. */
-    lat: v.optional(createQueryNumberSchema(latitudeSchema)),
-    lng: v.optional(createQueryNumberSchema(longitudeSchema)),
-    radiusKm: v.optional(
-      createQueryNumberSchema(
-        v.pipe(
-          v.number(),
-          v.minValue(MIN_RADIUS_KM),
-          v.maxValue(MAX_RADIUS_KM),
-        ),
-      ),
-      DEFAULT_RADIUS_KM,
-    ),
+    ...areaQuerySchema.entries,
     sport: v.optional(v.picklist(SPORTS)),
     type: v.optional(v.picklist(EVENT_TYPES)),
     class: v.optional(classLevelSchema),

@@ -1,4 +1,5 @@
 export const EARTH_RADIUS_KM = 6371;
+export const KM_PER_DEGREE = toRadians(EARTH_RADIUS_KM);
 export const KM_PER_MILE = 1.609344;
 export const MIN_RADIUS_KM = 5;
 export const MAX_RADIUS_KM = 200;

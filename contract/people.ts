@@ -1,18 +1,15 @@
 import * as v from 'valibot';
 
 import {
+  areaQuerySchema,
   classLevelSchema,
-  createQueryNumberSchema,
   createTextSchema,
   idSchema,
-  latitudeSchema,
-  longitudeSchema,
   pageQuerySchema,
   positionSchema,
   userSummarySchema,
 } from './common';
 import { COMPETITION_LEVELS, PITCH_STYLES, ROLES, SPORTS } from './enums';
-import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM, MIN_RADIUS_KM } from './geo';
 import { LIMITS } from './limits';
 import {
   BATTING_SIDES,
@@ -72,18 +69,7 @@ export const peopleQuerySchema = v.pipe(
         v.boolean(),
       ),
     ),
-    lat: v.optional(createQueryNumberSchema(latitudeSchema)),
-    lng: v.optional(createQueryNumberSchema(longitudeSchema)),
-    radiusKm: v.optional(
-      createQueryNumberSchema(
-        v.pipe(
-          v.number(),
-          v.minValue(MIN_RADIUS_KM),
-          v.maxValue(MAX_RADIUS_KM),
-        ),
-      ),
-      DEFAULT_RADIUS_KM,
-    ),
+    ...areaQuerySchema.entries,
   }),
   v.forward(
     v.check(

@@ -1,11 +1,7 @@
-import {
-  createHash,
-  createHmac,
-  randomBytes,
-  timingSafeEqual,
-} from 'node:crypto';
+import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 
 import type { ServerConfig } from '../config';
+import { hashText } from '../hashText';
 
 const TOKEN_BYTES = 32;
 
@@ -14,7 +10,7 @@ export function generateToken(): string {
 }
 
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hashText(token);
 }
 
 /** Keyed hash of `value`. `purpose` stops a signature from being valid for another use. */

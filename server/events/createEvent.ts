@@ -1,10 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import type { EventInput } from '@contract/eventRequests';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { acquireAdvisoryLock } from '../db/locks';
+import { hashText } from '../hashText';
 import { ApiError, createNotFoundError } from '../http/errors';
 import { enqueueJob } from '../jobs/job';
 import { alertNearbyUsersJob } from './alerts';
@@ -17,10 +18,6 @@ import { isBeforeReminderTime } from './reminders';
 interface Idempotency {
   idempotencyKeyHash: string;
   requestHash: string;
-}
-
-function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('base64url');
 }
 
 /** Returns the id of the event that an earlier request with the same key created. */

@@ -2,17 +2,15 @@ import { sql } from 'kysely';
 
 import { getAge } from '@contract/age';
 import type { Participant } from '@contract/events';
-import { addDuration, HOUR_MS } from '@contract/time';
+import { addDuration } from '@contract/time';
 import { selectFamilyIds } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
+import { GAME_DURATION_MS } from '../resume/gameRows';
 import { isCommitment, listScheduleEntries } from './scheduleEntries';
 import type { EventRow } from './tables';
 
-/** A scheduled game has only a start. */
-const GAME_DURATION_MS = 2 * HOUR_MS;
-
-/** Describes where `actor` and each minor in their care stand on `event`. */
+/** Returns the attendance of `event`, and any overlap with it, for `actor` and each minor whose guardian they are. */
 export async function listParticipants(
   context: Context,
   actor: Actor,

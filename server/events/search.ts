@@ -1,12 +1,10 @@
-import * as v from 'valibot';
-
 import { MAX_AGE, MIN_AGE } from '@contract/age';
-import { idSchema, type Page } from '@contract/common';
+import type { Page } from '@contract/common';
 import type { EventSearch } from '@contract/eventRequests';
 import type { SportEvent } from '@contract/events';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
-import { buildPage, cursorTimeSchema, decodeCursor } from '../http/cursor';
+import { buildPage, decodeCursor, timeSortKeySchema } from '../http/cursor';
 import { getHomePoint, toSportEvent } from './eventQuery';
 import { listCoveringCellNumbers } from './grid';
 import {
@@ -19,7 +17,6 @@ const FIRST_SORT_KEY = [
   '-infinity',
   '00000000-0000-0000-0000-000000000000',
 ] as const;
-const sortKeySchema = v.tuple([cursorTimeSchema, idSchema]);
 
 export async function runSearchQuery(
   context: Context,
@@ -33,7 +30,7 @@ export async function runSearchQuery(
       ? await getHomePoint(context, actor)
       : { lat, lng };
   const [afterStartAt, afterId] =
-    decodeCursor(search.cursor, sortKeySchema) ?? FIRST_SORT_KEY;
+    decodeCursor(search.cursor, timeSortKeySchema) ?? FIRST_SORT_KEY;
   const rows = await query(context.preparedDb, {
     ...search,
     ...origin,

@@ -2,6 +2,7 @@ import { expandBlocks } from '../access';
 import type { Transaction } from '../db/database';
 import { transferEventsToChild } from '../events/transferEvents';
 import { ApiError, createNotFoundError } from '../http/errors';
+import { lockAccountProfile } from '../users/lockAccountProfile';
 import { listGuardianIds } from './guardianships';
 
 /** Makes the managed profile `minorId` the own profile of `accountId`. The parent stays a guardian. */
@@ -10,18 +11,7 @@ export async function transferToAccount(
   minorId: string,
   accountId: string,
 ): Promise<void> {
-  // Onboarding and sign-in take the same lock.
-  await transaction
-    .selectFrom('accounts')
-    .select('id')
-    .where('id', '=', accountId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createNotFoundError);
-  const existingProfile = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('accountId', '=', accountId)
-    .executeTakeFirst();
+  const existingProfile = await lockAccountProfile(transaction, accountId);
   if (existingProfile) {
     throw new ApiError(409, 'family.errors.profile_exists');
   }

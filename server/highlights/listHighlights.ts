@@ -1,13 +1,12 @@
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import * as v from 'valibot';
 
-import { idSchema, type Page, type PageQuery } from '@contract/common';
+import type { Page, PageQuery } from '@contract/common';
 import type { Highlight, HighlightQuery } from '@contract/highlights';
 import { canListUser, canViewProfile, requireProfileAccess } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Tables } from '../db/tables';
-import { buildPage, cursorTimeSchema, decodeCursor } from '../http/cursor';
+import { buildPage, decodeCursor, timeSortKeySchema } from '../http/cursor';
 import { createNotFoundError } from '../http/errors';
 import { signMediaUrl } from '../media/signedUrls';
 import {
@@ -23,8 +22,6 @@ type HighlightSelect = SelectQueryBuilder<
   'highlights' | 'users',
   HighlightRow
 >;
-
-const sortKeySchema = v.tuple([cursorTimeSchema, idSchema]);
 
 function selectHighlights(context: Context): HighlightSelect {
   return context.db
@@ -52,7 +49,7 @@ async function fetchPage(
   select: HighlightSelect,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Highlight>> {
-  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const sortKey = decodeCursor(cursor, timeSortKeySchema);
   const remainingRows = sortKey
     ? select.where(
         sql<boolean>`(highlights.created_at, highlights.id) < (${sql.join(sortKey)})`,

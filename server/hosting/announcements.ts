@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import * as v from 'valibot';
 
-import { idSchema, type Page, type PageQuery } from '@contract/common';
+import type { Page, PageQuery } from '@contract/common';
 import { HOSTING_LIMITS, type Announcement } from '@contract/hosting';
 import { addDuration, MINUTE_MS } from '@contract/time';
 import { selectFamilyIds } from '../access';
@@ -11,14 +10,13 @@ import { listAttendances } from '../events/attendances';
 import { lockHostedEvent } from '../events/locks';
 import { notifyAttendees } from '../events/notify';
 import { isHostOf, requireVisibleEvent } from '../events/permissions';
-import { buildPage, cursorTimeSchema, decodeCursor } from '../http/cursor';
+import { buildPage, decodeCursor, timeSortKeySchema } from '../http/cursor';
 import { ApiError } from '../http/errors';
 import { flagPublicText } from '../safety/wordFilter';
 
 /** The latest text, sent again within this time, is a retry. */
 const RETRY_WINDOW_MS = 5 * MINUTE_MS;
 const EPOCH = new Date(0);
-const sortKeySchema = v.tuple([cursorTimeSchema, idSchema]);
 
 function toAnnouncement(row: {
   id: string;
@@ -125,7 +123,7 @@ export async function listAnnouncements(
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);
-  const before = decodeCursor(cursor, sortKeySchema);
+  const before = decodeCursor(cursor, timeSortKeySchema);
   if (before) {
     query = query.where(sql<boolean>`(created_at, id) < (${sql.join(before)})`);
   }

@@ -15,7 +15,7 @@ import { requireHostedEvent } from '../events/permissions';
 import type { EventRow } from '../events/tables';
 import { buildPage, decodeCursor } from '../http/cursor';
 import { USER_SUMMARY_COLUMNS, type UserSummaryRow } from '../users/summary';
-import { toPerson } from './person';
+import { toListedUser } from './listedUser';
 
 const sortKeySchema = v.tuple([v.pipe(v.string(), v.regex(/^\d{1,18}$/))]);
 
@@ -83,7 +83,7 @@ export async function listAttendees(
     row => ({
       id: `${eventId}:${row.id}`,
       eventId,
-      ...toPerson(context, row),
+      ...toListedUser(context, row),
       status,
       joinedAt: row.requestedAt.toISOString(),
       age: getPlayerAge(row, context.clock.now()),

@@ -20,7 +20,7 @@ import { ApiError } from '../http/errors';
 import { USER_SUMMARY_COLUMNS } from '../users/summary';
 import { selectCandidatePool } from './candidatePool';
 import { selectInvitationStatus } from './invitations';
-import { toPerson } from './person';
+import { toListedUser } from './listedUser';
 
 const sortKeySchema = v.tupleWithRest(
   [idSchema],
@@ -142,7 +142,7 @@ export async function listCandidates(
     limit,
     row => [row.userId, ...row.rank],
     row => ({
-      ...toPerson(context, row),
+      ...toListedUser(context, row),
       isForChild: row.isForChild,
       age: row.age,
       classLevel: row.classLevel,

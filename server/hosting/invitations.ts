@@ -1,7 +1,6 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import * as v from 'valibot';
 
-import { idSchema, type Page, type PageQuery } from '@contract/common';
+import type { Page, PageQuery } from '@contract/common';
 import type {
   InvitableEvent,
   Invitation,
@@ -16,12 +15,10 @@ import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { IS_ACTIVE_ATTENDANCE } from '../events/attendances';
 import { requireHostedEvent } from '../events/permissions';
-import { buildPage, cursorTimeSchema, decodeCursor } from '../http/cursor';
+import { buildPage, decodeCursor, timeSortKeySchema } from '../http/cursor';
 import { describeLocalTime } from '../places/timeZones';
 import { USER_SUMMARY_COLUMNS } from '../users/summary';
-import { toPerson } from './person';
-
-const sortKeySchema = v.tuple([cursorTimeSchema, idSchema]);
+import { toListedUser } from './listedUser';
 
 /** Null while the person can be invited, which includes after a removal. */
 export function selectInvitationStatus(
@@ -58,7 +55,7 @@ export async function listInvitations(
     .orderBy('invitations.createdAt')
     .orderBy('users.id')
     .limit(limit + 1);
-  const after = decodeCursor(cursor, sortKeySchema);
+  const after = decodeCursor(cursor, timeSortKeySchema);
   if (after) {
     query = query.where(
       sql<boolean>`(invitations.created_at, users.id) > (${sql.join(after)})`,
@@ -69,7 +66,7 @@ export async function listInvitations(
     limit,
     row => [row.createdAt.getTime(), row.id],
     row => ({
-      ...toPerson(context, row),
+      ...toListedUser(context, row),
       status: row.status,
       invitedAt: row.createdAt.toISOString(),
     }),
@@ -102,7 +99,7 @@ export async function listInvitableEvents(
     .orderBy('startAt')
     .orderBy('id')
     .limit(limit + 1);
-  const after = decodeCursor(cursor, sortKeySchema);
+  const after = decodeCursor(cursor, timeSortKeySchema);
   if (after) {
     query = query.where(sql<boolean>`(start_at, id) > (${sql.join(after)})`);
   }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { Page } from '@contract/common';
+import { idSchema, type Page } from '@contract/common';
 import { ApiError } from './errors';
 
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
@@ -14,6 +14,13 @@ export const cursorTimeSchema = v.pipe(
   v.maxValue(MAX_TIMESTAMP_MS),
   v.transform(timestamp => new Date(timestamp)),
 );
+
+export const timeSortKeySchema = v.tuple([cursorTimeSchema, idSchema]);
+
+export const numberSortKeySchema = v.tuple([
+  v.pipe(v.number(), v.finite()),
+  idSchema,
+]);
 
 /** Returns the sort key in `cursor`, or undefined on the first page. Refuses a forged cursor with a 400. */
 export function decodeCursor<Key>(

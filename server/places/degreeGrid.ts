@@ -1,9 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
-import { EARTH_RADIUS_KM, toRadians, type Point } from '@contract/geo';
+import { KM_PER_DEGREE, toRadians, type Point } from '@contract/geo';
 import { buildDistanceKm } from '../db/distance';
-
-const KM_PER_DEGREE = toRadians(EARTH_RADIUS_KM);
 
 function listWholeDegrees(center: number, margin: number): number[] {
   const first = Math.floor(center - margin);

@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 
 import type { Game, GameInput } from '@contract/resume';
+import { HOUR_MS } from '@contract/time';
 import {
   describeLocalTime,
   findTimeZone,
@@ -9,6 +10,9 @@ import {
 } from '../places/timeZones';
 import type { SectionView } from './section';
 import type { GamesTable } from './tables';
+
+/** Assumed, since a scheduled game has only a start. */
+export const GAME_DURATION_MS = 2 * HOUR_MS;
 
 export type GameRow = Selectable<GamesTable>;
 export type GameColumns = Omit<GameRow, 'id' | 'ownerId' | 'importKey'>;

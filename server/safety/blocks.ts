@@ -1,12 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
-import * as v from 'valibot';
 
-import {
-  idSchema,
-  type Page,
-  type PageQuery,
-  type UserSummary,
-} from '@contract/common';
+import type { Page, PageQuery, UserSummary } from '@contract/common';
 import {
   expandBlocks,
   isChildUser,
@@ -20,7 +14,7 @@ import type { Transaction } from '../db/database';
 import { lockUsers } from '../events/locks';
 import { releaseBlockedAttendances } from '../events/release';
 import { endGuardianship } from '../family/guardianships';
-import { buildPage, cursorTimeSchema, decodeCursor } from '../http/cursor';
+import { buildPage, decodeCursor, timeSortKeySchema } from '../http/cursor';
 import { ApiError } from '../http/errors';
 import { removeFollowsBetween } from '../users/follows';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/summary';
@@ -122,7 +116,7 @@ export async function listBlockedUsers(
   actor: Actor,
   { cursor, limit }: PageQuery,
 ): Promise<Page<UserSummary>> {
-  const sortKey = decodeCursor(cursor, v.tuple([cursorTimeSchema, idSchema]));
+  const sortKey = decodeCursor(cursor, timeSortKeySchema);
   const rows = await context.db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')

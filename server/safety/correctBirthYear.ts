@@ -7,7 +7,7 @@ import { endGuardianship } from '../family/guardianships';
 import { transferToGuardian } from '../family/ownership';
 import { createNotFoundError } from '../http/errors';
 import { assertValidAgeAndRole } from '../users/ageRules';
-import { getHousehold, isHolderTooYoung, suspendAccount } from './suspension';
+import { getHousehold, isHolderUnderage, suspendAccount } from './suspension';
 
 async function endGuardianRoles(
   transaction: Transaction,
@@ -90,7 +90,7 @@ export async function correctBirthYear(
     await removeHostedEvents(transaction, context, userId);
   }
   const household = await getHousehold(transaction, userId);
-  if (!isHolderTooYoung(household, now)) {
+  if (!isHolderUnderage(household, now)) {
     return;
   }
   const isTransferred =

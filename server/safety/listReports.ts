@@ -1,12 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
-import * as v from 'valibot';
 
-import { idSchema, type Page } from '@contract/common';
+import type { Page } from '@contract/common';
 import type { Report, ReportQuery } from '@contract/safety';
 import { selectHouseholdIds } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
-import { buildPage, cursorTimeSchema, decodeCursor } from '../http/cursor';
+import { buildPage, decodeCursor, timeSortKeySchema } from '../http/cursor';
 import { signMediaUrl } from '../media/signedUrls';
 
 /** A report about a moderator's own account is left to the other moderators. */
@@ -29,7 +28,7 @@ export async function listReports(
   moderator: Actor,
   { status, cursor, limit }: ReportQuery,
 ): Promise<Page<Report>> {
-  const sortKey = decodeCursor(cursor, v.tuple([cursorTimeSchema, idSchema]));
+  const sortKey = decodeCursor(cursor, timeSortKeySchema);
   const rows = await context.db
     .selectFrom('reports')
     .leftJoin('users as reporter', 'reporter.id', 'reports.reporterId')

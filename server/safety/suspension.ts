@@ -34,7 +34,7 @@ export function getHousehold(
 }
 
 /** A child may not sign in, and a minor may not run other profiles. */
-export function isHolderTooYoung(
+export function isHolderUnderage(
   { holderBirthYear, userIds }: Household,
   now: Date,
 ): boolean {
@@ -75,7 +75,7 @@ export async function reinstateAccount(
   userId: string,
 ): Promise<void> {
   const household = await getHousehold(transaction, userId);
-  if (isHolderTooYoung(household, context.clock.now())) {
+  if (isHolderUnderage(household, context.clock.now())) {
     throw new ApiError(409, 'safety.errors.holder_too_young');
   }
   await transaction

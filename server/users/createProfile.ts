@@ -10,10 +10,11 @@ import {
 import type { Session } from '../auth/actor';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import { ApiError, createNotFoundError } from '../http/errors';
+import { ApiError } from '../http/errors';
 import { assertValidAgeAndRole } from './ageRules';
 import { flagProfileText } from './flagProfileText';
 import { resolveHome } from './home';
+import { lockAccountProfile } from './lockAccountProfile';
 import { getOwnUser } from './ownUser';
 
 export type ProfileOwner = { accountId: string } | { managerId: string };
@@ -69,18 +70,7 @@ export async function createAccountProfile(
       values: { age: MAX_CHILD_AGE },
     });
   }
-  // Sign-in takes the same lock, so no session is created without the profile.
-  await transaction
-    .selectFrom('accounts')
-    .select('id')
-    .where('id', '=', accountId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createNotFoundError);
-  const existingUser = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('accountId', '=', accountId)
-    .executeTakeFirst();
+  const existingUser = await lockAccountProfile(transaction, accountId);
   if (existingUser) {
     return existingUser.id;
   }

@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
-import * as v from 'valibot';
 
-import { idSchema, type Page, type PageQuery } from '@contract/common';
+import type { Page, PageQuery } from '@contract/common';
 import type { FollowListName, Person } from '@contract/people';
 import { canListUser, requireProfileAccess } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
-import { buildPage, cursorTimeSchema, decodeCursor } from '../http/cursor';
+import { buildPage, decodeCursor, timeSortKeySchema } from '../http/cursor';
 import { ApiError } from '../http/errors';
 import { PERSON_COLUMNS } from './columns';
 import { selectIsFollowing, toPerson } from './person';
@@ -22,8 +21,6 @@ const COLUMNS_BY_LIST = {
   },
 } as const;
 
-const sortKeySchema = v.tuple([cursorTimeSchema, idSchema]);
-
 /** Lists the followers or followees of `userId`, newest first. */
 export async function listFollows(
   context: Context,
@@ -37,7 +34,7 @@ export async function listFollows(
     throw new ApiError(403, 'users.errors.private_list');
   }
   const { ownerColumn, listedColumn } = COLUMNS_BY_LIST[listName];
-  const sortKey = decodeCursor(cursor, sortKeySchema);
+  const sortKey = decodeCursor(cursor, timeSortKeySchema);
   let query = context.db
     .selectFrom('follows')
     .innerJoin('users', 'users.id', listedColumn)

@@ -1,9 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 
-import { EARTH_RADIUS_KM, toRadians, type Point } from '@contract/geo';
+import { KM_PER_DEGREE, toRadians, type Point } from '@contract/geo';
 import { buildDistanceKm } from '../db/distance';
 
-const KM_PER_DEGREE = toRadians(EARTH_RADIUS_KM);
 /** Covers rounding at the edge of the circle. */
 const BOX_PADDING_DEGREES = 0.001;
 /** The trigram index finds one or two letters only at the start of a word. */

@@ -1,7 +1,6 @@
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
-import * as v from 'valibot';
 
-import { idSchema, type Page } from '@contract/common';
+import type { Page } from '@contract/common';
 import type { Point } from '@contract/geo';
 import type { PeopleQuery, Person } from '@contract/people';
 import { listMatchingPositions } from '@contract/positions';
@@ -9,7 +8,7 @@ import { canListUser, isInCircleInBulk } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Tables } from '../db/tables';
-import { buildPage, decodeCursor } from '../http/cursor';
+import { buildPage, decodeCursor, numberSortKeySchema } from '../http/cursor';
 import { createNotFoundError } from '../http/errors';
 import { PERSON_COLUMNS } from './columns';
 import { selectIsFollowing, toPerson } from './person';
@@ -19,8 +18,6 @@ import { matchArea, matchName } from './searchFilters';
 const SAMPLE_SIZE = 1000;
 /** Reading more users in order of distance is slower than sorting every match. */
 const MAX_SCANNED_USERS = 12_000;
-
-const sortKeySchema = v.tuple([v.pipe(v.number(), v.finite()), idSchema]);
 
 function getAreaCenter({ lat, lng }: PeopleQuery): Point | undefined {
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
@@ -64,7 +61,7 @@ export async function searchPeople(
   actor: Actor,
   query: PeopleQuery,
 ): Promise<Page<Person>> {
-  const sortKey = decodeCursor(query.cursor, sortKeySchema);
+  const sortKey = decodeCursor(query.cursor, numberSortKeySchema);
   const center =
     getAreaCenter(query) ?? (await getOwnTownCenter(context, actor));
   const isMatch = matchFilters(actor, query);

@@ -1,19 +1,17 @@
-import { createHash } from 'node:crypto';
-
+import { hashText } from '../../hashText';
 import type { ScheduleEntry } from './entry';
 
 const HASH_LENGTH = 12;
 
-function hashText(text: string): string {
-  return createHash('sha256')
-    .update(text)
-    .digest('base64url')
-    .slice(0, HASH_LENGTH);
+function getShortHash(text: string): string {
+  return hashText(text).slice(0, HASH_LENGTH);
 }
 
 /** The first half identifies the entry, and the second half changes with its start or place. */
 export function buildImportKey({ identity, draft }: ScheduleEntry): string {
-  return hashText(identity) + hashText(`${draft.startAt} ${draft.placeName}`);
+  return (
+    getShortHash(identity) + getShortHash(`${draft.startAt} ${draft.placeName}`)
+  );
 }
 
 export function getEntryHash(importKey: string): string {

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { sql } from 'kysely';
 
-import { addDuration, DAY_MS, HOUR_MS } from '@contract/time';
+import { addDuration, DAY_MS } from '@contract/time';
 import { canViewEvent, selectFamilyIds } from '../../access';
 import type { Context } from '../../context';
 import {
@@ -12,10 +12,9 @@ import {
 import { selectEventLinks } from '../../events/scheduleEntries';
 import { createNotFoundError } from '../../http/errors';
 import { getTranslator } from '../../i18n';
-import { describeGameStart } from '../../resume/gameRows';
+import { describeGameStart, GAME_DURATION_MS } from '../../resume/gameRows';
 
 const HISTORY_MS = 90 * DAY_MS;
-const GAME_DURATION_MS = 2 * HOUR_MS;
 
 interface FeedScope {
   /** The account holder's profile. */

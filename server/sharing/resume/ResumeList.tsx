@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { usePage } from '../../pages/pageContext';
 import type { ResumeRow } from './resumeText';
 
-/** Keeps the fullest resume on one sheet of Letter or A4 paper. */
+/** Keeps the largest resume on one sheet of Letter or A4 paper. */
 const PRINTED_ROW_COUNT = 5;
 
 interface ResumeListProps {

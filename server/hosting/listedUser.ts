@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { toUserSummary, type UserSummaryRow } from '../users/summary';
 
 /** The host's lists name a person's id `userId`. */
-export function toPerson(
+export function toListedUser(
   context: Context,
   row: UserSummaryRow,
 ): Omit<UserSummary, 'id'> & { userId: string } {

@@ -137,7 +137,7 @@ export type EventDetail = v.InferOutput<typeof eventDetailSchema>;
 export const scheduledEventSchema = v.object({
   ...eventSchema.entries,
   /** Overlaps another event that someone in the family hosts or has joined. */
-  hasClash: v.boolean(),
+  hasOverlap: v.boolean(),
 });
 export type ScheduledEvent = v.InferOutput<typeof scheduledEventSchema>;
 
@@ -147,7 +147,7 @@ const calendarDaySchema = v.object({
   isHosting: v.boolean(),
   /** Personal colors of the family members who attend something that day. */
   attendeeColors: v.array(v.picklist(PERSONAL_COLORS)),
-  hasClash: v.boolean(),
+  hasOverlap: v.boolean(),
 });
 export type CalendarDay = v.InferOutput<typeof calendarDaySchema>;
 

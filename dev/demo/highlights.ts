@@ -3,14 +3,14 @@ import { isFfmpegAvailable } from '../../server/media/ffmpeg';
 import type { Demo, DemoUserKey } from './demoUser';
 import { renderSceneClip, type SceneClip } from './sceneClip';
 
-interface DemoReel {
+interface DemoHighlightSet {
   owner: DemoUserKey;
   jerseyColor?: string;
   /** Oldest first. */
   clips: (SceneClip & { title: string })[];
 }
 
-const REELS: DemoReel[] = [
+const HIGHLIGHT_SETS: DemoHighlightSet[] = [
   {
     owner: 'maya',
     clips: [
@@ -43,9 +43,9 @@ const REELS: DemoReel[] = [
   },
 ];
 
-async function uploadReel(
+async function uploadHighlightSet(
   { context, users }: Demo,
-  { owner, jerseyColor, clips }: DemoReel,
+  { owner, jerseyColor, clips }: DemoHighlightSet,
 ): Promise<void> {
   const { ffmpegPath, publicUrl } = context.config;
   const user = users[owner];
@@ -62,6 +62,10 @@ async function uploadReel(
 
 export async function seedHighlights(demo: Demo): Promise<void> {
   if (await isFfmpegAvailable(demo.context.config)) {
-    await Promise.all(REELS.map(reel => uploadReel(demo, reel)));
+    await Promise.all(
+      HIGHLIGHT_SETS.map(highlightSet =>
+        uploadHighlightSet(demo, highlightSet),
+      ),
+    );
   }
 }

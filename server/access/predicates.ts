@@ -35,7 +35,7 @@ export function isGuardianOf(
 export type CircleReason = 'guardian' | 'followed' | 'messaged' | 'host';
 
 /** Subquery of every act that put a member in someone's circle. No removal can postdate a guardian's. */
-function selectCircleActs(now: Date): RawBuilder<unknown> {
+function selectCircleSources(now: Date): RawBuilder<unknown> {
   return sql`(
     select link.minor_id, link.guardian_id as member_id, 'guardian' as reason, 'infinity'::timestamptz as acted_at
     from guardianships as link
@@ -59,7 +59,7 @@ export function selectCircleMembers(
   now: Date,
 ): RawBuilder<{ memberId: string; reason: CircleReason }> {
   return sql`(
-    select act.member_id, act.reason from ${selectCircleActs(now)} as act
+    select act.member_id, act.reason from ${selectCircleSources(now)} as act
     where act.minor_id = ${minorId} and not exists (
       select from circle_removals as removal
       where removal.minor_id = ${minorId} and removal.member_id = act.member_id
@@ -83,7 +83,7 @@ export function isInCircleInBulk(
   now: Date,
 ): RawBuilder<boolean> {
   return sql<boolean>`(exists (
-    select from ${selectCircleActs(now)} as act
+    select from ${selectCircleSources(now)} as act
     where act.minor_id = ${minorId} and act.member_id = ${memberId})
     and ${isInCircle(minorId, memberId, now)})`;
 }
@@ -118,7 +118,7 @@ function isTrustedViewer(
     or ${testCircle(userId, viewer.userId, now)})`;
 }
 
-/** The floor under every other rule: not suspended, and no block either way. */
+/** The precondition of every other rule: not suspended, and no block either way. */
 export function isAvailableTo(
   viewer: Viewer,
   userAlias: string,

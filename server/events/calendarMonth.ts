@@ -6,7 +6,7 @@ import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { describeLocalTime } from '../places/timeZones';
 import {
-  findClashingEventIds,
+  findOverlappingEventIds,
   listScheduleEntries,
   type ScheduleEntry,
 } from './scheduleEntries';
@@ -64,7 +64,8 @@ export async function getCalendarMonth(
       date,
       isHosting: attended.length < entries.length,
       attendeeColors: [...new Set(attended.map(entry => entry.color))],
-      hasClash: findClashingEventIds(entries, context.clock.now()).size > 0,
+      hasOverlap:
+        findOverlappingEventIds(entries, context.clock.now()).size > 0,
     };
   });
   return { days };

@@ -8,7 +8,7 @@ import { notifyHost } from './notify';
 import { requireMutableEvent } from './permissions';
 import { promoteWaitlist } from './seats';
 
-/** Gives up a seat, a request or a waitlist position. Repeating it changes nothing. */
+/** Releases a seat, a request or a waitlist position. Repeating it changes nothing. */
 export async function leaveEvent(
   context: Context,
   actor: Actor,

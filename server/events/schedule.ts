@@ -1,22 +1,20 @@
 import { sql } from 'kysely';
-import * as v from 'valibot';
 
-import { idSchema, type Page } from '@contract/common';
+import type { Page } from '@contract/common';
 import type { ScheduleQuery } from '@contract/eventRequests';
 import type { ScheduledEvent } from '@contract/events';
 import { canViewEvent } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
-import { buildPage, decodeCursor } from '../http/cursor';
+import { buildPage, decodeCursor, numberSortKeySchema } from '../http/cursor';
 import { listEntriesByDate } from './calendarMonth';
 import { getHomePoint, selectVisibleEvents, toSportEvent } from './eventQuery';
 import {
-  findClashingEventIds,
+  findOverlappingEventIds,
   listScheduleEntries,
   selectEventLinks,
 } from './scheduleEntries';
 
-const sortKeySchema = v.tuple([v.pipe(v.number(), v.finite()), idSchema]);
 /** Later than any start, in epoch seconds. Subtracting from it sorts past events last, newest first. */
 const PAST_SORT_OFFSET = 1e11;
 
@@ -43,7 +41,7 @@ export async function listScheduledEvents(
     .orderBy(sortValue)
     .orderBy('events.id')
     .limit(limit + 1);
-  const after = decodeCursor(cursor, sortKeySchema);
+  const after = decodeCursor(cursor, numberSortKeySchema);
   if (after) {
     pageIds = pageIds.where(
       sql<boolean>`(${sortValue}, events.id) > (${after[0]}, ${after[1]})`,
@@ -74,14 +72,14 @@ export async function listScheduledEvents(
       endAt: new Date(latestEnd),
     }),
   ]);
-  const clashingIds = findClashingEventIds(entries, now);
+  const overlappingIds = findOverlappingEventIds(entries, now);
   return buildPage(
     rows,
     limit,
     row => [row.sortValue, row.id],
     row => ({
       ...toSportEvent(context, actor, row, home),
-      hasClash: clashingIds.has(row.id),
+      hasOverlap: overlappingIds.has(row.id),
     }),
   );
 }

@@ -75,8 +75,8 @@ export function isCommitment(entry: ScheduleEntry): boolean {
   return isExpected && !entry.cancelledAt && durationMs <= MAX_COMMITMENT_MS;
 }
 
-/** Returns the events that have not ended and overlap another. A host's own events do not clash with each other. */
-export function findClashingEventIds(
+/** Returns the events that have not ended and overlap another. A host's own events are not compared with each other. */
+export function findOverlappingEventIds(
   entries: ScheduleEntry[],
   now: Date,
 ): Set<string> {

@@ -5,7 +5,7 @@ import type { Database } from '../db/database';
 export const HEARTBEAT_INTERVAL_MS = 5000;
 
 // graphile-worker stamps its locks with the database's clock, so heartbeats use it too.
-const SILENCE_CUTOFF = sql`now() - interval '30 seconds'`;
+const HEARTBEAT_CUTOFF = sql`now() - interval '30 seconds'`;
 
 /** Records that each pool of `workerPoolIds` is still running a job. */
 export async function recordHeartbeats(
@@ -24,7 +24,7 @@ export async function recordHeartbeats(
  * heartbeat since the cutoff. graphile-worker would wait four hours.
  */
 export async function unlockAbandonedJobs(db: Database): Promise<void> {
-  await sql`delete from job_heartbeats where recorded_at < ${SILENCE_CUTOFF}`.execute(
+  await sql`delete from job_heartbeats where recorded_at < ${HEARTBEAT_CUTOFF}`.execute(
     db,
   );
   await sql`
@@ -33,6 +33,6 @@ export async function unlockAbandonedJobs(db: Database): Promise<void> {
     where locked_by is not null
       and locked_by not in (select worker_pool_id from job_heartbeats)
     group by locked_by
-    having max(locked_at) < ${SILENCE_CUTOFF}
+    having max(locked_at) < ${HEARTBEAT_CUTOFF}
   `.execute(db);
 }

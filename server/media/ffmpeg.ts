@@ -104,7 +104,7 @@ async function runFfmpeg(
 }
 
 /** Gives square pixels and even dimensions, at most 16:9 of `shortSide` in either orientation, in SDR. */
-function buildPictureFilters(video: VideoFile, shortSide: number): string {
+function buildVideoFilters(video: VideoFile, shortSide: number): string {
   const factor = `min(1,min(${shortSide}/min(iw*sar,ih),${shortSide}*16/9/max(iw*sar,ih)))`;
   const scale = `scale=w='2*round(iw*sar*${factor}/2)':h='2*round(ih*${factor}/2)'`;
   return [scale, 'setsar=1', ...(video.isHdr ? TONE_MAP_FILTERS : [])].join();
@@ -181,7 +181,7 @@ export async function extractThumbnail(
 ): Promise<void> {
   const seekSec = (video.durationSec / 3).toFixed(3);
   // The pass through RGB converts the video's color matrix to that of JPEG.
-  const filters = `setpts=0,${buildPictureFilters(video, 540)},format=rgb24,format=yuvj420p`;
+  const filters = `setpts=0,${buildVideoFilters(video, 540)},format=rgb24,format=yuvj420p`;
   await runFfmpeg(
     config,
     { path: video.path, options: `-noaccurate_seek -ss ${seekSec}` },
@@ -199,7 +199,7 @@ export async function encodeVideo(
   video: VideoFile,
   outputPath: string,
 ): Promise<void> {
-  const filters = `${buildPictureFilters(video, 720)},format=yuv420p`;
+  const filters = `${buildVideoFilters(video, 720)},format=yuv420p`;
   await runFfmpeg(
     config,
     video,

@@ -25,7 +25,7 @@ async function decodeHeic(file: Buffer): Promise<Sharp> {
   }
 }
 
-async function openUprightPhoto(file: Buffer): Promise<Sharp> {
+async function openOrientedPhoto(file: Buffer): Promise<Sharp> {
   const { format, compression, width, height } = await sharp(file, {
     limitInputPixels: false,
   }).metadata();
@@ -45,7 +45,7 @@ async function openUprightPhoto(file: Buffer): Promise<Sharp> {
 /** Returns an upright, square JPEG without metadata. Throws a 400 if `file` is not a readable photo. */
 export async function convertToAvatar(file: Buffer): Promise<Buffer> {
   try {
-    const photo = await openUprightPhoto(file);
+    const photo = await openOrientedPhoto(file);
     return await photo
       .resize(AVATAR_SIZE, AVATAR_SIZE)
       .flatten({ background: 'white' })

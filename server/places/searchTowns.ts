@@ -64,7 +64,7 @@ async function findRegions(
 }
 
 /** The US, Canada and the largest cities get a bonus, and distance from `origin` costs points. */
-function buildNearnessScore(origin: Point | undefined): RawBuilder<number> {
+function buildProximityScore(origin: Point | undefined): RawBuilder<number> {
   const countryScore = sql`case
     when starts_with(region_code, 'US') then 1.5
     when starts_with(region_code, 'CA') or population >= 1000000 then 1
@@ -74,7 +74,7 @@ function buildNearnessScore(origin: Point | undefined): RawBuilder<number> {
     : sql`${countryScore}`;
 }
 
-function isWorthRanking(
+function isRankingCandidate(
   words: string[],
   origin: Point | undefined,
 ): RawBuilder<boolean> {
@@ -105,7 +105,7 @@ async function findTowns(
     : sql`0`;
   const { rows } = await sql<TownMatch>`
     select name, lat, lng, is_typo,
-      match_score + ${regionScore} + log(population + 300) + ${buildNearnessScore(origin)} as score
+      match_score + ${regionScore} + log(population + 300) + ${buildProximityScore(origin)} as score
     from ${selectKeyRanges(words)} as ranges,
       lateral (
         select towns.*, case
@@ -113,7 +113,7 @@ async function findTowns(
           when search_key = low then ${sql.lit(SCORES.exactName)}
           else 0 end::float8 as match_score
         from towns
-        where search_key between low and high and ${regions ? sql`true` : isWorthRanking(words, origin)}
+        where search_key between low and high and ${regions ? sql`true` : isRankingCandidate(words, origin)}
         union all
         select towns.*, case when is_typo then ${sql.lit(SCORES.typo)} else ${sql.lit(SCORES.alias)} end
         from town_aliases join towns on towns.id = town_id

@@ -38,7 +38,7 @@ export async function deleteAccount(): Promise<void> {
 }
 
 /** Resolves to the JSON text, unparsed. */
-export async function getAccountExport(): Promise<string> {
+export async function fetchAccountExport(): Promise<string> {
   const { data } = await apiClient.get<string>('/me/export', {
     ...getAccountHolderConfig(),
     responseType: 'text',

@@ -27,7 +27,7 @@ export async function searchEvents(
   return data;
 }
 
-export async function getSchedule(
+export async function fetchSchedule(
   params: Omit<ScheduleQuery, 'limit'>,
   signal: AbortSignal,
 ): Promise<Page<ScheduledEvent>> {
@@ -35,7 +35,7 @@ export async function getSchedule(
   return data;
 }
 
-export async function getCalendarMonth(
+export async function fetchCalendarMonth(
   month: string,
   signal: AbortSignal,
 ): Promise<CalendarMonth> {
@@ -46,7 +46,7 @@ export async function getCalendarMonth(
   return data;
 }
 
-export async function getEvent(
+export async function fetchEvent(
   eventId: string,
   signal?: AbortSignal,
 ): Promise<EventDetail> {
@@ -57,7 +57,7 @@ export async function getEvent(
   return data;
 }
 
-export async function getEventCalendarFile(eventId: string): Promise<string> {
+export async function fetchEventCalendarFile(eventId: string): Promise<string> {
   const { data } = await apiClient.get(`/events/${eventId}/calendar.ics`, {
     responseType: 'text',
   });

@@ -9,7 +9,7 @@ import type { OwnUser } from '@contract/users';
 import { apiClient } from '.';
 import { getAccountHolderConfig } from './session';
 
-export async function getFamily(): Promise<Family> {
+export async function fetchFamily(): Promise<Family> {
   const { data } = await apiClient.get<Family>(
     '/family',
     getAccountHolderConfig(),
@@ -47,7 +47,7 @@ export async function offerHandover(
   );
 }
 
-export async function getFamilyInvitations(): Promise<FamilyInvitation[]> {
+export async function fetchFamilyInvitations(): Promise<FamilyInvitation[]> {
   const { data } = await apiClient.get<Page<FamilyInvitation>>(
     '/family/invitations',
     getAccountHolderConfig(),
@@ -93,7 +93,7 @@ export async function deleteChild(childId: string): Promise<void> {
   await apiClient.delete('/me', { profileId: childId });
 }
 
-export async function getFamilyUnread(): Promise<FamilyUnread> {
+export async function fetchFamilyUnread(): Promise<FamilyUnread> {
   const { data } = await apiClient.get<FamilyUnread>(
     '/family/unread',
     getAccountHolderConfig(),

@@ -15,7 +15,7 @@ function getEventPath(eventId: string): string {
   return `/events/${encodeURIComponent(eventId)}`;
 }
 
-export async function getAttendees(
+export async function fetchAttendees(
   eventId: string,
   params: AttendeeQuery,
   signal: AbortSignal,
@@ -27,7 +27,7 @@ export async function getAttendees(
   return data;
 }
 
-export async function getRosterFile(eventId: string): Promise<string> {
+export async function fetchRosterFile(eventId: string): Promise<string> {
   const { data } = await apiClient.get<string>(
     `${getEventPath(eventId)}/attendees.csv`,
     { responseType: 'text' },
@@ -66,7 +66,7 @@ export async function setCheckedIn(
   });
 }
 
-export async function getCandidates(
+export async function fetchCandidates(
   eventId: string,
   cursor: string | undefined,
   signal: AbortSignal,
@@ -78,7 +78,7 @@ export async function getCandidates(
   return data;
 }
 
-export async function getInvitations(
+export async function fetchInvitations(
   eventId: string,
   cursor: string | undefined,
   signal: AbortSignal,
@@ -90,7 +90,7 @@ export async function getInvitations(
   return data;
 }
 
-export async function getInvitableEvents(
+export async function fetchInvitableEvents(
   inviteeId: string,
   cursor: string | undefined,
   signal: AbortSignal,
@@ -109,7 +109,7 @@ export async function inviteUser(
   await apiClient.post(`${getEventPath(eventId)}/invitations`, { inviteeId });
 }
 
-export async function getAnnouncements(
+export async function fetchAnnouncements(
   eventId: string,
   params: PageQuery,
   signal: AbortSignal,

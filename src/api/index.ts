@@ -15,8 +15,6 @@ import { getApiUrl } from './address';
 import { checkConnectivity } from './connectivity';
 import { handleUnauthorizedToken } from './unauthorized';
 
-export { getApiUrl };
-
 declare module 'axios' {
   interface AxiosRequestConfig {
     /** Sends the request as this family profile instead of the acting one. */

@@ -14,7 +14,7 @@ export async function searchPlaces(
   return data.items;
 }
 
-export async function getNearestTown({ lat, lng }: Point): Promise<Place> {
+export async function fetchNearestTown({ lat, lng }: Point): Promise<Place> {
   const { data } = await apiClient.get<Place>('/places/nearest', {
     params: { lat, lng },
   });

@@ -3,14 +3,14 @@ import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { getApiUrl } from '@/api';
 import {
   deleteAccount,
   endServerSession,
-  getAccountExport,
+  fetchAccountExport,
   requestSignInCode,
   verifySignInCode,
 } from '@/api/account';
+import { getApiUrl } from '@/api/address';
 import { startSession } from '@/api/session';
 import { clearSession } from '@/api/unauthorized';
 import { useDevice } from '@/hooks/useDevice';
@@ -77,7 +77,7 @@ export function useExportAccount(): UseMutationResult<void, Error, void> {
       await sharing.shareTextFile({
         name: 'full-nine-data.json',
         contentType: 'application/json',
-        text: await getAccountExport(),
+        text: await fetchAccountExport(),
       });
     },
   });

@@ -97,7 +97,7 @@ export function waitForChatFetches(queryClient: QueryClient): Promise<void> {
 }
 
 /** A fetch in flight replaces the cache with what it read earlier, so `applyUpdate` runs again after it. */
-export async function applyDespiteFetches(
+export async function applyBeforeAndAfterFetches(
   queryClient: QueryClient,
   applyUpdate: () => void,
 ): Promise<void> {

@@ -13,10 +13,10 @@ import { useTranslation } from 'react-i18next';
 import {
   cancelEvent,
   createEvent,
-  getCalendarMonth,
-  getEvent,
-  getEventCalendarFile,
-  getSchedule,
+  fetchCalendarMonth,
+  fetchEvent,
+  fetchEventCalendarFile,
+  fetchSchedule,
   searchEvents,
   updateEvent,
 } from '@/api/events';
@@ -96,7 +96,7 @@ export function useSchedule(
   return usePagedQuery({
     queryKey: [...EVENT_LISTS_KEY, 'schedule', role, date],
     fetchPage: (cursor, signal) =>
-      getSchedule({ as: role, date: date ?? undefined, cursor }, signal),
+      fetchSchedule({ as: role, date: date ?? undefined, cursor }, signal),
   });
 }
 
@@ -104,7 +104,7 @@ export function useSchedule(
 export function useCalendarMonth(month: string): UseQueryResult<CalendarMonth> {
   return useQuery({
     queryKey: [...EVENTS_KEY, 'calendar', month],
-    queryFn: ({ signal }) => getCalendarMonth(month, signal),
+    queryFn: ({ signal }) => fetchCalendarMonth(month, signal),
   });
 }
 
@@ -116,7 +116,7 @@ export function useEvent(
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: getEventKey(eventId),
-    queryFn: ({ signal }) => getEvent(eventId, signal),
+    queryFn: ({ signal }) => fetchEvent(eventId, signal),
     placeholderData: () =>
       hasPlaceholder ? findListedEvent(queryClient, eventId) : undefined,
     refetchOnMount: 'always',
@@ -185,7 +185,7 @@ export function useAddToCalendar(
       await sharing.shareTextFile({
         name: 'full-nine-event.ics',
         contentType: 'text/calendar',
-        text: await getEventCalendarFile(event.id),
+        text: await fetchEventCalendarFile(event.id),
       });
     },
     onError: error => showToast(getErrorMessage(error), 'error'),

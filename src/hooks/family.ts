@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { getFamily, getFamilyUnread } from '@/api/family';
+import { fetchFamily, fetchFamilyUnread } from '@/api/family';
 import { switchProfile } from '@/api/session';
 import { useSocketFrame } from '@/hooks/useSocket';
 import { getQueryClient } from '@/stores/queryCaches';
@@ -27,7 +27,7 @@ export function useFamily(
   return useQuery(
     {
       queryKey: FAMILY_KEY,
-      queryFn: getFamily,
+      queryFn: fetchFamily,
       staleTime: MINUTE_MS,
       ...options,
     },
@@ -77,7 +77,7 @@ export function useChildUnreadCounts(
   const { data } = useQuery(
     {
       queryKey,
-      queryFn: getFamilyUnread,
+      queryFn: fetchFamilyUnread,
       enabled: isVisible,
       staleTime: 0,
     },

@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import {
   approveAttendee,
   createAnnouncement,
-  getAnnouncements,
-  getAttendees,
-  getCandidates,
-  getInvitableEvents,
-  getInvitations,
-  getRosterFile,
+  fetchAnnouncements,
+  fetchAttendees,
+  fetchCandidates,
+  fetchInvitableEvents,
+  fetchInvitations,
+  fetchRosterFile,
   inviteUser,
   removeAttendee,
   setCheckedIn,
@@ -71,7 +71,7 @@ export function useAttendees(
   return usePagedQuery({
     queryKey: [...getAttendeesKey(eventId), status, { searchText }],
     fetchPage: (cursor, signal) =>
-      getAttendees(
+      fetchAttendees(
         eventId,
         { status, q: searchText, cursor, limit: LIMITS.pageSize },
         signal,
@@ -144,7 +144,7 @@ export function useExportRoster(event: SportEvent): Mutation {
       sharing.shareTextFile({
         name: `full-nine-roster-${getLocalDate(event.startLocal)}.csv`,
         contentType: 'text/csv',
-        text: await getRosterFile(event.id),
+        text: await fetchRosterFile(event.id),
       }),
     onError: error => showToast(getErrorMessage(error), 'error'),
   });
@@ -153,7 +153,7 @@ export function useExportRoster(event: SportEvent): Mutation {
 export function useCandidates(eventId: string): PagedQuery<Candidate> {
   return usePagedQuery({
     queryKey: [...EVENTS_KEY, 'candidates', eventId],
-    fetchPage: (cursor, signal) => getCandidates(eventId, cursor, signal),
+    fetchPage: (cursor, signal) => fetchCandidates(eventId, cursor, signal),
     refetchOnMount: 'always',
   });
 }
@@ -161,7 +161,7 @@ export function useCandidates(eventId: string): PagedQuery<Candidate> {
 export function useInvitations(eventId: string): PagedQuery<Invitation> {
   return usePagedQuery({
     queryKey: [...EVENTS_KEY, 'invitations', eventId],
-    fetchPage: (cursor, signal) => getInvitations(eventId, cursor, signal),
+    fetchPage: (cursor, signal) => fetchInvitations(eventId, cursor, signal),
   });
 }
 
@@ -171,7 +171,7 @@ export function useInvitableEvents(
   return usePagedQuery({
     queryKey: [...EVENTS_KEY, 'invitable', inviteeId],
     fetchPage: (cursor, signal) =>
-      getInvitableEvents(inviteeId, cursor, signal),
+      fetchInvitableEvents(inviteeId, cursor, signal),
     meta: { isTransient: true },
   });
 }
@@ -184,7 +184,7 @@ export function useAnnouncements(eventId: string): PagedQuery<Announcement> {
   return usePagedQuery({
     queryKey: [...EVENTS_KEY, 'announcements', eventId],
     fetchPage: (cursor, signal) =>
-      getAnnouncements(
+      fetchAnnouncements(
         eventId,
         { cursor, limit: ANNOUNCEMENT_PAGE_SIZE },
         signal,

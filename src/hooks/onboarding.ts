@@ -9,7 +9,7 @@ import {
 import { nanoid } from 'nanoid/non-secure';
 import * as v from 'valibot';
 
-import { createChild, getFamilyInvitations } from '@/api/family';
+import { createChild, fetchFamilyInvitations } from '@/api/family';
 import { createOwnUser } from '@/api/account';
 import { setOwnProfile } from '@/api/session';
 import { fetchOwnUser } from '@/api/users';
@@ -44,7 +44,7 @@ export function useOnboardedUser(): UseQueryResult<OwnUser | null> {
 export function useReceivedInvitations(): UseQueryResult<FamilyInvitation[]> {
   return useQuery({
     queryKey: ['familyInvitations'],
-    queryFn: getFamilyInvitations,
+    queryFn: fetchFamilyInvitations,
   });
 }
 

@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  matchQuery,
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
@@ -22,12 +23,12 @@ import {
 } from './usePagedQuery';
 import { RESUME_KEY } from './users';
 
-const PEOPLE_KEY = 'people';
+const PEOPLE_KEY = ['people'];
 
 export function usePeopleSearch(filters: PeopleFilters): PagedQuery<Person> {
   const isOnline = useIsOnline();
   return usePagedQuery<Person>({
-    queryKey: [PEOPLE_KEY, 'search', filters],
+    queryKey: [...PEOPLE_KEY, 'search', filters],
     fetchPage: (cursor, signal) => searchPeople(filters, cursor, signal),
     // Offline, the previous results would stay on screen as if they matched.
     placeholderData: isOnline ? keepPreviousData : undefined,
@@ -41,7 +42,7 @@ export function useFollowList(
   listName: FollowListName,
 ): PagedQuery<Person> {
   return usePagedQuery({
-    queryKey: [PEOPLE_KEY, listName, userId],
+    queryKey: [...PEOPLE_KEY, listName, userId],
     fetchPage: (cursor, signal) =>
       fetchFollowList(userId, listName, cursor, signal),
   });
@@ -70,7 +71,7 @@ export function useSetFollowing(
       isFollowing ? followUser(userId) : unfollowUser(userId),
     onSuccess(_result, isFollowing) {
       queryClient.setQueriesData<PagedData<Person>>(
-        { queryKey: [PEOPLE_KEY] },
+        { queryKey: PEOPLE_KEY },
         data => data && setFollowingInPages(data, userId, isFollowing),
       );
       queryClient.setQueryData<Resume>(
@@ -80,12 +81,12 @@ export function useSetFollowing(
       );
       // Open lists keep their rows, so that an unfollow can be undone.
       queryClient.invalidateQueries({
-        queryKey: [PEOPLE_KEY],
+        queryKey: PEOPLE_KEY,
         refetchType: 'none',
       });
       // A follow also changes counts, the Following feed, a minor's circle and pending conversations.
       queryClient.invalidateQueries({
-        predicate: query => query.queryKey[0] !== PEOPLE_KEY,
+        predicate: query => !matchQuery({ queryKey: PEOPLE_KEY }, query),
       });
     },
   });

@@ -9,7 +9,7 @@ import {
 
 import {
   deleteVenue,
-  getNearestTown,
+  fetchNearestTown,
   saveVenue,
   searchPlaces,
 } from '@/api/places';
@@ -44,7 +44,7 @@ async function resolvePoint(
   { lat, lng }: Point,
   rules: PlaceRules,
 ): Promise<Place> {
-  const town = await getNearestTown({ lat, lng });
+  const town = await fetchNearestTown({ lat, lng });
   return rules.isExact ? { name: town.name, lat, lng } : town;
 }
 

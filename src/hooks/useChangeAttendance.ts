@@ -1,7 +1,7 @@
 import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { changeAttendance, getEvent } from '@/api/events';
+import { changeAttendance, fetchEvent } from '@/api/events';
 import { EVENTS_KEY } from '@/hooks/events';
 import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import type { AttendanceChange } from '@/type/attendance';
@@ -14,7 +14,7 @@ async function assertCapacity(
   eventId: string,
   participantCount: number,
 ): Promise<void> {
-  const message = getCapacityError(await getEvent(eventId), participantCount);
+  const message = getCapacityError(await fetchEvent(eventId), participantCount);
   if (message !== null) {
     throw new RequestError(
       {

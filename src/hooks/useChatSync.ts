@@ -6,7 +6,7 @@ import { selectActiveProfileId, useSessionStore } from '@/stores/session';
 import { applyMessage, applyReadReceipt } from '@/utils/conversations';
 import type { Conversation } from '@contract/chat';
 import {
-  applyDespiteFetches,
+  applyBeforeAndAfterFetches,
   CONVERSATION_LISTS_KEY,
   CONVERSATIONS_KEY,
   extendCachedHistory,
@@ -56,7 +56,7 @@ export function useChatSync(): void {
 
   useSocketFrame('message.new', async message => {
     const { conversationId } = message;
-    await applyDespiteFetches(queryClient, () => {
+    await applyBeforeAndAfterFetches(queryClient, () => {
       extendCachedHistory(queryClient, conversationId, [message]);
       updateCachedConversation(queryClient, conversationId, conversation =>
         applyMessage(conversation, message),
@@ -69,7 +69,7 @@ export function useChatSync(): void {
   });
 
   useSocketFrame('message.read', async receipt => {
-    await applyDespiteFetches(queryClient, () =>
+    await applyBeforeAndAfterFetches(queryClient, () =>
       updateCachedConversation(
         queryClient,
         receipt.conversationId,

@@ -16,7 +16,7 @@ import { useConfirm } from '@/hooks/confirm';
 import { useCircle, useRemoveCircleMember } from '@/hooks/safety';
 import { spacing } from '@/style/theme';
 import type { PageProps } from '@/type/navigation';
-import { joinDetails } from '@/utils/format';
+import { joinDetails } from '@contract/formatting';
 import type { CircleMember } from '@contract/safety';
 
 function Circle({ route }: PageProps<'Circle'>): ReactElement {

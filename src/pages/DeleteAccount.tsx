@@ -16,7 +16,7 @@ import { useDeleteAccount } from '@/hooks/account';
 import { useConfirm } from '@/hooks/confirm';
 import { useFamily, useFamilyProfiles } from '@/hooks/family';
 import { spacing } from '@/style/theme';
-import { joinList } from '@/utils/joinList';
+import { joinList } from '@/utils/format';
 
 function DeleteAccount(): ReactElement {
   const { t } = useTranslation();

@@ -15,14 +15,12 @@ import { useOwnUser, useUpdateOwnUser } from '@/hooks/users';
 import { formatNumberText, parseNumberText } from '@/utils/formValues';
 import {
   addEmptyOption,
+  getBattingSideOptions,
   getLevelOptions,
   getPitchStyleOptions,
   getPositionOptions,
-} from '@/utils/options';
-import {
-  getBattingSideOptions,
   getThrowingSideOptions,
-} from '@/utils/peopleOptions';
+} from '@/utils/options';
 import { formatHeight } from '@contract/formatting';
 import {
   MAX_HEIGHT_INCHES,

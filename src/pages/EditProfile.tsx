@@ -17,9 +17,9 @@ import { formatNumberText, parseNumberText } from '@/utils/formValues';
 import {
   addEmptyOption,
   getClassLevelOptions,
+  getRoleOptions,
   getSportOptions,
 } from '@/utils/options';
-import { getRoleOptions } from '@/utils/peopleOptions';
 import { LIMITS } from '@contract/limits';
 import { userPatchSchema, type OwnUser } from '@contract/users';
 

@@ -57,7 +57,11 @@ function MyEvents(): ReactElement {
         {selectedDate === null && (
           <ScheduleHeader events={items} index={index} />
         )}
-        <EventCard event={item} pageColor="field" hasClash={item.hasClash} />
+        <EventCard
+          event={item}
+          pageColor="field"
+          hasOverlap={item.hasOverlap}
+        />
       </>
     ),
     [items, selectedDate],

@@ -17,7 +17,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator
-      tabBar={renderTabBar}
+      tabBar={renderScopedTabBar}
       screenLayout={renderInProfileScope}
       screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Discover" component={Discover} />
@@ -28,7 +28,7 @@ function Tabs(): ReactElement {
   );
 }
 
-function renderTabBar(props: BottomTabBarProps): ReactElement {
+function renderScopedTabBar(props: BottomTabBarProps): ReactElement {
   return (
     <ProfileScope>
       <TabBar {...props} />

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 
 import { addToLocal, getMinutesBetween, getToday } from '@/utils/dates';
-import { joinDetails } from '@/utils/format';
 import type { EventType, Position } from '@contract/enums';
 import type {
   EventInput,
@@ -14,6 +13,7 @@ import {
   isSeekingPlayer,
 } from '@contract/eventRules';
 import type { SportEvent } from '@contract/events';
+import { joinDetails } from '@contract/formatting';
 import type { Place } from '@contract/places';
 import { findPosition } from '@contract/positions';
 import type { OwnUser } from '@contract/users';

@@ -3,22 +3,30 @@ import type { TFunction } from 'i18next';
 import { MAX_AGE, MIN_AGE } from '@contract/age';
 import {
   CLASS_LEVELS,
-  type ClassLevel,
   COMPETITION_LEVELS,
   COMPETITION_LEVELS_BY_SPORT,
-  type CompetitionLevel,
   EVENT_TYPES,
-  type EventType,
   PITCH_STYLES,
+  POSITIONS,
+  ROLES,
+  SPORTS,
+  type ClassLevel,
+  type CompetitionLevel,
+  type EventType,
   type PitchStyle,
   type Position,
-  POSITIONS,
+  type Role,
   type Sport,
-  SPORTS,
 } from '@contract/enums';
 import type { IconName } from '@/assets/svg';
 import type { Option, OptionValue } from '@/type/option';
 import { formatRadius } from '@/utils/format';
+import {
+  BATTING_SIDES,
+  THROWING_SIDES,
+  type BattingSide,
+  type ThrowingSide,
+} from '@contract/users';
 
 export const EVENT_TYPE_ICONS: Record<EventType, IconName> = {
   tryout: 'clipboard-list',
@@ -91,5 +99,23 @@ export function getPitchStyleOptions(t: TFunction): Option<PitchStyle>[] {
   return PITCH_STYLES.map(value => ({
     value,
     label: t(`labels.pitchStyle.${value}`),
+  }));
+}
+
+export function getRoleOptions(t: TFunction): Option<Role>[] {
+  return ROLES.map(value => ({ value, label: t(`labels.role.${value}`) }));
+}
+
+export function getBattingSideOptions(t: TFunction): Option<BattingSide>[] {
+  return BATTING_SIDES.map(value => ({
+    value,
+    label: t(`labels.battingSide.${value}`),
+  }));
+}
+
+export function getThrowingSideOptions(t: TFunction): Option<ThrowingSide>[] {
+  return THROWING_SIDES.map(value => ({
+    value,
+    label: t(`labels.throwingSide.${value}`),
   }));
 }

@@ -33,13 +33,13 @@ test('a 12U coach posts for a catcher, invites one and sees them join', async ({
     age: 12,
     displayName: 'Cam Catcher',
   });
-  const unoffered = await createChild(server, parent, {
+  const unavailableChild = await createChild(server, parent, {
     age: 12,
     displayName: 'Nico Private',
   });
   await pitcher.patch('/me', { openToSub: true, positions: ['pitcher'] });
   await catcher.patch('/me', { openToSub: true, positions: ['catcher'] });
-  await unoffered.patch('/me', { positions: ['catcher'] });
+  await unavailableChild.patch('/me', { positions: ['catcher'] });
 
   const page = await openApp(await createUser(server));
   await getButton(page, 'Create event').last().click();

@@ -17,7 +17,7 @@ function createLongText(length: number) {
   return 'Wide Wagon Wheel '.repeat(length).slice(0, length);
 }
 
-async function createFullestResume(server) {
+async function createLargestResume(server) {
   const player = await createUser(server, {
     age: 20,
     displayName: createLongText(60),
@@ -143,8 +143,8 @@ test('markup and formulas on a resume stay text', async ({
   await expect(page.getByRole('heading', { level: 3 })).toHaveText('=1+1');
 });
 
-test('the fullest resume prints on one sheet', async ({ server, openApp }) => {
-  const page = await openApp(null, (await createFullestResume(server)).url);
+test('the largest resume prints on one sheet', async ({ server, openApp }) => {
+  const page = await openApp(null, (await createLargestResume(server)).url);
   await expectAccessible(page);
   for (const format of ['Letter', 'A4']) {
     const pdf = (

@@ -6,7 +6,7 @@ import { buildSearchKey } from '../searchKeys';
 import { getAreaWeight, type SourceTown } from './towns';
 
 const EARTH_CIRCUMFERENCE_MILES = 24_901;
-const MAX_DISTANCE_TO_NAMESAKE_KM = 60;
+const MAX_SAME_NAME_DISTANCE_KM = 60;
 
 export interface ZipCode extends Point {
   code: string;
@@ -42,7 +42,7 @@ function findCodesWithSharedPoint(entries: ZipCodeInfo[]): Set<string> {
   );
 }
 
-function findNamesake(
+function findTownWithSameName(
   stateTowns: SourceTown[],
   searchKey: string,
   zipCodes: ZipCode[],
@@ -56,7 +56,7 @@ function findNamesake(
       town,
       distanceKm: Math.min(...zipCodes.map(zip => getDistanceKm(town, zip))),
     }))
-    .filter(match => match.distanceKm <= MAX_DISTANCE_TO_NAMESAKE_KM)
+    .filter(match => match.distanceKm <= MAX_SAME_NAME_DISTANCE_KM)
     .sort((first, second) => first.distanceKm - second.distanceKm)
     .map(match => match.town);
   return matches.find(town => town.searchKey === searchKey) ?? matches[0];
@@ -82,7 +82,7 @@ export async function readPostalTowns(
       lng: entry.longitude,
     }));
     const stateTowns = townsByRegion.get(regionCode) ?? [];
-    const town = findNamesake(stateTowns, searchKey, zipCodes) ?? {
+    const town = findTownWithSameName(stateTowns, searchKey, zipCodes) ?? {
       name,
       searchKey,
       aliasKeys: [],

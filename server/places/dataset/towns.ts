@@ -17,7 +17,7 @@ const COLUMNS = {
   divisionCode: 10,
   population: 14,
 };
-const DEFUNCT_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
+const OBSOLETE_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
 const NEIGHBORHOOD_FEATURE_CODE = 'PPLX';
 /** GeoNames gives some neighborhoods the population of their whole city. */
 const MAX_NEIGHBORHOOD_POPULATION = 20_000;
@@ -79,7 +79,7 @@ export async function readTowns(): Promise<SourceTown[]> {
   const towns: SourceTown[] = [];
   for await (const line of createInterface({ input })) {
     const columns = line.split('\t');
-    if (!DEFUNCT_FEATURE_CODES.includes(columns[COLUMNS.featureCode])) {
+    if (!OBSOLETE_FEATURE_CODES.includes(columns[COLUMNS.featureCode])) {
       towns.push(parseTown(columns));
     }
   }

@@ -26,7 +26,6 @@ import Compass from 'lucide-static/icons/compass.svg';
 import Copy from 'lucide-static/icons/copy.svg';
 import Download from 'lucide-static/icons/download.svg';
 import Ellipsis from 'lucide-static/icons/ellipsis.svg';
-import ExternalLink from 'lucide-static/icons/external-link.svg';
 import Eye from 'lucide-static/icons/eye.svg';
 import EyeOff from 'lucide-static/icons/eye-off.svg';
 import FileText from 'lucide-static/icons/file-text.svg';
@@ -42,7 +41,6 @@ import Images from 'lucide-static/icons/images.svg';
 import Info from 'lucide-static/icons/info.svg';
 import Languages from 'lucide-static/icons/languages.svg';
 import Link from 'lucide-static/icons/link.svg';
-import ListChecks from 'lucide-static/icons/list-checks.svg';
 import LocateFixed from 'lucide-static/icons/locate-fixed.svg';
 import Lock from 'lucide-static/icons/lock.svg';
 import LogOut from 'lucide-static/icons/log-out.svg';
@@ -76,7 +74,6 @@ import Tent from 'lucide-static/icons/tent.svg';
 import Trash2 from 'lucide-static/icons/trash-2.svg';
 import TriangleAlert from 'lucide-static/icons/triangle-alert.svg';
 import Trophy from 'lucide-static/icons/trophy.svg';
-import Upload from 'lucide-static/icons/upload.svg';
 import UserCheck from 'lucide-static/icons/user-check.svg';
 import UserMinus from 'lucide-static/icons/user-minus.svg';
 import UserPlus from 'lucide-static/icons/user-plus.svg';
@@ -129,7 +126,6 @@ export const ICONS = {
   copy: Copy,
   download: Download,
   ellipsis: Ellipsis,
-  'external-link': ExternalLink,
   eye: Eye,
   'eye-off': EyeOff,
   'file-text': FileText,
@@ -145,7 +141,6 @@ export const ICONS = {
   info: Info,
   languages: Languages,
   link: Link,
-  'list-checks': ListChecks,
   'locate-fixed': LocateFixed,
   lock: Lock,
   'log-out': LogOut,
@@ -179,7 +174,6 @@ export const ICONS = {
   'trash-2': Trash2,
   'triangle-alert': TriangleAlert,
   trophy: Trophy,
-  upload: Upload,
   'user-check': UserCheck,
   'user-minus': UserMinus,
   'user-plus': UserPlus,

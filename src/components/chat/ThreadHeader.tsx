@@ -11,8 +11,8 @@ import ReportButton from '@/components/safety/ReportButton';
 import SafetyMenu from '@/components/safety/SafetyMenu';
 import Touchable from '@/components/Touchable';
 import { colors, sizes, spacing, LIMITED_FONT_SCALE } from '@/style/theme';
-import { joinDetails } from '@/utils/format';
 import type { Conversation } from '@contract/chat';
+import { joinDetails } from '@contract/formatting';
 
 const AVATAR_SIZE = 40;
 

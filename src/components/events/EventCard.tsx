@@ -13,10 +13,11 @@ import { useOwnUser } from '@/hooks/users';
 import { type ColorName, colors, radii, spacing } from '@/style/theme';
 import { formatVenueTime } from '@/utils/dates';
 import { getUrgencyLabel } from '@/utils/eventLabels';
-import { formatDistance, joinDetails } from '@/utils/format';
+import { formatDistance } from '@/utils/format';
 import { EVENT_TYPE_ICONS } from '@/utils/options';
 import { getCurrentStatus, isFrozen } from '@contract/eventRules';
 import type { SportEvent } from '@contract/events';
+import { joinDetails } from '@contract/formatting';
 
 const CARD_COLORS_BY_PAGE_COLOR = { white: colors.card, field: colors.white };
 
@@ -24,14 +25,14 @@ interface EventCardProps {
   event: SportEvent;
   /** The color behind the card, which shows through its notches. */
   pageColor?: keyof typeof CARD_COLORS_BY_PAGE_COLOR;
-  hasClash?: boolean;
+  hasOverlap?: boolean;
 }
 
 /** An event as a ticket that opens its detail page. */
 function EventCard({
   event,
   pageColor = 'white',
-  hasClash = false,
+  hasOverlap = false,
 }: EventCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -95,7 +96,7 @@ function EventCard({
             })}
           />
         )}
-        {hasClash && (
+        {hasOverlap && (
           <CaptionLine
             icon="triangle-alert"
             color="red"

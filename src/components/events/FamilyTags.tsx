@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import { personalColors, radii, spacing } from '@/style/theme';
-import { joinDetails } from '@/utils/format';
 import type { FamilyAttendance } from '@contract/events';
+import { joinDetails } from '@contract/formatting';
 
 /** Names the family members who attend, each in their personal color. */
 function FamilyTags({

@@ -52,7 +52,7 @@ function ScheduleCalendar({
     const descriptions = [
       day.attendeeColors.length > 0 && t('events.schedule.attending'),
       day.isHosting && t('events.schedule.hosting'),
-      day.hasClash && t('events.schedule.clash'),
+      day.hasOverlap && t('events.schedule.clash'),
     ];
     return {
       description: descriptions.filter(Boolean).join(', '),
@@ -87,7 +87,7 @@ function ScheduleCalendar({
           <LegendItem label={t('common.today')}>
             <View style={styles.todaySwatch} />
           </LegendItem>
-          {days.some(day => day.hasClash) && (
+          {days.some(day => day.hasOverlap) && (
             <LegendItem label={t('events.schedule.clash')}>
               <Icon name="triangle-alert" size={14} color="red" />
             </LegendItem>
@@ -114,7 +114,7 @@ function DayDecoration({
   return (
     <>
       {day.attendeeColors.length > 0 && (
-        <View style={[styles.attendance, day.hasClash && styles.clash]}>
+        <View style={[styles.attendance, day.hasOverlap && styles.overlap]}>
           {hasFamily ? (
             day.attendeeColors.map((color, index) => (
               <ColorDot key={index} color={color} />
@@ -129,8 +129,8 @@ function DayDecoration({
           <DayRingArt width={40} height={33} color={colors.deepGreen} />
         </View>
       )}
-      {day.hasClash && (
-        <View style={styles.clashIcon}>
+      {day.hasOverlap && (
+        <View style={styles.overlapIcon}>
           <Icon name="triangle-alert" size={12} color="red" />
         </View>
       )}
@@ -185,7 +185,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.tint,
   },
-  clash: { backgroundColor: colors.urgent },
+  overlap: { backgroundColor: colors.urgent },
   dot: {
     flexShrink: 1,
     width: 8,
@@ -194,7 +194,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   ring: { position: 'absolute', top: -3 },
-  clashIcon: { position: 'absolute', top: -2, right: 0 },
+  overlapIcon: { position: 'absolute', top: -2, right: 0 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,7 +12,8 @@ import CheckInBox from '@/components/hosting/CheckInBox';
 import ListRow from '@/components/ListRow';
 import { useApproveAttendee } from '@/hooks/hosting';
 import { colors, radii, sizes, spacing } from '@/style/theme';
-import { formatAges, joinDetails } from '@/utils/format';
+import { formatAges } from '@/utils/format';
+import { joinDetails } from '@contract/formatting';
 import type { Attendee } from '@contract/hosting';
 
 interface AttendeeRowProps {

@@ -7,8 +7,8 @@ import Note from '@/components/Note';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, radii, spacing } from '@/style/theme';
 import { formatVenueTime } from '@/utils/dates';
-import { joinDetails } from '@/utils/format';
 import type { SportEvent } from '@contract/events';
+import { joinDetails } from '@contract/formatting';
 import { formatPosition } from '@contract/positions';
 
 interface EventBannerProps {

@@ -9,8 +9,8 @@ import ListRow from '@/components/ListRow';
 import Sheet from '@/components/Sheet';
 import { useInvitableEvents } from '@/hooks/hosting';
 import { formatDate, formatTime } from '@/utils/dates';
-import { joinDetails } from '@/utils/format';
 import { EVENT_TYPE_ICONS } from '@/utils/options';
+import { joinDetails } from '@contract/formatting';
 
 interface InviteButtonProps {
   userId: string;

@@ -7,17 +7,15 @@ import FilterChip from '@/components/FilterChip';
 import type { Option } from '@/type/option';
 import {
   addEmptyOption,
+  getBattingSideOptions,
   getClassLevelOptions,
   getLevelOptions,
   getPitchStyleOptions,
   getPositionOptions,
-  getSportOptions,
-} from '@/utils/options';
-import {
-  getBattingSideOptions,
   getRoleOptions,
+  getSportOptions,
   getThrowingSideOptions,
-} from '@/utils/peopleOptions';
+} from '@/utils/options';
 import type { PeopleFilters } from '@contract/people';
 import AreaChip, { type SearchArea } from './AreaChip';
 

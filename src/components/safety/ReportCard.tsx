@@ -11,7 +11,7 @@ import ListRow from '@/components/ListRow';
 import ModerationControls from '@/components/safety/ModerationControls';
 import { colors, radii, spacing } from '@/style/theme';
 import { formatElapsedTime, formatTimestamp } from '@/utils/dates';
-import { joinDetails } from '@/utils/format';
+import { joinDetails } from '@contract/formatting';
 import { REPORT_REASONS, type Report } from '@contract/safety';
 
 interface ReportCardProps {

@@ -44,10 +44,12 @@ function ImportReview({
   const confirm = useConfirm();
   const saveGames = useSaveImportedGames();
   const [editedRow, setEditedRow] = useState<ImportRow | null>(null);
-  const selectedGames = rows.filter(row => row.isSelected).map(row => row.game);
+  const gamesToImport = rows.filter(row => row.isSelected).map(row => row.game);
   const problems = rows.flatMap(row => row.problem ?? []);
-  const unfixedCount = problems.filter(problem => !isSkipped(problem)).length;
-  const allowLeaving = useDiscardGuard(selectedGames.length > 0);
+  const unresolvedCount = problems.filter(
+    problem => !isSkipped(problem),
+  ).length;
+  const allowLeaving = useDiscardGuard(gamesToImport.length > 0);
 
   const replaceRow = useCallback(
     (nextRow: ImportRow) =>
@@ -71,16 +73,16 @@ function ImportReview({
 
   const confirmLeavingOut = () =>
     confirm({
-      title: t('resume.import.leaveOutTitle', { count: unfixedCount }),
+      title: t('resume.import.leaveOutTitle', { count: unresolvedCount }),
       message: t('resume.import.leaveOutMessage'),
       confirmLabel: t('resume.import.leaveOutConfirm'),
     });
 
   const onPressSave = async () => {
-    if (unfixedCount > 0 && !(await confirmLeavingOut())) {
+    if (unresolvedCount > 0 && !(await confirmLeavingOut())) {
       return;
     }
-    saveGames.mutate(selectedGames, {
+    saveGames.mutate(gamesToImport, {
       onSuccess(count) {
         showToast(t('resume.import.saved', { count }), 'success');
         allowLeaving();
@@ -98,8 +100,8 @@ function ImportReview({
           t('resume.import.gameCount', {
             count: rows.length - problems.length,
           }),
-          unfixedCount > 0 &&
-            t('resume.import.unfixedCount', { count: unfixedCount }),
+          unresolvedCount > 0 &&
+            t('resume.import.unresolvedCount', { count: unresolvedCount }),
         ])}
         hasDivider={false}
         trailing={
@@ -137,11 +139,11 @@ function ImportReview({
       <ActionBar isRaised>
         <Button
           label={
-            selectedGames.length > 0
-              ? t('resume.import.save', { count: selectedGames.length })
+            gamesToImport.length > 0
+              ? t('resume.import.save', { count: gamesToImport.length })
               : t('resume.import.nothingToSave')
           }
-          isDisabled={selectedGames.length === 0 || isReading}
+          isDisabled={gamesToImport.length === 0 || isReading}
           isLoading={saveGames.isPending}
           onPress={onPressSave}
         />

@@ -12,9 +12,9 @@ import OptionSheet from '@/components/OptionSheet';
 import type { EditableSettings } from '@/hooks/settings';
 import { colors, spacing } from '@/style/theme';
 import { describeAlertCriteria, getAlertAgeRange } from '@/utils/alertSummary';
-import { formatRange } from '@/utils/format';
 import { addEmptyOption, getClassLevelOptions } from '@/utils/options';
 import { EVENT_TYPES, type EventType } from '@contract/enums';
+import { formatRange } from '@contract/formatting';
 import AlertAgesSheet from './AlertAgesSheet';
 import RadiusSlider from './RadiusSlider';
 

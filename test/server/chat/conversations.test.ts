@@ -61,7 +61,10 @@ describe('GET /conversations', () => {
 
   it('pages by latest activity', async () => {
     const { sender, conversationId } = await createConversation(server);
-    const quietId = await openConversation(sender, await createUser(server));
+    const emptyConversationId = await openConversation(
+      sender,
+      await createUser(server),
+    );
     await sendMessages(server, sender, conversationId, ['Hi']);
     const { body: firstPage } = await sender.get('/conversations?limit=1');
     const secondPage = await listConversations(
@@ -70,7 +73,7 @@ describe('GET /conversations', () => {
     );
     expect([...firstPage.items, ...secondPage]).toMatchObject([
       { id: conversationId },
-      { id: quietId },
+      { id: emptyConversationId },
     ]);
   });
 

@@ -69,7 +69,7 @@ describe('GET /me/events', () => {
     expect(await listAttending(teen)).toEqual([]);
   });
 
-  it('marks a clash between two children, and not events that only touch', async () => {
+  it('marks an overlap between two children, and not events that only touch', async () => {
     const children = [
       await createChild(server, parent),
       await createChild(server, parent, { displayName: 'Alex Child' }),
@@ -87,9 +87,9 @@ describe('GET /me/events', () => {
       await createAprilEvent('10T12:00', '10T13:00'),
     );
     expect(await listAttending(parent)).toMatchObject([
-      { hasClash: true },
-      { hasClash: true },
-      { hasClash: false },
+      { hasOverlap: true },
+      { hasOverlap: true },
+      { hasOverlap: false },
     ]);
   });
 
@@ -112,7 +112,7 @@ describe('GET /me/events/calendar', () => {
     const { body } = await parent.get('/me/events/calendar?month=2027-04');
     const mark = {
       isHosting: false,
-      hasClash: false,
+      hasOverlap: false,
       attendeeColors: [child.profile.color],
     };
     expect(body.days).toEqual([

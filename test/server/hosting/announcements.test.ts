@@ -42,9 +42,12 @@ describe('an announcement', () => {
   it('stays on the event for those who join later', async () => {
     await postAnnouncement('Use lot B');
     await postAnnouncement('Bring water');
-    const latecomer = await createUser(server);
-    await joinEvent(latecomer, event);
-    expect(await listTexts(latecomer)).toEqual(['Bring water', 'Use lot B']);
+    const laterAttendee = await createUser(server);
+    await joinEvent(laterAttendee, event);
+    expect(await listTexts(laterAttendee)).toEqual([
+      'Bring water',
+      'Use lot B',
+    ]);
   });
 
   it('is hidden from someone who has not joined', async () => {

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { requireSuccess, type ApiClient } from '../support/apiClient';
 import { measureColorError, SKY_RGB } from '../support/clips';
-import { createSidewaysHeic } from '../support/heic';
+import { createRotatedHeic } from '../support/heic';
 import { downloadFile, listUserMediaKeys } from '../support/media';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { createUser } from '../support/users';
@@ -15,7 +15,7 @@ function createImage(width: number, height: number) {
 }
 
 /** Stored as blue above red; its EXIF orientation turns the blue to the right. */
-const sidewaysPhoto = await createImage(80, 40)
+const rotatedPhoto = await createImage(80, 40)
   .extend({ bottom: 40, background: 'red' })
   .withMetadata({ orientation: 6 })
   .withExifMerge({
@@ -35,30 +35,30 @@ async function processPhoto(file: Buffer) {
 }
 
 test('a photo is rotated by its EXIF orientation', async () => {
-  const avatar = await processPhoto(sidewaysPhoto);
+  const avatar = await processPhoto(rotatedPhoto);
   expect(
     await measureColorError(avatar, { x: 0.9, y: 0.9 }, [0, 0, 255]),
   ).toBeLessThan(20);
 });
 
 test('a HEIC photo is decoded upright', async () => {
-  const avatar = await processPhoto(await createSidewaysHeic());
+  const avatar = await processPhoto(await createRotatedHeic());
   expect(
     await measureColorError(avatar, { x: 0.9, y: 0.9 }, SKY_RGB),
   ).toBeLessThan(20);
 });
 
 test('a photo is stored without EXIF data', async () => {
-  expect((await sharp(sidewaysPhoto).metadata()).exif).toBeDefined();
+  expect((await sharp(rotatedPhoto).metadata()).exif).toBeDefined();
   expect(
-    (await sharp(await processPhoto(sidewaysPhoto)).metadata()).exif,
+    (await sharp(await processPhoto(rotatedPhoto)).metadata()).exif,
   ).toBeUndefined();
 });
 
 test('a new photo deletes the previous file', async () => {
   const user = await createUser(server);
-  await putAvatar(user, sidewaysPhoto);
-  const { avatarUrl } = await requireSuccess(putAvatar(user, sidewaysPhoto));
+  await putAvatar(user, rotatedPhoto);
+  const { avatarUrl } = await requireSuccess(putAvatar(user, rotatedPhoto));
   await server.waitForJobs();
   expect(
     listUserMediaKeys(server, user.id).map(key => `/media/${key}`),
@@ -67,7 +67,7 @@ test('a new photo deletes the previous file', async () => {
 
 test('deleting the photo leaves no file', async () => {
   const user = await createUser(server);
-  await requireSuccess(putAvatar(user, sidewaysPhoto));
+  await requireSuccess(putAvatar(user, rotatedPhoto));
   await user.delete('/me/avatar');
   await server.waitForJobs();
   expect((await user.get('/me')).body.avatarUrl).toBeNull();
@@ -87,7 +87,7 @@ test.each([
   ],
   [
     'a truncated photo',
-    async () => sidewaysPhoto.subarray(0, -40),
+    async () => rotatedPhoto.subarray(0, -40),
     'isn’t a photo',
   ],
   [

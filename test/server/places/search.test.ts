@@ -6,11 +6,11 @@ import { setUpTestServer } from '../support/setUpTestServer';
 import { createUser, PLANO, signIn } from '../support/users';
 
 const server = setUpTestServer();
-let newcomer: ApiClient;
+let clientWithoutProfile: ApiClient;
 let planoCoach: ApiClient;
 
 beforeAll(async () => {
-  newcomer = await signIn(server);
+  clientWithoutProfile = await signIn(server);
   planoCoach = await createUser(server);
 });
 
@@ -60,7 +60,9 @@ describe('search', () => {
   ])(
     'lists %s as %s among the first three, with or without a home',
     async (q, expected) => {
-      expect((await searchNames(newcomer, q)).slice(0, 3)).toContain(expected);
+      expect(
+        (await searchNames(clientWithoutProfile, q)).slice(0, 3),
+      ).toContain(expected);
       expect((await searchNames(planoCoach, q)).slice(0, 3)).toContain(
         expected,
       );
@@ -68,7 +70,9 @@ describe('search', () => {
   );
 
   test('ranks a nearby town first on two letters', async () => {
-    expect((await searchNames(newcomer, 'pl', PLANO))[0]).toBe('Plano, TX');
+    expect((await searchNames(clientWithoutProfile, 'pl', PLANO))[0]).toBe(
+      'Plano, TX',
+    );
   });
 
   test('ranks the nearer of two namesakes first', async () => {
@@ -79,7 +83,9 @@ describe('search', () => {
   });
 
   test('ranks the larger of two namesakes first without a point', async () => {
-    expect((await searchNames(newcomer, 'Portland'))[0]).toBe('Portland, OR');
+    expect((await searchNames(clientWithoutProfile, 'Portland'))[0]).toBe(
+      'Portland, OR',
+    );
   });
 
   test.each(['', '%', '⚾', 'qqqqzzzz', 'qqqqzzzz, MO', '00000'])(
@@ -113,14 +119,16 @@ describe('nearest town', () => {
     ['the North Pole', 90, 0, 'Longyearbyen'],
     ['the South Pole', -90, 0, 'McMurdo Station'],
   ])('names %s', async (_name, lat, lng, expected) => {
-    const { body } = await newcomer.get(
+    const { body } = await clientWithoutProfile.get(
       `/places/nearest?lat=${lat}&lng=${lng}`,
     );
     expect(body.name).toContain(expected);
   });
 
   test('returns the center of the town, not the given point', async () => {
-    const { body } = await newcomer.get('/places/nearest?lat=33.04&lng=-96.73');
+    const { body } = await clientWithoutProfile.get(
+      '/places/nearest?lat=33.04&lng=-96.73',
+    );
     expect(body).toMatchObject(PLANO);
   });
 });

@@ -27,7 +27,7 @@ function formatUint32(value: number) {
  * Wraps one 64 × 64 HEVC frame as a HEIC image (ISO/IEC 23008-12) that is shown
  * a quarter turn clockwise. Neither ffmpeg nor sharp writes the format.
  */
-export async function createSidewaysHeic() {
+export async function createRotatedHeic() {
   const clip = await createClip({
     size: '64x64',
     frameRate: 1,

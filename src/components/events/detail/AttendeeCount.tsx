@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
 import { colors, spacing } from '@/style/theme';
-import { joinDetails } from '@/utils/format';
 import type { SportEvent } from '@contract/events';
+import { joinDetails } from '@contract/formatting';
 
 const MAX_SEGMENT_COUNT = 24;
 

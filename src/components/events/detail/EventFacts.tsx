@@ -8,9 +8,10 @@ import Icon from '@/components/Icon';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, radii, spacing } from '@/style/theme';
 import { isForAllAges, isShortFeeNote } from '@/utils/eventLabels';
-import { formatAges, formatRange, joinDetails } from '@/utils/format';
+import { formatAges } from '@/utils/format';
 import { isSeekingPlayer } from '@contract/eventRules';
 import type { SportEvent } from '@contract/events';
+import { formatRange, joinDetails } from '@contract/formatting';
 import { formatPosition } from '@contract/positions';
 
 function EventFacts({ event }: { event: SportEvent }): ReactElement {

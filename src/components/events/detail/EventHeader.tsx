@@ -13,9 +13,9 @@ import {
   spacing,
   LIMITED_FONT_SCALE,
 } from '@/style/theme';
-import { joinDetails } from '@/utils/format';
 import { EVENT_TYPE_ICONS } from '@/utils/options';
 import type { SportEvent } from '@contract/events';
+import { joinDetails } from '@contract/formatting';
 
 const STATUS_COLORS = {
   open: 'deepGreen',

@@ -19,12 +19,12 @@ import Touchable from '@/components/Touchable';
 import type { SchemaForm } from '@/hooks/form';
 import { colors, radii, spacing } from '@/style/theme';
 import type { EventFormValues } from '@/utils/eventForm';
-import { joinDetails } from '@/utils/format';
 import {
   addEmptyOption,
   getLevelOptions,
   getPitchStyleOptions,
 } from '@/utils/options';
+import { joinDetails } from '@contract/formatting';
 
 interface MoreOptionsProps {
   form: SchemaForm<EventFormValues>;

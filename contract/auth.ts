@@ -16,7 +16,6 @@ export const signInCodeSchema = v.pipe(
 );
 
 export const codeRequestSchema = v.object({ email: emailSchema });
-export type CodeRequest = v.InferOutput<typeof codeRequestSchema>;
 
 export const codeVerificationSchema = v.object({
   email: emailSchema,

@@ -2,7 +2,7 @@ import type { Point } from './geo';
 
 export type CoordinateProblem =
   'shortLink' | 'linkWithoutPoint' | 'outOfRange' | 'unreadable';
-export type ParsedCoordinates =
+type ParsedCoordinates =
   | { point: Point; problem?: never }
   | { point?: never; problem: CoordinateProblem };
 

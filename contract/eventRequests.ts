@@ -34,7 +34,7 @@ export const EVENT_LIMITS = {
 } as const;
 
 /** `series` covers the addressed date and every later one. */
-export const EVENT_SCOPES = ['date', 'series'] as const;
+const EVENT_SCOPES = ['date', 'series'] as const;
 export type EventScope = (typeof EVENT_SCOPES)[number];
 
 const DATE_TIME =

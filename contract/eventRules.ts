@@ -28,7 +28,7 @@ interface Seats {
   isFilled: boolean;
 }
 
-export interface EventStatusInput extends Seats {
+interface EventStatusInput extends Seats {
   endAt: Date;
   cancelledAt: Date | null;
 }

@@ -122,7 +122,7 @@ export const eventDetailSchema = v.object({
   ...eventSchema.entries,
   /** The viewer's own attendance. */
   attendanceStatus: v.nullable(v.picklist(ATTENDANCE_STATUSES)),
-  /** The viewer first, then each minor in their care, attending or not. */
+  /** The viewer first, then each minor whose guardian they are, attending or not. */
   participants: v.array(participantSchema),
   /** Empty unless the event is part of a series. */
   seriesDates: v.array(seriesDateSchema),

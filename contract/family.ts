@@ -23,9 +23,6 @@ export const childTokenSchema = v.object({ token: v.string() });
 
 /** Body of a guardian invitation and of a handover. */
 export const newFamilyInvitationSchema = v.object({ email: emailSchema });
-export type NewFamilyInvitation = v.InferOutput<
-  typeof newFamilyInvitationSchema
->;
 
 export const familyInvitationSchema = v.object({
   id: idSchema,

@@ -57,10 +57,7 @@ export type Attendee = v.InferOutput<typeof attendeeSchema>;
 
 export const checkInSchema = v.object({ isCheckedIn: v.boolean() });
 
-export const INVITATION_STATUSES = [
-  'invited',
-  ...ACTIVE_ATTENDANCE_STATUSES,
-] as const;
+const INVITATION_STATUSES = ['invited', ...ACTIVE_ATTENDANCE_STATUSES] as const;
 export type InvitationStatus = (typeof INVITATION_STATUSES)[number];
 
 export const CANDIDATE_REASONS = [
@@ -107,7 +104,7 @@ export const invitableEventQuerySchema = v.object({
   inviteeId: idSchema,
 });
 
-/** One of the viewer's open events, with where a given person stands on it. */
+/** One of the viewer's open events, with a given person's invitation status. */
 export const invitableEventSchema = v.object({
   id: idSchema,
   type: v.picklist(EVENT_TYPES),

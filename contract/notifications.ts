@@ -19,7 +19,7 @@ const EVENT_NOTIFICATION_KINDS = [
 ] as const;
 
 /** `targetId` is the minor. */
-export const FAMILY_NOTIFICATION_KINDS = [
+const FAMILY_NOTIFICATION_KINDS = [
   'family_request',
   'guardian_linked',
   'guardian_unlinked',

@@ -12,8 +12,8 @@ import type { Role } from './enums';
 import { LIMITS } from './limits';
 import { profileSchema } from './people';
 
-export const RESUME_NAME_LENGTH = 100;
-export const GAME_PLACE_LENGTH = 200;
+const RESUME_NAME_LENGTH = 100;
+const GAME_PLACE_LENGTH = 200;
 
 export const RESUME_SECTIONS = [
   'experience',
@@ -140,7 +140,7 @@ export const trainingSchema = v.object({
   ...trainingFieldsSchema.entries,
 });
 /** A camp or class that the owner attended. `id` is that of the event, or of its series. */
-export const trainingSuggestionSchema = v.object({
+const trainingSuggestionSchema = v.object({
   id: idSchema,
   ...trainingFieldsSchema.entries,
 });

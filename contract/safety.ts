@@ -12,7 +12,7 @@ import { LIMITS } from './limits';
 export const REPORT_RETENTION_DAYS = 90;
 export const MAX_REPORTS_PER_DAY = 50;
 
-export const REPORT_TARGET_KINDS = [
+const REPORT_TARGET_KINDS = [
   'profile',
   'event',
   'highlight',

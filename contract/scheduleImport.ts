@@ -11,7 +11,7 @@ import { gameInputSchema, homeAwaySchema } from './resume';
 export const DATE_ORDERS = ['month_first', 'day_first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export const IMPORT_PROBLEM_CODES = [
+const IMPORT_PROBLEM_CODES = [
   'not_a_game',
   'cancelled',
   'extra_cells',

@@ -100,7 +100,6 @@ export const recruitingFactsSchema = v.object({
   weightPounds: v.nullable(createIntegerSchema(30, 400)),
   gpa: v.nullable(v.pipe(v.number(), v.minValue(0), v.maxValue(6))),
 });
-export type RecruitingFacts = v.InferOutput<typeof recruitingFactsSchema>;
 
 export const contactDetailsSchema = v.object({
   contactEmail: v.nullable(emailSchema),
@@ -108,7 +107,7 @@ export const contactDetailsSchema = v.object({
 });
 
 /** Every field that PATCH /me accepts. */
-export const editableUserSchema = v.object({
+const editableUserSchema = v.object({
   displayName: displayNameSchema,
   role: v.picklist(ROLES),
   color: v.picklist(PERSONAL_COLORS),

@@ -1,9 +1,6 @@
 import * as v from 'valibot';
 
-export type TranslateKey = (
-  key: string,
-  values?: Record<string, unknown>,
-) => string;
+type TranslateKey = (key: string, values?: Record<string, unknown>) => string;
 
 /** Name under which an issue without a path is reported. */
 export const ROOT_FIELD = 'form';

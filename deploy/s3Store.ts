@@ -15,7 +15,7 @@ import type { ByteRange, MediaStore } from '../server/media/store';
 const DEFAULT_IDLE_TIMEOUT_MS = 60_000;
 const UPLOAD_URL_LIFETIME_SECONDS = 15 * 60;
 
-export interface S3Options {
+interface S3Options {
   endpoint: string;
   bucket: string;
   accessKey: string;

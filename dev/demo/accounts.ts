@@ -79,7 +79,7 @@ export async function createDemoUsers(server: Server): Promise<Demo['users']> {
   return users;
 }
 
-/** Removes what an interrupted load left behind. */
+/** Deletes the accounts that an interrupted load created. */
 export async function deleteDemoAccounts(server: Server): Promise<void> {
   for (const key of Object.keys(DEMO_ACCOUNTS)) {
     const { token, session } = await signInAccount(

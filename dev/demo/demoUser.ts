@@ -12,7 +12,7 @@ type SendRequest = <Body = { id: string }>(
   payload?: object,
 ) => Promise<Body>;
 
-export type DemoClient = Record<Lowercase<Method>, SendRequest>;
+type DemoClient = Record<Lowercase<Method>, SendRequest>;
 
 export interface DemoUser extends DemoClient {
   id: string;

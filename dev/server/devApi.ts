@@ -20,7 +20,7 @@ export const API_URL = `http://${HOST}:${API_PORT}`;
 const MEDIA_DIRECTORY = resolve(process.env.MEDIA_DIR ?? '.data/media');
 const OUTBOX_POOL_SIZE = 2;
 
-export interface DevApi {
+interface DevApi {
   server: Server;
   start(): Promise<void>;
   stop(): Promise<void>;

@@ -32,7 +32,7 @@ export function isGuardianOf(
     where link.minor_id = ${minorId} and link.guardian_id = ${guardianId})`;
 }
 
-export type CircleReason = 'guardian' | 'followed' | 'messaged' | 'host';
+type CircleReason = 'guardian' | 'followed' | 'messaged' | 'host';
 
 /** Subquery of every act that put a member in someone's circle. No removal can postdate a guardian's. */
 function selectCircleSources(now: Date): RawBuilder<unknown> {

@@ -5,7 +5,7 @@ import type { Session } from './actor';
 import { hashEmail } from './secrets';
 import { createSession, findSession } from './sessions';
 
-export interface SignInResult {
+interface SignInResult {
   token: string;
   session: Session;
 }

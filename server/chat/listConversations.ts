@@ -1,12 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
-import * as v from 'valibot';
 
 import type {
   Conversation,
   ConversationQuery,
   UnreadSummary,
 } from '@contract/chat';
-import { idSchema, type Page } from '@contract/common';
+import type { Page } from '@contract/common';
 import {
   isInCircle,
   isMinorWritingFirst,
@@ -21,7 +20,7 @@ import {
 } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
-import { buildPage, cursorTimeSchema, decodeCursor } from '../http/cursor';
+import { buildPage, decodeCursor, timeSortKeySchema } from '../http/cursor';
 import { createNotFoundError } from '../http/errors';
 import {
   selectUserSummary,
@@ -144,7 +143,7 @@ export async function listConversations(
   actor: Actor,
   { ownerId, q, cursor, limit }: ConversationQuery,
 ): Promise<Page<Conversation>> {
-  const sortKey = decodeCursor(cursor, v.tuple([cursorTimeSchema, idSchema]));
+  const sortKey = decodeCursor(cursor, timeSortKeySchema);
   let recentSides = context.preparedDb
     .selectFrom('conversationMembers as member')
     .innerJoin('conversations', 'conversations.id', 'member.conversationId')

@@ -58,7 +58,7 @@ export async function sendMessage(
   }
   if (!result.isStored) {
     const message = await requireEarlierMessage(context, actor, incoming);
-    // The process that stored the message may have died before publishing it.
+    // The process that stored the message may have crashed before publishing it.
     context.realtime.publish(result.audienceIds, {
       type: 'conversation.changed',
       data: { conversationId },

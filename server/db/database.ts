@@ -14,7 +14,7 @@ import type { Tables } from './tables';
 
 const DEFAULT_POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
-/** By default, each end takes two hours to notice that the other's machine is gone. */
+/** By default, each end takes two hours to detect that its peer is unreachable. */
 const KEEPALIVE_DELAY_MS = 10_000;
 
 const SESSION_SETTINGS = [

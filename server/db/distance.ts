@@ -4,7 +4,7 @@ import { EARTH_RADIUS_KM } from '@contract/geo';
 
 type Coordinate = number | Expression<number>;
 
-export interface SqlPoint {
+interface SqlPoint {
   lat: Coordinate;
   lng: Coordinate;
 }

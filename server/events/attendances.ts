@@ -12,7 +12,7 @@ export interface AttendanceKey {
   userId: string;
 }
 
-export interface Attendance extends AttendanceKey {
+interface Attendance extends AttendanceKey {
   status: AttendanceStatus;
 }
 

@@ -12,7 +12,7 @@ import { notifyAttendees } from './notify';
 import { requireHost, requireMutableEvent } from './permissions';
 import type { EventRow } from './tables';
 
-/** Cancels `events`, which the caller has locked, and tells everyone who holds or wants a seat. */
+/** Cancels `events`, which the caller has locked, and notifies every joined, pending or waitlisted user. */
 export async function cancelLockedEvents(
   transaction: Transaction,
   context: Context,

@@ -12,7 +12,7 @@ const CELL_RADIUS_KM = 40;
 /** Keeps a point on the circle's edge from being lost to rounding. */
 const MARGIN_KM = 0.001;
 
-export interface GridCell {
+interface GridCell {
   /** Equals the SQL function `get_grid_cell` for every point of the cell. */
   number: number;
   /** Lower bound, in whole km, of the distance from the circle's center to the cell. */

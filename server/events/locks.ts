@@ -18,13 +18,13 @@ import {
 } from './permissions';
 import type { EventRow } from './tables';
 
-export interface LockedUser {
+interface LockedUser {
   id: string;
   managerId: string | null;
   birthYear: number | null;
 }
 
-export interface LockedEvent {
+interface LockedEvent {
   event: EventRow;
   /** Every date of its series in series order, or the event alone. */
   allDates: EventRow[];

@@ -7,7 +7,7 @@ import type { NotificationDetails } from '../notifications/tables';
 import type { AttendanceKey } from './attendances';
 import type { EventRow } from './tables';
 
-export interface NotifiedAttendance extends AttendanceKey {
+interface NotifiedAttendance extends AttendanceKey {
   details?: NotificationDetails;
 }
 

@@ -22,7 +22,7 @@ const FILTER_COLUMNS = [
 
 type FilterName = (typeof FILTER_COLUMNS)[number][0];
 
-export interface SearchValues extends Point, Pick<EventFilters, FilterName> {
+interface SearchValues extends Point, Pick<EventFilters, FilterName> {
   userId: string;
   now: Date;
   radiusKm: number;

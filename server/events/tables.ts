@@ -26,7 +26,7 @@ interface SearchColumns {
   pitchStyle: PitchStyle | null;
 }
 
-export interface EventsTable extends SearchColumns {
+interface EventsTable extends SearchColumns {
   id: Generated<string>;
   /** The managed profile for which the host posted. Never sent to a client. */
   childId: string | null;
@@ -57,7 +57,7 @@ export interface EventsTable extends SearchColumns {
 export type EventRow = Selectable<EventsTable>;
 
 /** Search index of the events that have not ended. */
-export interface EventListingsTable extends SearchColumns {
+interface EventListingsTable extends SearchColumns {
   eventId: string;
   cell: GeneratedAlways<number>;
   /** End of the previous date of the series, until which this one is not listed. */
@@ -66,7 +66,7 @@ export interface EventListingsTable extends SearchColumns {
   position: Position | null;
 }
 
-export interface AttendancesTable {
+interface AttendancesTable {
   eventId: string;
   userId: string;
   status: AttendanceStatus;

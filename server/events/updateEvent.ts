@@ -1,32 +1,21 @@
-import { isDeepStrictEqual } from 'node:util';
-import { sql } from 'kysely';
-
-import { eventInputSchema, type EventPatch } from '@contract/eventRequests';
-import { isActiveAttendance, type TimeRange } from '@contract/eventRules';
+import type { EventPatch } from '@contract/eventRequests';
+import { isActiveAttendance } from '@contract/eventRules';
 import { groupBy } from '@contract/groupBy';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
-import { ApiError } from '../http/errors';
-import { parseInput } from '../http/parseInput';
 import type { EventSchedule } from '../notifications/tables';
-import { describeLocalTime } from '../places/timeZones';
 import { enqueueAlertsForEdit } from './alerts';
+import { applyPatch, hasChanged, type Edit } from './applyPatch';
 import { enqueueAttendances, listAttendances } from './attendances';
-import {
-  flagEventText,
-  resolveEventFields,
-  type EventFields,
-} from './eventFields';
-import { getWeeklyTimes, resolveTimes } from './eventTimes';
+import { flagEventText } from './eventFields';
 import { refreshListings } from './listings';
 import { getDatesInScope, lockHostedEvent } from './locks';
 import { notifyAttendees } from './notify';
-import { isBeforeReminderTime } from './reminders';
 import { promoteWaitlist } from './seats';
 import type { EventRow } from './tables';
 
-/** The edits that attendees are told about. */
+/** A change to one of these fields notifies the attendees. */
 const NOTIFIED_FIELDS = [
   'startAt',
   'endAt',
@@ -35,20 +24,6 @@ const NOTIFIED_FIELDS = [
   'lat',
   'lng',
 ] as const;
-
-interface Edit {
-  previous: EventRow;
-  current: EventRow;
-}
-
-function hasChanged(
-  { previous, current }: Edit,
-  fields: readonly (keyof EventRow)[],
-): boolean {
-  return fields.some(
-    field => !isDeepStrictEqual(previous[field], current[field]),
-  );
-}
 
 function toSchedule(event: EventRow): EventSchedule {
   const { startAt, endAt, timeZone, placeName, address, lat, lng } = event;
@@ -61,126 +36,6 @@ function toSchedule(event: EventRow): EventSchedule {
     lat,
     lng,
   };
-}
-
-/** A time that the patch leaves out keeps its wall-clock value when the venue moves to another zone. */
-function formatUnchangedTime(
-  instant: Date,
-  previousZone: string,
-  currentZone: string,
-): string {
-  return previousZone === currentZone
-    ? instant.toISOString()
-    : describeLocalTime(instant, previousZone).local;
-}
-
-function validatePatch(
-  date: EventRow,
-  { type = date.type, capacity }: EventPatch,
-): void {
-  if ((type === 'sub_available') !== (date.type === 'sub_available')) {
-    throw new ApiError(400, 'events.errors.type_locked', { field: 'type' });
-  }
-  if (capacity && capacity < date.attendeeCount) {
-    throw new ApiError(400, 'events.errors.capacity_below_count', {
-      field: 'capacity',
-      values: { attendeeCount: date.attendeeCount },
-    });
-  }
-}
-
-/** Applies `patch` to each of `dates`. New times of the first date repeat weekly on the others. */
-async function applyPatch(
-  transaction: Transaction,
-  dates: EventRow[],
-  patch: EventPatch,
-  now: Date,
-): Promise<Edit[]> {
-  const { birthYear } = await transaction
-    .selectFrom('users')
-    .select('birthYear')
-    .where('id', '=', dates[0].childId ?? dates[0].hostId)
-    .executeTakeFirstOrThrow();
-  // Dates mostly differ only in their times, and resolving a place can take a query.
-  const fieldsByInput = new Map<string, EventFields>();
-  const edits: Edit[] = [];
-  for (const date of dates) {
-    validatePatch(date, patch);
-    const input = parseInput(eventInputSchema, {
-      ...date,
-      ...patch,
-      startAt: date.startAt.toISOString(),
-      endAt: date.endAt.toISOString(),
-    });
-    const inputKey = JSON.stringify({ ...input, startAt: null, endAt: null });
-    const fields =
-      fieldsByInput.get(inputKey) ??
-      (await resolveEventFields(transaction, input, birthYear, now));
-    fieldsByInput.set(inputKey, fields);
-    const times = getPatchedTimes(date, patch, edits[0], fields.timeZone, now);
-    const changes = {
-      ...fields,
-      ...times,
-      isFilled: patch.isFilled ?? date.isFilled,
-      isReminderPending:
-        date.isReminderPending || isBeforeReminderTime(times.startAt, now),
-      revision: date.revision + 1,
-    };
-    edits.push({ previous: date, current: { ...date, ...changes } });
-  }
-  await saveEdits(transaction, edits);
-  return edits;
-}
-
-/** Every row exists and is locked, so the upsert is one UPDATE with different values for each date. */
-async function saveEdits(
-  transaction: Transaction,
-  edits: Edit[],
-): Promise<void> {
-  const columns = Object.keys(edits[0].current) as (keyof EventRow)[];
-  const changedColumns = columns.filter(column =>
-    edits.some(edit => hasChanged(edit, [column])),
-  );
-  await transaction
-    .insertInto('events')
-    .values(edits.map(edit => edit.current))
-    .onConflict(conflict =>
-      conflict
-        .column('id')
-        .doUpdateSet(
-          Object.fromEntries(
-            changedColumns.map(column => [
-              column,
-              sql.ref(`excluded.${column}`),
-            ]),
-          ),
-        ),
-    )
-    .execute();
-}
-
-/** `firstEdit` is the edit of the addressed date, or undefined if `date` is that date. */
-function getPatchedTimes(
-  date: EventRow,
-  patch: EventPatch,
-  firstEdit: Edit | undefined,
-  timeZone: string,
-  now: Date,
-): TimeRange {
-  if (firstEdit && hasChanged(firstEdit, ['startAt', 'endAt'])) {
-    const weekCount = date.seriesIndex - firstEdit.current.seriesIndex;
-    return getWeeklyTimes(firstEdit.current, weekCount, timeZone, now);
-  }
-  const {
-    startAt = formatUnchangedTime(date.startAt, date.timeZone, timeZone),
-    endAt = formatUnchangedTime(date.endAt, date.timeZone, timeZone),
-  } = firstEdit ? {} : patch;
-  return getWeeklyTimes(
-    resolveTimes({ startAt, endAt }, timeZone),
-    0,
-    timeZone,
-    now,
-  );
 }
 
 async function updateAttendees(

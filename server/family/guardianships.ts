@@ -6,7 +6,7 @@ import { createNotFoundError } from '../http/errors';
 import { defineJob } from '../jobs/job';
 import { createNotifications } from '../notifications/createNotifications';
 
-export interface Guardianship {
+interface Guardianship {
   minorId: string;
   guardianId: string;
 }

@@ -66,7 +66,7 @@ async function recoverFromFailedSave(
   uploadId: string,
   error: unknown,
 ): Promise<{ id: string }> {
-  // In this order, a concurrent save cannot make both reads come back empty.
+  // In this order, a concurrent save cannot make both reads return no row.
   const upload = await findUpload(context, uploadId);
   const highlight = await context.db
     .selectFrom('highlights')

@@ -23,7 +23,7 @@ import { RejectedUploadError } from './errors';
 
 const MAX_FRAME_PIXELS = 8192 * 4320;
 
-export interface HighlightFiles {
+interface HighlightFiles {
   videoKey: string;
   thumbKey: string;
   durationSec: number;

@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 
 /** A video between upload-init and the creation of its highlight. */
-export interface UploadsTable {
+interface UploadsTable {
   id: Generated<string>;
   ownerId: string;
   sizeBytes: number;

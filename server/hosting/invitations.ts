@@ -73,7 +73,7 @@ export async function listInvitations(
   );
 }
 
-/** Lists the actor's open events by start time, with where `inviteeId` stands on each. */
+/** Lists the actor's open events by start time, each with the invitation status of `inviteeId`. */
 export async function listInvitableEvents(
   context: Context,
   actor: Actor,

@@ -8,7 +8,7 @@ const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 type SortKey = (string | number)[];
 
 /** For a `Date` that a sort key holds as `getTime()`. */
-export const cursorTimeSchema = v.pipe(
+const cursorTimeSchema = v.pipe(
   v.number(),
   v.minValue(0),
   v.maxValue(MAX_TIMESTAMP_MS),

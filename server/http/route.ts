@@ -13,7 +13,7 @@ interface CallerByAccess {
   moderator: Actor;
 }
 
-export type RouteAccess = keyof CallerByAccess;
+type RouteAccess = keyof CallerByAccess;
 
 export interface RouteInput<Access extends RouteAccess, Params, Query, Body> {
   context: Context;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../db/database';
 
-export interface JobCount {
+interface JobCount {
   task: string;
   state: 'running' | 'failed' | 'due' | 'scheduled';
   count: number;

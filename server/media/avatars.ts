@@ -78,7 +78,7 @@ export async function setAvatar(
   try {
     await replaceAvatarKey(context, userId, key);
   } catch (error) {
-    // A refusal means that the profile is gone. After any other error, the commit may have succeeded.
+    // A refusal means that the profile was deleted. After any other error, the commit may have succeeded.
     if (error instanceof ApiError) {
       await context.mediaStore.deleteFile(key);
     }

@@ -8,7 +8,7 @@ import { getTranslator } from '../i18n';
 import { sendPushes, type ReaderPush } from './push';
 import { sendListMail } from './sendListMail';
 
-export interface UnreadMessage {
+interface UnreadMessage {
   recipientId: string;
   senderId: string;
   conversationId: string;
@@ -23,7 +23,7 @@ interface MessageReader {
   senderName: string;
 }
 
-/** Finds the account holder behind each recipient, except those who muted messages or blocked the sender. */
+/** Finds the account holder of each recipient, except those who muted messages or blocked the sender. */
 async function listMessageReaders(
   context: Context,
   messages: UnreadMessage[],

@@ -49,7 +49,7 @@ export const mailNotificationsJob = defineJob<{ keys: NotificationKey[] }>({
   async run(context, { keys }) {
     const records = (await loadRecordsByKey(context, keys)).reverse();
     const mailed = records.filter(shouldMail);
-    // One person reads the whole group, so any read row means that they know.
+    // One person reads the whole group, so any read row counts as a read of the group.
     if (mailed.length === 0 || records.some(record => record.isRead)) {
       return;
     }

@@ -16,7 +16,7 @@ import type { NotificationKey, NotificationsTables } from './tables';
 
 export const RETENTION_MS = 90 * DAY_MS;
 
-/** Their readers still need these, without a name, once the actor is blocked or gone. */
+/** Their readers still need these, without a name, once the actor is blocked or deleted. */
 export const KINDS_KEPT_WITHOUT_ACTOR: NotificationKind[] = [
   'cancelled',
   'guardian_unlinked',

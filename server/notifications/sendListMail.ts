@@ -9,10 +9,10 @@ import {
 } from './subscriptions';
 import type { MailKind } from './tables';
 
-/** Counted by kind, so that a day of messages cannot crowd out a cancellation. */
+/** Counted by kind, so that a day of messages cannot exhaust the limit for cancellations. */
 export const DAILY_MAIL_LIMIT = 10;
 
-export interface ListMail {
+interface ListMail {
   readerId: string;
   kind: MailKind;
   /** A reader gets one mail for each value. */

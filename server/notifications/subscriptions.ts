@@ -15,7 +15,7 @@ export const SUBSCRIPTION_COLUMNS = {
   nearby: 'mailNearby',
 } as const;
 
-export interface UnsubscribeLink {
+interface UnsubscribeLink {
   userId: string;
   list: MailList;
   signature: string;

@@ -43,7 +43,7 @@ export interface NotificationsTables {
     actorId: string | null;
     /** Set on a guardian's copy of a linked minor's notification. */
     minorId: string | null;
-    /** Shown once the event is gone. */
+    /** Shown once the event is deleted. */
     eventTitle: string | null;
     details: NotificationDetails | null;
     /** Set for a row that was read by itself. See `IS_READ`. */

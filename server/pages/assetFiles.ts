@@ -16,7 +16,7 @@ export const ASSET_NAMES = [
   'Kanit-Regular.ttf',
   'PatrickHand-Regular.ttf',
 ] as const;
-export type AssetName = (typeof ASSET_NAMES)[number];
+type AssetName = (typeof ASSET_NAMES)[number];
 
 export function getAssetPath(name: AssetName): string {
   return resolve(

@@ -4,12 +4,12 @@ import type { Point } from '@contract/geo';
 import type { Database } from '../db/database';
 import { buildRowDistanceKm, isWithinRadius } from './degreeGrid';
 
-/** Past this distance, the nearest town wins whatever its size. */
+/** Past this distance, the nearest town is selected regardless of its population. */
 const WEIGHTED_RADIUS_KM = 20;
 /** No point on earth is farther from a town than the last radius. */
 const SEARCH_RADII_KM = [WEIGHTED_RADIUS_KM, 100, 250, 500, 1000, 2000, 5000];
 
-export interface Town extends Point {
+interface Town extends Point {
   name: string;
   /** ISO 3166 code, such as "US". */
   countryCode: string;
@@ -17,7 +17,7 @@ export interface Town extends Point {
 
 /**
  * Returns the name and center of the town that a resident of `point` would
- * name. Distances are weighted by size, and each US ZIP code stands for its
+ * name. Distances are weighted by size, and each US ZIP code represents its
  * town, so the edge of a city is not named after a small neighbor.
  */
 export async function findNearestTown(

@@ -10,11 +10,11 @@ export interface TownRow {
   lat: number;
   lng: number;
   population: number;
-  /** Relative radius of the area around this point that goes by the town's name. */
+  /** Relative radius of the area around this point that is labelled with the town's name. */
   areaWeight: number;
 }
 
-export interface ZipCodeRow {
+interface ZipCodeRow {
   code: string;
   townId: number;
   lat: number;

@@ -9,7 +9,7 @@ import { ApiError } from '../http/errors';
 const LOCAL_TIME_FORMAT = 'YYYY-MM-DDTHH:mm';
 const UTC_OFFSET_SUFFIX = /[T ].*(Z|[+-]\d\d(:?\d\d)?)$/;
 
-export interface LocalTime {
+interface LocalTime {
   /** Wall-clock time, such as "2027-07-10T09:00". */
   local: string;
   /** Such as "EDT", or "UTC-03" for a zone without an abbreviation. */

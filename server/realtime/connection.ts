@@ -140,7 +140,7 @@ export class Connection {
       case 'ping':
         return sendFrame(this.socket, { type: 'pong', data: {} });
       case 'message.read':
-        // Counted apart, so that reading a flood of messages cannot use up the reader's writes.
+        // Counted separately, so that read receipts cannot exhaust the reader's write limit.
         await countWrite(`${actor.accountId}:read`);
         return markRead(this.context, actor, frame.data);
       case 'message.send': {

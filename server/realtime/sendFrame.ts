@@ -2,7 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 
 import type { ServerFrame } from '@contract/socket';
 
-export const MAX_BUFFERED_BYTES = 512 * 1024;
+const MAX_BUFFERED_BYTES = 512 * 1024;
 
 /** Disconnects a reader that is `MAX_BUFFERED_BYTES` behind. It catches up over REST. */
 export function sendFrameJson(socket: WebSocket, frameJson: string): void {

@@ -17,7 +17,7 @@ export const GAME_DURATION_MS = 2 * HOUR_MS;
 export type GameRow = Selectable<GamesTable>;
 export type GameColumns = Omit<GameRow, 'id' | 'ownerId' | 'importKey'>;
 
-export interface GameStart {
+interface GameStart {
   date: string;
   startAt: string | null;
   startLocal: string | null;

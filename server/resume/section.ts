@@ -11,7 +11,7 @@ export interface SectionView {
   now: Date;
 }
 
-export interface RowRange {
+interface RowRange {
   limit: number;
   offset: number;
 }

@@ -12,7 +12,7 @@ import { createNotFoundError } from '../http/errors';
 import { selectProfileText } from './profileContent';
 import type { ContentSnapshot } from './tables';
 
-export interface AuthoredSnapshot extends ContentSnapshot {
+interface AuthoredSnapshot extends ContentSnapshot {
   authorId: string;
 }
 

@@ -17,7 +17,7 @@ import { resolveHome } from './home';
 import { lockAccountProfile } from './lockAccountProfile';
 import { getOwnUser } from './ownUser';
 
-export type ProfileOwner = { accountId: string } | { managerId: string };
+type ProfileOwner = { accountId: string } | { managerId: string };
 
 /** Inserts a profile with its role's default settings, and returns its id. */
 export async function createProfile(
@@ -59,7 +59,7 @@ export async function createProfile(
  * Creates the account's own profile and binds its sessions to it. Returns the
  * id of the existing profile, unchanged, if the account has one.
  */
-export async function createAccountProfile(
+async function createAccountProfile(
   transaction: Transaction,
   context: Context,
   accountId: string,

@@ -14,7 +14,7 @@ import { PERSON_COLUMNS } from './columns';
 import { selectIsFollowing, toPerson } from './person';
 import { matchArea, matchName } from './searchFilters';
 
-/** The nearest users, whose share of matches tells how common a search is. */
+/** The nearest users, whose share of matches estimates the selectivity of a search. */
 const SAMPLE_SIZE = 1000;
 /** Reading more users in order of distance is slower than sorting every match. */
 const MAX_SCANNED_USERS = 12_000;

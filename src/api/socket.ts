@@ -33,7 +33,7 @@ class SocketConnection {
 
   constructor(private readonly token: string) {}
 
-  /** Connects without waiting for the backoff, or pings a socket that may have died unnoticed. */
+  /** Connects without waiting for the backoff, or pings a socket that may be half-open. */
   checkConnection(): void {
     if (this.state === 'closed') {
       this.connect();

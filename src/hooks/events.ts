@@ -1,6 +1,5 @@
 import {
   type QueryClient,
-  useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
@@ -8,27 +7,22 @@ import {
 } from '@tanstack/react-query';
 import { nanoid } from 'nanoid/non-secure';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   cancelEvent,
   createEvent,
   fetchCalendarMonth,
   fetchEvent,
-  fetchEventCalendarFile,
   fetchSchedule,
   searchEvents,
   updateEvent,
 } from '@/api/events';
-import { useDevice } from '@/hooks/useDevice';
 import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import {
   type PagedData,
   type PagedQuery,
   usePagedQuery,
 } from '@/hooks/usePagedQuery';
-import { getErrorMessage } from '@/utils/requestError';
-import { showToast } from '@/utils/toast';
 import type {
   EventFilters,
   EventInput,
@@ -36,7 +30,6 @@ import type {
   EventScope,
   ScheduleRole,
 } from '@contract/eventRequests';
-import { formatVenue } from '@contract/eventRules';
 import type {
   CalendarMonth,
   EventDetail,
@@ -157,37 +150,5 @@ export function useCancelEvent(
   return useGuardedMutation({
     mutationFn: (scope: EventScope) => cancelEvent(eventId, scope),
     onSuccess: event => storeChangedEvent(queryClient, event),
-  });
-}
-
-/** Saves to the device's calendar, or shares an .ics file when there is no access to it. */
-export function useAddToCalendar(
-  event: SportEvent,
-): UseMutationResult<void, Error, void> {
-  const { t } = useTranslation();
-  const { calendar, sharing } = useDevice();
-
-  return useMutation({
-    async mutationFn() {
-      const result = await calendar.saveEntry({
-        eventId: event.id,
-        title: event.title,
-        startAt: event.startAt,
-        endAt: event.endAt,
-        timeZone: event.timeZone,
-        location: formatVenue(event),
-        notes: event.description,
-      });
-      if (result === 'saved') {
-        showToast(t('events.detail.addedToCalendar'));
-        return;
-      }
-      await sharing.shareTextFile({
-        name: 'full-nine-event.ics',
-        contentType: 'text/calendar',
-        text: await fetchEventCalendarFile(event.id),
-      });
-    },
-    onError: error => showToast(getErrorMessage(error), 'error'),
   });
 }

@@ -28,12 +28,12 @@ const RESULT_COUNT = 7;
 /** An approximate position would put a public pin on the wrong field. */
 const MAX_PIN_ERROR_METERS = 500;
 
-export interface PlaceResults {
+interface PlaceResults {
   places: Place[];
   problem?: Exclude<CoordinateProblem, 'unreadable'>;
 }
 
-export type DevicePlaceResult =
+type DevicePlaceResult =
   | { place: Place; problem?: never }
   | {
       place?: never;

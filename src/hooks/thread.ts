@@ -28,7 +28,7 @@ import { useSocketFrame } from './useSocket';
 
 const HISTORY_PAGE_SIZE = 50;
 
-/** Further behind than this, the history restarts from its newest page. */
+/** With more missed messages than this, the history restarts from its newest page. */
 const MAX_CATCH_UP_COUNT = 500;
 
 /**
@@ -112,7 +112,7 @@ export function useThreadRows(
     [messages],
   );
 
-  // A message whose acknowledgement was lost turns up in the history.
+  // A message whose acknowledgement was lost appears in the history.
   useEffect(() => {
     unsentMessages
       .filter(({ clientId }) => storedClientIds.has(clientId))

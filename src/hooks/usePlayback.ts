@@ -5,7 +5,7 @@ import type { ReactVideoProps, VideoRef } from 'react-native-video';
 import type { Highlight } from '@contract/highlights';
 import { SECOND_MS } from '@contract/time';
 
-export type PlaybackStatus = 'loading' | 'ready' | 'buffering' | 'failed';
+type PlaybackStatus = 'loading' | 'ready' | 'buffering' | 'failed';
 
 export interface Playback {
   /** Changes when the `Video` must be remounted to load its source again. */

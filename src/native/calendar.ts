@@ -22,7 +22,7 @@ function loadCalendarEvents(): typeof CalendarEvents {
 /** The library's own request uses a call that iOS 17 deprecated. */
 async function requestCalendarAccess(): Promise<boolean> {
   const statuses = await requestMultiple(CALENDAR_PERMISSIONS);
-  return Object.values(statuses).every(status => status === 'granted');
+  return CALENDAR_PERMISSIONS.every(name => statuses[name] === 'granted');
 }
 
 async function findWritableCalendarId(): Promise<string | undefined> {

@@ -21,9 +21,8 @@ import {
   getDuplicateValues,
   getEditValues,
   getNewEventValues,
-  toEventInput,
-  toEventPatch,
 } from '@/utils/eventForm';
+import { toEventInput, toEventPatch } from '@/utils/eventRequests';
 import { showToast } from '@/utils/toast';
 import { eventInputSchema } from '@contract/eventRequests';
 import { getEventTypesForRole } from '@contract/eventRules';

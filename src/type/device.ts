@@ -48,7 +48,7 @@ export interface Permissions {
   openSettings(): Promise<void>;
 }
 
-export interface DevicePosition extends Point {
+interface DevicePosition extends Point {
   /** Several kilometers when the user granted only approximate location. */
   accuracyMeters: number;
 }
@@ -86,7 +86,7 @@ export interface DeviceCalendar {
  * A request body that the platform reads from storage itself. Send it with a
  * Content-Type header and a `transformRequest` that returns it unchanged.
  */
-export type UploadBody = { uri: string } | Blob;
+type UploadBody = { uri: string } | Blob;
 
 export interface PickedFile {
   name: string;
@@ -118,7 +118,7 @@ export interface FilePicker {
   pickScheduleFile(): Promise<PickResult>;
 }
 
-export interface TextFile {
+interface TextFile {
   /** Includes the extension. */
   name: string;
   contentType: string;

@@ -2,7 +2,6 @@ import { t } from 'i18next';
 
 import type { AttendanceAction } from '@/type/attendance';
 import { formatDate } from '@/utils/dates';
-import { formatRange, joinDetails } from '@/utils/format';
 import { MAX_MINOR_AGE } from '@contract/age';
 import {
   canJoin,
@@ -15,6 +14,7 @@ import {
   type JoinState,
 } from '@contract/eventRules';
 import type { EventDetail, Participant, SeriesDate } from '@contract/events';
+import { formatRange, joinDetails } from '@contract/formatting';
 
 /** The date of `event` and the later ones of its series, without past or cancelled dates. */
 export function getRemainingDates(event: EventDetail): SeriesDate[] {

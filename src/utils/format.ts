@@ -5,8 +5,6 @@ import type { DistanceUnit } from '@contract/enums';
 import { formatRange, joinDetails } from '@contract/formatting';
 import { KM_PER_MILE } from '@contract/geo';
 
-export { formatRange, joinDetails };
-
 const MIN_WHOLE_DISTANCE = 10;
 
 /** "4.2 mi", or "11 mi" from 10 up. */
@@ -22,7 +20,7 @@ export function formatRadius(radiusKm: number): string {
 }
 
 /** "born 2011–2013" */
-export function formatBirthYears(ageMin: number, ageMax: number): string {
+function formatBirthYears(ageMin: number, ageMax: number): string {
   const now = new Date();
   return t('common.born', {
     years: formatRange(getBirthYear(ageMax, now), getBirthYear(ageMin, now)),

@@ -13,7 +13,7 @@ import { displayNameSchema, onboardingSchema } from '@contract/users';
 
 export type SportChoice = Sport | 'both';
 
-export interface PlayerValues {
+interface PlayerValues {
   displayName: string;
   sports: SportChoice | null;
   birthYear: string;

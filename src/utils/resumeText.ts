@@ -13,7 +13,7 @@ import {
 } from '@contract/resume';
 import { formatDate, formatTime } from './dates';
 
-export interface ItemText {
+interface ItemText {
   title: string;
   subtitle: string;
   caption: string;
@@ -69,7 +69,7 @@ function describeExperience(t: TFunction, experience: Experience): ItemText {
   };
 }
 
-export function describeTraining(
+function describeTraining(
   t: TFunction,
   { name, kind, year, notes }: TrainingInput,
 ): ItemText {

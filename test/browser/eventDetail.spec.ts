@@ -4,7 +4,8 @@ import ICAL from 'ical.js';
 import { createEvent, getEvent, joinEvent } from '../server/support/events';
 import { createChild, createUser } from '../server/support/users';
 import { expect, expectAccessible, test } from './support';
-import { getButton, getDialogButton, getEventCard } from './support/events';
+import { getButton, getDialogButton } from './support/controls';
+import { getEventCard } from './support/events';
 
 test('without calendar access, Add to calendar gives a file with the venue’s instant', async ({
   server,

@@ -1,14 +1,8 @@
 import { createEvent, getEvent } from '../server/support/events';
 import { createChild, createUser } from '../server/support/users';
 import { expect, expectAccessible, test } from './support';
-import {
-  fillRequiredFields,
-  getButton,
-  getDialogButton,
-  getEventCard,
-  getSelect,
-  selectHour,
-} from './support/events';
+import { getButton, getDialogButton, getSelect } from './support/controls';
+import { fillRequiredFields, getEventCard, selectHour } from './support/events';
 
 async function listHostedEvents(user) {
   const { body } = await user.get('/me/events?as=hosting');

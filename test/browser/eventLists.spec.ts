@@ -6,13 +6,8 @@ import {
 } from '../server/support/events';
 import { createChild, createUser } from '../server/support/users';
 import { expect, expectAccessible, test } from './support';
-import {
-  getButton,
-  getEventCard,
-  getEventCards,
-  getSelect,
-  openSchedule,
-} from './support/events';
+import { getButton, getSelect } from './support/controls';
+import { getEventCard, getEventCards, openSchedule } from './support/events';
 
 test('the filter sheet narrows Discover by age, level and pitch style', async ({
   server,

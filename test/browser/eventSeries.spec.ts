@@ -1,13 +1,8 @@
 import { createEvent, getEvent, joinEvent } from '../server/support/events';
 import { createUser } from '../server/support/users';
 import { expect, test } from './support';
-import {
-  fillRequiredFields,
-  getButton,
-  getDialogButton,
-  getEventCards,
-  getSelect,
-} from './support/events';
+import { getButton, getDialogButton, getSelect } from './support/controls';
+import { fillRequiredFields, getEventCards } from './support/events';
 
 test('an instructor fills a twelve-week class of eight', async ({
   server,

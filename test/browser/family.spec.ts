@@ -9,6 +9,7 @@ import {
   signIn,
 } from '../server/support/users';
 import { expect, expectAccessible, test } from './support';
+import { pressButton } from './support/controls';
 import {
   chooseHome,
   signInWithCode,
@@ -24,10 +25,6 @@ function expectFamily(user, expected) {
   return expect
     .poll(async () => (await user.get('/family')).body)
     .toMatchObject(expected);
-}
-
-function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
 }
 
 test('a parent signs up and both children join one camp', async ({

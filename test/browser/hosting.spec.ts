@@ -12,12 +12,8 @@ import {
 import { createHighlight } from '../server/support/media';
 import { createChild, createUser } from '../server/support/users';
 import { expect, expectAccessible, test } from './support';
-import {
-  fillRequiredFields,
-  getButton,
-  getDialogButton,
-  getSelect,
-} from './support/events';
+import { getButton, getDialogButton, getSelect } from './support/controls';
+import { fillRequiredFields } from './support/events';
 import { expectVideoToPlay } from './support/highlights';
 
 test('a 12U coach posts for a catcher, invites one and sees them join', async ({

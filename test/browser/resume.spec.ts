@@ -1,13 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { DAY_MS } from '@contract/time';
 import { createEvent, joinEvent } from '../server/support/events';
 import { createUser } from '../server/support/users';
 import { expect, expectAccessible, test } from './support';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './support/controls';
 
 test('a player adds, edits and deletes experience', async ({
   server,

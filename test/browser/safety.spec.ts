@@ -8,12 +8,9 @@ import { createModerator, createReport } from '../server/support/reports';
 import { createUser } from '../server/support/users';
 import { expect, expectAccessible, test } from './support';
 import { getThread } from './support/chat';
+import { pressButton } from './support/controls';
 
 const LONG_PRESS_MS = 700;
-
-function pressButton(scope, name: string) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
 
 function confirmAction(page, name: string) {
   return pressButton(page.getByRole('dialog', { name: '?' }), name);

@@ -6,9 +6,8 @@ import {
   changeStart,
   changeType,
   getNewEventValues,
-  toEventInput,
-  toEventPatch,
 } from '@/utils/eventForm';
+import { toEventInput, toEventPatch } from '@/utils/eventRequests';
 import { EVENT_TYPES } from '@contract/enums';
 
 const SEED = { seed: 9 };

@@ -6,7 +6,7 @@ import PageLayout from '../PageLayout';
 import type { DeletionRequest } from './deletionRequest';
 import StepForm from './StepForm';
 
-export interface StepProps {
+interface StepProps {
   email: string;
   error?: string;
 }

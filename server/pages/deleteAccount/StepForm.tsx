@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { usePage } from '../pageContext';
 
 interface StepFormProps {
-  /** `step` tells the route which form was submitted. */
+  /** `step` identifies the submitted form to the route. */
   hiddenValues: { step: 'email' | 'code' | 'confirm' } & Record<string, string>;
   field?: ComponentProps<'input'> & { label: string };
   error?: string;

@@ -8,12 +8,12 @@ import { getAreaWeight, type SourceTown } from './towns';
 const EARTH_CIRCUMFERENCE_MILES = 24_901;
 const MAX_SAME_NAME_DISTANCE_KM = 60;
 
-export interface ZipCode extends Point {
+interface ZipCode extends Point {
   code: string;
 }
 
 /** A town that is part of US mailing addresses. */
-export interface PostalTown {
+interface PostalTown {
   town: SourceTown;
   zipCodes: ZipCode[];
 }

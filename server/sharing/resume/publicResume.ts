@@ -43,7 +43,7 @@ export type PublicProfile = Pick<
   (typeof PUBLIC_COLUMNS | typeof OPTIONAL_COLUMNS)[number]
 >;
 
-export interface PublicHighlight {
+interface PublicHighlight {
   id: string;
   title: string;
   videoUrl: string;

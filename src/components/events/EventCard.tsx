@@ -100,7 +100,7 @@ function EventCard({
           <CaptionLine
             icon="triangle-alert"
             color="red"
-            text={t('events.card.clash')}
+            text={t('events.card.overlap')}
           />
         )}
         {hasOtherFamilyMember && (

@@ -52,7 +52,7 @@ function ScheduleCalendar({
     const descriptions = [
       day.attendeeColors.length > 0 && t('events.schedule.attending'),
       day.isHosting && t('events.schedule.hosting'),
-      day.hasOverlap && t('events.schedule.clash'),
+      day.hasOverlap && t('events.schedule.overlap'),
     ];
     return {
       description: descriptions.filter(Boolean).join(', '),
@@ -88,7 +88,7 @@ function ScheduleCalendar({
             <View style={styles.todaySwatch} />
           </LegendItem>
           {days.some(day => day.hasOverlap) && (
-            <LegendItem label={t('events.schedule.clash')}>
+            <LegendItem label={t('events.schedule.overlap')}>
               <Icon name="triangle-alert" size={14} color="red" />
             </LegendItem>
           )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/Button';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 
-/** Pages a short list that sits inside another scroll view. */
+/** Pages a short list that is nested in another scroll view. */
 function ShowMoreButton<Item>({
   query,
 }: {

@@ -1,10 +1,9 @@
 import { createUser } from '../../server/support/users';
 import { expect, expectAccessible, test } from '../support';
+import { getButton, getSelect } from '../support/controls';
 import {
   fillRequiredFields,
-  getButton,
   getEventCard,
-  getSelect,
   openSchedule,
 } from '../support/events';
 

@@ -1,7 +1,8 @@
 import { createEvent } from '../../server/support/events';
 import { createUser } from '../../server/support/users';
 import { expect, expectAccessible, test } from '../support';
-import { getButton, getEventCard, openSchedule } from '../support/events';
+import { getButton } from '../support/controls';
+import { getEventCard, openSchedule } from '../support/events';
 
 test('acceptance check 5: joining lists the event, notifies the host and counts the player', async ({
   server,

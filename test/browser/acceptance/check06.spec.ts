@@ -1,7 +1,8 @@
 import { createEvent, joinEvent } from '../../server/support/events';
 import { createUser } from '../../server/support/users';
 import { expect, test } from '../support';
-import { getButton, getDialogButton, getEventCard } from '../support/events';
+import { getButton, getDialogButton } from '../support/controls';
+import { getEventCard } from '../support/events';
 
 test('acceptance check 6: Join is disabled on a full event until an attendee leaves', async ({
   server,

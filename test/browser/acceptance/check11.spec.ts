@@ -1,12 +1,8 @@
 import { createEvent, joinEvent } from '../../server/support/events';
 import { createUser } from '../../server/support/users';
 import { expect, expectAccessible, test } from '../support';
-import {
-  getButton,
-  getDialogButton,
-  getEventCard,
-  openSchedule,
-} from '../support/events';
+import { getButton, getDialogButton } from '../support/controls';
+import { getEventCard, openSchedule } from '../support/events';
 
 test('acceptance check 11: a cancellation notifies the attendee and shows in their list', async ({
   server,

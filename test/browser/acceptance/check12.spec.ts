@@ -1,7 +1,8 @@
 import { createEvent } from '../../server/support/events';
 import { createUser } from '../../server/support/users';
 import { expect, test } from '../support';
-import { getButton, getEventCard } from '../support/events';
+import { getButton } from '../support/controls';
+import { getEventCard } from '../support/events';
 
 test('acceptance check 12: offline, Discover shows cached results and saving is blocked', async ({
   server,

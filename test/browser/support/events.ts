@@ -1,16 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getDialogButton(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
-}
-
-export function getSelect(page: Page, name: string) {
-  return page.getByRole('combobox', { name, exact: true });
-}
+import { getButton, getSelect } from './controls';
 
 /** The tickets on the current page. Those of inactive tabs have no accessible role. */
 export function getEventCards(page: Page) {

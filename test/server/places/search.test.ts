@@ -75,14 +75,14 @@ describe('search', () => {
     );
   });
 
-  test('ranks the nearer of two namesakes first', async () => {
+  test('ranks the nearer of two towns of the same name first', async () => {
     const boston = { lat: 42.36, lng: -71.06 };
     expect((await searchNames(planoCoach, 'Portland', boston))[0]).toBe(
       'Portland, ME',
     );
   });
 
-  test('ranks the larger of two namesakes first without a point', async () => {
+  test('ranks the larger of two towns of the same name first without a point', async () => {
     expect((await searchNames(clientWithoutProfile, 'Portland'))[0]).toBe(
       'Portland, OR',
     );

@@ -23,7 +23,7 @@ const SECTION_INPUTS = {
   },
 };
 
-export type SectionName = keyof typeof SECTION_INPUTS;
+type SectionName = keyof typeof SECTION_INPUTS;
 
 export function buildSectionInput(section: SectionName, fields = {}) {
   return { ...SECTION_INPUTS[section], ...fields };

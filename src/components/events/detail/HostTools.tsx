@@ -11,11 +11,8 @@ import FieldRow from '@/components/FieldRow';
 import ListRow from '@/components/ListRow';
 import SectionHeader from '@/components/SectionHeader';
 import Toggle from '@/components/Toggle';
-import {
-  useAddToCalendar,
-  useCancelEvent,
-  useUpdateEvent,
-} from '@/hooks/events';
+import { useCancelEvent, useUpdateEvent } from '@/hooks/events';
+import { useAddToCalendar } from '@/hooks/useAddToCalendar';
 import { showToast } from '@/utils/toast';
 import type { EventScope } from '@contract/eventRequests';
 import { isFrozen } from '@contract/eventRules';

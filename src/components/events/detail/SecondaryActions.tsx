@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/Button';
 import FieldRow from '@/components/FieldRow';
 import ShareEventButton from '@/components/sharing/ShareEventButton';
-import { useAddToCalendar } from '@/hooks/events';
+import { useAddToCalendar } from '@/hooks/useAddToCalendar';
 import { isFrozen } from '@contract/eventRules';
 import type { EventDetail } from '@contract/events';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '@/components/ListRow';
 import OptionSheet from '@/components/OptionSheet';
 import { formatDate, formatTime } from '@/utils/dates';
-import { joinDetails } from '@/utils/format';
 import type { EventDetail } from '@contract/events';
+import { joinDetails } from '@contract/formatting';
 
 interface SeriesDatesProps {
   event: EventDetail;

@@ -4,7 +4,6 @@ import {
   parseCronItems,
   run,
   runMigrations,
-  type Runner,
   type RunnerOptions,
   type Worker,
   type WorkerEvents,
@@ -18,7 +17,12 @@ import {
   unlockAbandonedJobs,
 } from './heartbeat';
 import { QUEUE_CONCURRENCY, type Job, type QueueName } from './job';
-import { superviseRunner, type JobRunners } from './supervisor';
+import {
+  superviseRunner,
+  type JobRunners,
+  type QueueRunner,
+} from './supervisor';
+import { watchRunner } from './watchRunner';
 
 export type { JobRunners };
 
@@ -35,14 +39,31 @@ function getSharedOptions({ logger, pool }: Context): RunnerOptions {
   };
 }
 
-function startQueue(
+function createWorkerEvents(
+  context: Context,
+  busyWorkers: Set<Worker>,
+): WorkerEvents {
+  const events: WorkerEvents = new EventEmitter();
+  events.on('job:start', ({ worker }) => busyWorkers.add(worker));
+  events.on('job:complete', ({ worker }) => busyWorkers.delete(worker));
+  events.on('job:error', ({ job, error }) =>
+    context.logger.warn(
+      { err: error, task: job.task_identifier, attempt: job.attempts },
+      'job failed',
+    ),
+  );
+  return events;
+}
+
+async function startQueue(
   context: Context,
   queue: QueueName,
   jobs: Job[],
-  events: WorkerEvents,
-): Promise<Runner> {
+  busyWorkers: Set<Worker>,
+): Promise<QueueRunner> {
   const queueJobs = jobs.filter(job => job.queue === queue);
-  return run({
+  const events = createWorkerEvents(context, busyWorkers);
+  const runner = await run({
     ...getSharedOptions(context),
     events,
     concurrency: QUEUE_CONCURRENCY[queue],
@@ -60,6 +81,7 @@ function startQueue(
       ),
     ),
   });
+  return watchRunner(runner);
 }
 
 function startHeartbeat(
@@ -92,21 +114,11 @@ export async function startJobRunners(
   jobs: Job[],
 ): Promise<JobRunners> {
   const busyWorkers = new Set<Worker>();
-  const events: WorkerEvents = new EventEmitter();
-  events.on('job:start', ({ worker }) => busyWorkers.add(worker));
-  events.on('job:complete', ({ worker }) => busyWorkers.delete(worker));
-  events.on('job:error', ({ job, error }) =>
-    context.logger.warn(
-      { err: error, task: job.task_identifier, attempt: job.attempts },
-      'job failed',
-    ),
-  );
-
   const queues = [...new Set(jobs.map(job => job.queue))];
   const runners = await Promise.all(
     queues.map(queue =>
       superviseRunner(
-        () => startQueue(context, queue, jobs, events),
+        () => startQueue(context, queue, jobs, busyWorkers),
         context.logger,
       ),
     ),

@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 
 const RESTART_DELAY_MS = 1000;
 
+export type QueueRunner = Pick<Runner, 'promise' | 'stop'>;
+
 export interface JobRunners {
   /** Resolves once the jobs in progress have finished. */
   stop(): Promise<void>;
@@ -11,7 +13,7 @@ export interface JobRunners {
 
 /** Restarts the runner whenever it exits, as it does when it cannot record a job's result. */
 export async function superviseRunner(
-  startRunner: () => Promise<Runner>,
+  startRunner: () => Promise<QueueRunner>,
   logger: Logger,
 ): Promise<JobRunners> {
   let requestStop: () => void;
@@ -19,7 +21,7 @@ export async function superviseRunner(
     requestStop = () => resolve('stop');
   });
 
-  async function runUntilExit(runner: Runner): Promise<void> {
+  async function runUntilExit(runner: QueueRunner): Promise<void> {
     if ((await Promise.race([runner.promise, stopRequest])) === 'stop') {
       await runner.stop();
       // `stop` does not wait for a worker pool that was already shutting down.
@@ -31,7 +33,7 @@ export async function superviseRunner(
     logger.warn({ err: error }, 'job runner failed');
   }
 
-  async function runUntilStopped(firstRunner: Runner): Promise<void> {
+  async function runUntilStopped(firstRunner: QueueRunner): Promise<void> {
     await runUntilExit(firstRunner).catch(logFailure);
     while (
       (await Promise.race([stopRequest, sleep(RESTART_DELAY_MS)])) !== 'stop'

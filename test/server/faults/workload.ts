@@ -91,10 +91,10 @@ export async function startPausedOperations(
   }
 
   const clip = await createClip();
-  const upload = await startUpload(attendee, clip.length);
-  const finishPartialUpload = await startPartialUpload(server, upload, clip);
   const hostUpload = await startUpload(host, clip.length);
   const highlight = await finishUpload(server, host, hostUpload, clip);
+  const upload = await startUpload(attendee, clip.length);
+  const finishPartialUpload = await startPartialUpload(server, upload, clip);
   const socket = await connectSocket(server, attendee);
 
   await database.pauseWrites();

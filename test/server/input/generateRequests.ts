@@ -20,6 +20,8 @@ import {
 export interface RouteTarget {
   tokens: string[];
   values: KnownValues;
+  /** Sent in place of an omitted field that the schema leaves optional but the handler needs. */
+  defaults: Record<string, unknown>;
   files?: Buffer[];
 }
 
@@ -68,6 +70,15 @@ function listSchemaParts(route: Route) {
   );
 }
 
+function applyDefaults(fields: object, { defaults }: RouteTarget) {
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => [
+      name,
+      value === undefined ? defaults[name] : value,
+    ]),
+  );
+}
+
 function buildInputArbitrary(
   route: Route,
   target: RouteTarget,
@@ -79,27 +90,20 @@ function buildInputArbitrary(
       : fc.oneof(fc.constant(values[0]), fc.constantFrom(...values));
   const parts = listSchemaParts(route).map(part => [
     part,
-    buildSchemaArbitrary(route[part], target.values, isMinimal),
+    buildSchemaArbitrary(route[part], target.values, isMinimal).map(fields =>
+      applyDefaults(fields, target),
+    ),
   ]);
-  const { signature: [signature] = [], expires: [expires] = [] } =
-    target.values;
-  return fc
-    .record(
-      {
-        token: pickFrom(target.tokens),
-        ...(route.fileBody && {
-          body: pickFrom(target.files ?? [Buffer.from('file')]),
-        }),
-        ...Object.fromEntries(parts),
-      },
-      { noNullPrototype: true },
-    )
-    .map(input =>
-      // The schemas leave these optional, but no request succeeds without them.
-      input.query && signature
-        ? { ...input, query: { ...input.query, signature, expires } }
-        : input,
-    );
+  return fc.record(
+    {
+      token: pickFrom(target.tokens),
+      ...(route.fileBody && {
+        body: pickFrom(target.files ?? [Buffer.from('file')]),
+      }),
+      ...Object.fromEntries(parts),
+    },
+    { noNullPrototype: true },
+  );
 }
 
 /** Sort keys have one value, a value and an id, or an id and several values. */

@@ -120,6 +120,13 @@ describe.each([
     sendValue: radiusKm => user.get(`/events?radiusKm=${radiusKm}`),
   },
   {
+    limit: '3',
+    name: 'shortest event title',
+    values: [3, 2],
+    statuses: [201, 400],
+    sendValue: length => postEvent({ title: '🥎'.repeat(length) }),
+  },
+  {
     limit: '5',
     name: 'lowest age',
     values: [5, 4],
@@ -160,11 +167,13 @@ test('a socket frame of 16 KB is accepted', async () => {
 test('an account gets 600 writes in each minute', async () => {
   const writer = await createUser(server);
   const sendWrite = () => writer.delete('/me/calendar-feed');
+  // Starts a new window, without the write of onboarding.
   vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 60_000 });
   onTestFinished(vi.useRealTimers);
   const statuses = new Set();
-  for (let writeCount = 0; writeCount < 600; writeCount++) {
-    statuses.add((await sendWrite()).status);
+  for (let writeCount = 0; writeCount < 600; writeCount += 10) {
+    const responses = await Promise.all(Array.from({ length: 10 }, sendWrite));
+    responses.forEach(({ status }) => statuses.add(status));
   }
   expect(statuses).toEqual(new Set([204]));
   expect(await sendWrite()).toMatchObject({

@@ -83,6 +83,8 @@ function listPreparations(server: TestServer, records: Records) {
       const caller = await createUser(server, { age: 15 });
       return { caller, id: await openConversation(partner, caller) };
     },
+    'POST /delete-account': () => ({ email: generateEmail() }),
+    'POST /events': () => ({ ageMin: 14, ageMax: 16 }),
     'POST /events/:id/(join|waitlist|leave)': async () => ({
       id: (await createEvent(server, partner, { repeatWeeks: 2 })).id,
     }),
@@ -90,7 +92,7 @@ function listPreparations(server: TestServer, records: Records) {
       const event = await createEvent(server, user, { requiresApproval: true });
       return { id: (await joinEvent(partner, event)).id };
     },
-    'GET /events/:id/candidates': async () => {
+    'GET /events/:id/candidates|POST /events/:id/invitations': async () => {
       await requireSuccess(teen.patch('/me', { openToSub: true }));
       return {
         id: (await createEvent(server, user, { type: 'sub_needed' })).id,
@@ -176,6 +178,7 @@ export async function prepareRouteTarget(
   return {
     tokens: callers.map(({ token }) => token),
     files,
+    defaults: fields,
     values: {
       ...listKnownValues(server, records),
       id: [findRecordId(route, records)],

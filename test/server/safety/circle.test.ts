@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { DAY_MS } from '@contract/time';
 import {
   listConversations,
   openConversation,
@@ -31,6 +32,18 @@ describe('GET /circle', () => {
     expect((await teen.get('/circle')).body.items).toMatchObject([
       { id: coach.id, reasons: ['followed', 'host', 'messaged'] },
     ]);
+  });
+
+  it.each([
+    [29, 1],
+    [31, 0],
+  ])('%i days after an event lists %i host', async (dayCount, hostCount) => {
+    const teen = await createUser(server, { age: 15 });
+    const event = await createEvent(server, await createUser(server));
+    await joinEvent(teen, event);
+    server.clock.setTime(event.endAt);
+    server.clock.advanceTime(dayCount * DAY_MS);
+    expect((await teen.get('/circle')).body.items).toHaveLength(hostCount);
   });
 
   it('pages by name', async () => {

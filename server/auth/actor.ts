@@ -23,7 +23,9 @@ export function hasProfile(session: Session): session is Actor {
   return session.userId !== null;
 }
 
-/** The profile of the person who signed in: the parent, when `actor` is their child. */
-export function getAccountHolderId(actor: Actor): string {
-  return actor.managerId ?? actor.userId;
+/** The profile of the person who signs in: the managing parent, if `profile` has one. */
+export function getAccountHolderId(
+  profile: Pick<Actor, 'userId' | 'managerId'>,
+): string {
+  return profile.managerId ?? profile.userId;
 }

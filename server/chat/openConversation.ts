@@ -1,6 +1,6 @@
 import type { Conversation } from '@contract/chat';
 import { requireProfileAccess, type ProfileAccess } from '../access';
-import type { Actor } from '../auth/actor';
+import { getAccountHolderId, type Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { lockUsers } from '../events/locks';
@@ -91,10 +91,7 @@ export async function openConversation(
         actor,
         withUserId,
       );
-      if (
-        (recipient.managerId ?? recipient.userId) ===
-        (actor.managerId ?? actor.userId)
-      ) {
+      if (getAccountHolderId(recipient) === getAccountHolderId(actor)) {
         throw new ApiError(400, 'chat.errors.own_profile');
       }
       await lockUsers(transaction, [actor.userId, recipient.userId]);

@@ -81,7 +81,7 @@ export async function blockUser(
     return;
   }
   const target = await requireProfileAccess(context, actor, blockedId);
-  if ((target.managerId ?? target.userId) === getAccountHolderId(actor)) {
+  if (getAccountHolderId(target) === getAccountHolderId(actor)) {
     throw new ApiError(400, 'safety.errors.own_profile');
   }
   const block = { blockerId: actor.userId, blockedId };

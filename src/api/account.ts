@@ -1,12 +1,12 @@
+import { apiClient } from '@/api';
+import { getAccountHolderConfig } from '@/api/session';
+import type { SignInMode } from '@/type/navigation/auth';
 import type { CodeVerification } from '@contract/auth';
 import type {
   OnboardingRequest,
   OwnUser,
   SignInResponse,
 } from '@contract/users';
-import type { SignInMode } from '@/type/navigation/auth';
-import { apiClient } from '.';
-import { getAccountHolderConfig } from './session';
 
 export async function requestSignInCode(
   mode: SignInMode,

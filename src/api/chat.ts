@@ -1,3 +1,4 @@
+import { apiClient } from '@/api';
 import type {
   Conversation,
   ConversationQuery,
@@ -6,7 +7,6 @@ import type {
   UnreadSummary,
 } from '@contract/chat';
 import type { Page } from '@contract/common';
-import { apiClient } from '.';
 
 export type RequestAnswer = 'accept' | 'decline';
 

@@ -2,9 +2,9 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { AppState } from 'react-native';
 
+import { getApiUrl } from '@/api/address';
 import type { NetworkMonitor, Unsubscribe } from '@/type/device';
 import { SECOND_MS } from '@contract/time';
-import { getApiUrl } from './address';
 
 const PROBE_TIMEOUT_MS = 10 * SECOND_MS;
 const OFFLINE_PROBE_INTERVAL_MS = 3 * SECOND_MS;

@@ -1,3 +1,5 @@
+import { apiClient } from '@/api';
+import { getAccountHolderConfig } from '@/api/session';
 import type { Page } from '@contract/common';
 import type {
   Family,
@@ -6,8 +8,6 @@ import type {
   NewChild,
 } from '@contract/family';
 import type { OwnUser } from '@contract/users';
-import { apiClient } from '.';
-import { getAccountHolderConfig } from './session';
 
 export async function fetchFamily(): Promise<Family> {
   const { data } = await apiClient.get<Family>(

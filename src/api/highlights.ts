@@ -1,3 +1,4 @@
+import { apiClient } from '@/api';
 import type { Page } from '@contract/common';
 import type {
   Highlight,
@@ -6,7 +7,6 @@ import type {
 } from '@contract/highlights';
 import { LIMITS } from '@contract/limits';
 import { MINUTE_MS } from '@contract/time';
-import { apiClient } from '.';
 
 /** The server remuxes the whole video before it answers. */
 const CREATE_TIMEOUT_MS = 2 * MINUTE_MS;

@@ -7,13 +7,13 @@ import axios, {
 import i18next from 'i18next';
 import * as v from 'valibot';
 
+import { getApiUrl } from '@/api/address';
+import { checkConnectivity } from '@/api/connectivity';
+import { handleUnauthorizedToken } from '@/api/unauthorized';
 import { selectActiveProfileId, useSessionStore } from '@/stores/session';
 import { createClientError, RequestError } from '@/utils/requestError';
 import { errorResponseSchema } from '@contract/common';
 import { SECOND_MS } from '@contract/time';
-import { getApiUrl } from './address';
-import { checkConnectivity } from './connectivity';
-import { handleUnauthorizedToken } from './unauthorized';
 
 declare module 'axios' {
   interface AxiosRequestConfig {

@@ -1,3 +1,4 @@
+import { apiClient } from '@/api';
 import { selectOwnProfileId, useSessionStore } from '@/stores/session';
 import type { Page } from '@contract/common';
 import type {
@@ -5,7 +6,6 @@ import type {
   Notification,
   UnreadCount,
 } from '@contract/notifications';
-import { apiClient } from '.';
 
 export async function fetchNotifications(
   cursor?: string,

@@ -1,6 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import {
+  checkSocketConnection,
+  sendFrame,
+  subscribeToFrames,
+} from '@/api/socket';
+import {
   findUnsentMessage,
   removeUnsentMessage,
   saveUnsentMessage,
@@ -9,7 +14,6 @@ import {
 import type { UnsentMessage } from '@/type/chat';
 import type { Unsubscribe } from '@/type/device';
 import { SECOND_MS } from '@contract/time';
-import { checkSocketConnection, sendFrame, subscribeToFrames } from './socket';
 
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 15 * SECOND_MS;
 

@@ -1,6 +1,6 @@
+import { apiClient } from '@/api';
 import type { Page } from '@contract/common';
 import type { FollowListName, PeopleFilters, Person } from '@contract/people';
-import { apiClient } from '.';
 
 export async function searchPeople(
   filters: PeopleFilters,

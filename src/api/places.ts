@@ -1,7 +1,7 @@
+import { apiClient } from '@/api';
 import type { Page } from '@contract/common';
 import type { Point } from '@contract/geo';
 import type { NewVenue, Place, PlaceQuery } from '@contract/places';
-import { apiClient } from '.';
 
 export async function searchPlaces(
   params: Partial<PlaceQuery>,

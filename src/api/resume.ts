@@ -1,3 +1,4 @@
+import { apiClient } from '@/api';
 import type { Page } from '@contract/common';
 import type {
   Resume,
@@ -5,7 +6,6 @@ import type {
   ResumeItems,
   ResumeSectionName,
 } from '@contract/resume';
-import { apiClient } from '.';
 
 export async function fetchResume(
   userId: string,

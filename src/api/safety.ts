@@ -1,3 +1,4 @@
+import { apiClient } from '@/api';
 import type { Page, UserSummary } from '@contract/common';
 import type {
   CircleMember,
@@ -6,7 +7,6 @@ import type {
   Report,
   ReportStatus,
 } from '@contract/safety';
-import { apiClient } from '.';
 
 export async function fetchBlockedUsers(
   cursor: string | undefined,

@@ -1,3 +1,4 @@
+import { apiClient } from '@/api';
 import type { PickedFile } from '@/type/device';
 import type {
   GameBatchResult,
@@ -5,7 +6,6 @@ import type {
   ImportOptions,
   ImportPreview,
 } from '@contract/scheduleImport';
-import { apiClient } from '.';
 
 /** Keeps a request under the JSON body limit even when every text has its maximum length. */
 const GAMES_PER_REQUEST = 40;

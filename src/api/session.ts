@@ -1,3 +1,4 @@
+import { getProfileToken } from '@/api';
 import { getQueryClient, openQueryCache } from '@/stores/queryCaches';
 import {
   selectActiveProfileId,
@@ -5,7 +6,6 @@ import {
   useSessionStore,
   type Session,
 } from '@/stores/session';
-import { getProfileToken } from '.';
 
 /** Loads the stored caches first, so that the first render has their data. */
 export async function resumeSession(session: Session): Promise<void> {

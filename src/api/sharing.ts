@@ -1,10 +1,10 @@
+import { apiClient } from '@/api';
 import type {
   CalendarFeed,
   ResumeLink,
   ResumeLinkPatch,
   ResumeLinkState,
 } from '@contract/sharing';
-import { apiClient } from '.';
 
 const RESUME_LINK_PATH = '/me/share-link';
 const CALENDAR_FEED_PATH = '/me/calendar-feed';

@@ -1,6 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import i18next from 'i18next';
 
+import { getApiUrl } from '@/api/address';
+import { checkConnectivity } from '@/api/connectivity';
+import { handleUnauthorizedToken } from '@/api/unauthorized';
 import type { Unsubscribe } from '@/type/device';
 import { getBackoffDelay } from '@/utils/backoff';
 import { LANGUAGES } from '@contract/enums';
@@ -13,9 +16,6 @@ import {
   type ServerFrameType,
 } from '@contract/socket';
 import { SECOND_MS } from '@contract/time';
-import { getApiUrl } from './address';
-import { checkConnectivity } from './connectivity';
-import { handleUnauthorizedToken } from './unauthorized';
 
 export const PING_INTERVAL_MS = 25 * SECOND_MS;
 export const REPLY_TIMEOUT_MS = 10 * SECOND_MS;

@@ -1,10 +1,10 @@
+import { apiClient } from '@/api';
 import type { PickedFile } from '@/type/device';
 import { createClientError } from '@/utils/requestError';
 import {
   UPLOAD_STALL_TIMEOUT_MS,
   type UploadTarget,
 } from '@contract/highlights';
-import { apiClient } from '.';
 
 interface UploadOptions {
   signal: AbortSignal;

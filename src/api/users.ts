@@ -1,5 +1,5 @@
+import { apiClient } from '@/api';
 import type { OwnUser, UserPatch } from '@contract/users';
-import { apiClient } from '.';
 
 export async function fetchOwnUser(signal?: AbortSignal): Promise<OwnUser> {
   const { data } = await apiClient.get<OwnUser>('/me', { signal });

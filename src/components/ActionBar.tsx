@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useKeyboardHeight } from '@/hooks/keyboard';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { colors, radii, shadows, spacing } from '@/style/theme';
 
 interface ActionBarProps {

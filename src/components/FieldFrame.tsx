@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import AppText from '@/components/AppText';
-import { useErrorScrollTarget } from '@/hooks/errorScroll';
+import { useErrorScrollTarget } from '@/hooks/useErrorScroll';
 import { spacing } from '@/style/theme';
 
 export interface FieldProps {

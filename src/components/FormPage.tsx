@@ -14,7 +14,7 @@ import Notice from '@/components/Notice';
 import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
 import PageHeader from '@/components/PageHeader';
-import { ErrorScrollContext, useErrorScroll } from '@/hooks/errorScroll';
+import { ErrorScrollContext, useErrorScroll } from '@/hooks/useErrorScroll';
 import { spacing } from '@/style/theme';
 
 export const FormScrollContext = createContext<RefObject<ScrollView | null>>({

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Touchable from '@/components/Touchable';
-import { useErrorScrollTarget } from '@/hooks/errorScroll';
+import { useErrorScrollTarget } from '@/hooks/useErrorScroll';
 import { colors, radii, sizes, spacing } from '@/style/theme';
 import type { Option, OptionValue } from '@/type/option';
 

@@ -19,7 +19,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@/components/AppText';
 import IconButton from '@/components/IconButton';
-import { useKeyboardHeight } from '@/hooks/keyboard';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { registerOpenSheet } from '@/stores/sheets';
 import { colors, radii, spacing } from '@/style/theme';
 

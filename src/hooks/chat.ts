@@ -16,23 +16,23 @@ import {
   openConversation,
   type RequestAnswer,
 } from '@/api/chat';
-import { useClosePage } from '@/hooks/useClosePage';
-import type { Conversation, ConversationQuery } from '@contract/chat';
-import { normalizeSearchText } from '@contract/searchText';
 import {
   CONVERSATION_LISTS_KEY,
   findListedConversation,
   getConversationKey,
   UNREAD_SUMMARY_KEY,
-} from './chatCache';
-import { useDebouncedValue } from './useDebouncedValue';
-import { useGuardedMutation } from './useGuardedMutation';
-import { useIsOnline } from './useIsOnline';
+} from '@/hooks/chatCache';
+import { useClosePage } from '@/hooks/useClosePage';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import {
   usePagedQuery,
   type PagedData,
   type PagedQuery,
-} from './usePagedQuery';
+} from '@/hooks/usePagedQuery';
+import type { Conversation, ConversationQuery } from '@contract/chat';
+import { normalizeSearchText } from '@contract/searchText';
 
 export function useConversations(
   filters: Pick<ConversationQuery, 'q' | 'ownerId'>,

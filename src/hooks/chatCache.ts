@@ -1,8 +1,8 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
+import type { PagedData } from '@/hooks/usePagedQuery';
 import { extendHistory } from '@/utils/conversations';
 import type { Conversation, Message } from '@contract/chat';
-import type { PagedData } from './usePagedQuery';
 
 const CHAT_KEY = ['chat'];
 /** Covers every chat query except the message histories. */

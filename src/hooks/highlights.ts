@@ -12,14 +12,14 @@ import {
   fetchHighlights,
   updateHighlight,
 } from '@/api/highlights';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import type {
   Highlight,
   HighlightFields,
   NewHighlight,
 } from '@contract/highlights';
 import { MINUTE_MS, SECOND_MS } from '@contract/time';
-import { useGuardedMutation } from './useGuardedMutation';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const HIGHLIGHTS_KEY = ['highlights'];
 

@@ -11,17 +11,17 @@ import {
   searchPeople,
   unfollowUser,
 } from '@/api/people';
-import { MINUTE_MS } from '@contract/time';
-import type { FollowListName, PeopleFilters, Person } from '@contract/people';
-import type { Resume } from '@contract/resume';
-import { useGuardedMutation } from './useGuardedMutation';
-import { useIsOnline } from './useIsOnline';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import {
   usePagedQuery,
   type PagedData,
   type PagedQuery,
-} from './usePagedQuery';
-import { RESUME_KEY } from './users';
+} from '@/hooks/usePagedQuery';
+import { RESUME_KEY } from '@/hooks/users';
+import type { FollowListName, PeopleFilters, Person } from '@contract/people';
+import type { Resume } from '@contract/resume';
+import { MINUTE_MS } from '@contract/time';
 
 const PEOPLE_KEY = ['people'];
 

@@ -14,6 +14,13 @@ import {
   fetchSectionItems,
   saveSectionItem,
 } from '@/api/resume';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import {
+  usePagedQuery,
+  type PagedData,
+  type PagedQuery,
+} from '@/hooks/usePagedQuery';
+import { RESUME_KEY } from '@/hooks/users';
 import { selectActiveProfileId, useSessionStore } from '@/stores/session';
 import type {
   Resume,
@@ -22,13 +29,6 @@ import type {
   ResumeSectionName,
   SectionPreviews,
 } from '@contract/resume';
-import { useGuardedMutation } from './useGuardedMutation';
-import {
-  usePagedQuery,
-  type PagedData,
-  type PagedQuery,
-} from './usePagedQuery';
-import { RESUME_KEY } from './users';
 
 export function useResume(userId: string): UseQueryResult<Resume> {
   return useQuery({

@@ -12,6 +12,8 @@ import {
   removeCircleMember,
   unblockUser,
 } from '@/api/safety';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { showToast } from '@/utils/toast';
 import type { UserSummary } from '@contract/common';
 import type {
@@ -21,8 +23,6 @@ import type {
   Report,
   ReportStatus,
 } from '@contract/safety';
-import { useGuardedMutation } from './useGuardedMutation';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 /** For a write that changes who sees whom, which can affect any query. */
 function useVisibilityMutation<Variables>(

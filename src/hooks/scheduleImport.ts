@@ -1,14 +1,14 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { previewSchedule, saveImportedGames } from '@/api/scheduleImport';
+import { useRefreshOwnResume } from '@/hooks/resume';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import type { PickedFile } from '@/type/device';
 import type {
   ImportedGame,
   ImportOptions,
   ImportPreview,
 } from '@contract/scheduleImport';
-import { useRefreshOwnResume } from './resume';
-import { useGuardedMutation } from './useGuardedMutation';
 
 export interface ScheduleSource {
   file: PickedFile;

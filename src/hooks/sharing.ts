@@ -14,8 +14,8 @@ import {
   revokeResumeLink,
   updateResumeLink,
 } from '@/api/sharing';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import type { ResumeLink, ResumeLinkPatch } from '@contract/sharing';
-import { useGuardedMutation } from './useGuardedMutation';
 
 const CALENDAR_FEED_KEY = ['calendarFeed'];
 

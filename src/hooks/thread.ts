@@ -8,6 +8,14 @@ import { fetchMessages } from '@/api/chat';
 import { sendMessage } from '@/api/outbox';
 import { sendFrame } from '@/api/socket';
 import {
+  dropOlderHistoryPages,
+  extendCachedHistory,
+  getHistoryKey,
+} from '@/hooks/chatCache';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
+import { useSocketFrame } from '@/hooks/useSocket';
+import {
   findUnsentMessage,
   removeUnsentMessage,
   setDraft,
@@ -17,14 +25,6 @@ import type { ThreadRow } from '@/type/chat';
 import { buildThreadRows } from '@/utils/threadRows';
 import type { Conversation, Message } from '@contract/chat';
 import { LIMITS } from '@contract/limits';
-import {
-  dropOlderHistoryPages,
-  extendCachedHistory,
-  getHistoryKey,
-} from './chatCache';
-import { useGuardedMutation } from './useGuardedMutation';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
-import { useSocketFrame } from './useSocket';
 
 const HISTORY_PAGE_SIZE = 50;
 

@@ -2,9 +2,6 @@ import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { monitorOutbox } from '@/api/outbox';
-import { selectActiveProfileId, useSessionStore } from '@/stores/session';
-import { applyMessage, applyReadReceipt } from '@/utils/conversations';
-import type { Conversation } from '@contract/chat';
 import {
   applyBeforeAndAfterFetches,
   CONVERSATION_LISTS_KEY,
@@ -16,9 +13,12 @@ import {
   UNREAD_SUMMARY_KEY,
   updateCachedConversation,
   waitForChatFetches,
-} from './chatCache';
-import type { PagedData } from './usePagedQuery';
-import { useSocketFrame } from './useSocket';
+} from '@/hooks/chatCache';
+import type { PagedData } from '@/hooks/usePagedQuery';
+import { useSocketFrame } from '@/hooks/useSocket';
+import { selectActiveProfileId, useSessionStore } from '@/stores/session';
+import { applyMessage, applyReadReceipt } from '@/utils/conversations';
+import type { Conversation } from '@contract/chat';
 
 /** The frames of one burst share a request instead of restarting it. */
 const SHARED_REFETCH = { cancelRefetch: false };

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCreateHighlight } from '@/hooks/highlights';
+import { useDevice } from '@/hooks/useDevice';
+import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
+import { useVideoUpload, type VideoUpload } from '@/hooks/useVideoUpload';
 import type { MediaSource } from '@/type/device';
 import { hasErrorCode, RequestError } from '@/utils/requestError';
 import {
@@ -9,10 +13,6 @@ import {
   isVideoTooLong,
   type HighlightFields,
 } from '@contract/highlights';
-import { useSchemaForm, type SchemaForm } from './form';
-import { useCreateHighlight } from './highlights';
-import { useDevice } from './useDevice';
-import { useVideoUpload, type VideoUpload } from './useVideoUpload';
 
 interface HighlightForm {
   form: SchemaForm<HighlightFields>;

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useClosePage } from '@/hooks/useClosePage';
+import { useDiscardGuard } from '@/hooks/useConfirm';
+import {
+  useSchemaForm,
+  type SchemaForm,
+  type SchemaFormOptions,
+} from '@/hooks/useSchemaForm';
 import { showToast } from '@/utils/toast';
-import { useDiscardGuard } from './confirm';
-import { useSchemaForm, type SchemaForm, type SchemaFormOptions } from './form';
 
 /** A form that fills a page. It asks before changes are discarded, and closes the page once `onSubmit` resolves. */
 export function usePageForm<Values extends object, Output>(

@@ -2,8 +2,8 @@ import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, type View } from 'react-native';
 
+import { useDevice } from '@/hooks/useDevice';
 import { showToast } from '@/utils/toast';
-import { useDevice } from './useDevice';
 
 interface ShareActions {
   shareLink: (link: { title: string; url: string }) => void;

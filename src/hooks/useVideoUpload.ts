@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { uploadVideo } from '@/api/uploads';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import type { PickedVideo } from '@/type/device';
-import { useGuardedMutation } from './useGuardedMutation';
 
 export interface VideoUpload {
   video: PickedVideo | undefined;

@@ -6,9 +6,9 @@ import {
 } from '@tanstack/react-query';
 
 import { fetchOwnUser, updateOwnUser } from '@/api/users';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import { MINUTE_MS } from '@contract/time';
 import type { OwnUser, UserPatch } from '@contract/users';
-import { useGuardedMutation } from './useGuardedMutation';
 
 export const OWN_USER_KEY = ['me'];
 /** Followed by the owner's id. */

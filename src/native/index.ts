@@ -4,20 +4,20 @@ import 'intl-pluralrules';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { findBestLanguageTag } from 'react-native-localize';
 
+import { clearCachedFiles } from '@/native/cachedFiles';
+import { calendar } from '@/native/calendar';
+import { createCrashReporter } from '@/native/crashReporter';
+import { location } from '@/native/location';
+import { createMaps } from '@/native/maps';
+import { createNetworkMonitor } from '@/native/network';
+import { createNotificationDisplay } from '@/native/notifications';
+import { permissions } from '@/native/permissions';
+import { picker } from '@/native/picker';
+import { secureStorage } from '@/native/secureStorage';
+import { settings } from '@/native/settings';
+import { sharing } from '@/native/sharing';
 import type { Device } from '@/type/device';
 import { LANGUAGES } from '@contract/enums';
-import { clearCachedFiles } from './cachedFiles';
-import { calendar } from './calendar';
-import { createCrashReporter } from './crashReporter';
-import { location } from './location';
-import { createMaps } from './maps';
-import { createNetworkMonitor } from './network';
-import { createNotificationDisplay } from './notifications';
-import { permissions } from './permissions';
-import { picker } from './picker';
-import { secureStorage } from './secureStorage';
-import { settings } from './settings';
-import { sharing } from './sharing';
 
 /** Call once, while the entry module loads: crash and background tap handlers must exist before any render. */
 export function createPhoneDevice(): Device {

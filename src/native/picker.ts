@@ -14,6 +14,7 @@ import {
 } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
 
+import { moveToCache } from '@/native/cachedFiles';
 import type {
   FilePicker,
   MediaSource,
@@ -23,7 +24,6 @@ import type {
   PickResult,
 } from '@/type/device';
 import { LIMITS } from '@contract/limits';
-import { moveToCache } from './cachedFiles';
 
 const VIDEO_OPTIONS: CameraOptions = {
   mediaType: 'video',

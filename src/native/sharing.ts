@@ -1,8 +1,8 @@
 import Share, { type ShareOptions } from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 
+import { createCachedFile } from '@/native/cachedFiles';
 import type { Sharing } from '@/type/device';
-import { createCachedFile } from './cachedFiles';
 
 async function openShareSheet(options: ShareOptions): Promise<void> {
   await Share.open({ ...options, failOnCancel: false });

@@ -11,8 +11,8 @@ import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
 import PagedList from '@/components/PagedList';
 import PageHeader from '@/components/PageHeader';
-import { useConfirm } from '@/hooks/confirm';
 import { useBlockedUsers, useUnblockUser } from '@/hooks/safety';
+import { useConfirm } from '@/hooks/useConfirm';
 import { spacing } from '@/style/theme';
 import type { UserSummary } from '@contract/common';
 

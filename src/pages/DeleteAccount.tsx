@@ -13,8 +13,8 @@ import ScrollPage from '@/components/ScrollPage';
 import SectionHeader from '@/components/SectionHeader';
 import ExportDataButton from '@/components/settings/ExportDataButton';
 import { useDeleteAccount } from '@/hooks/account';
-import { useConfirm } from '@/hooks/confirm';
 import { useFamily, useFamilyProfiles } from '@/hooks/family';
+import { useConfirm } from '@/hooks/useConfirm';
 import { spacing } from '@/style/theme';
 import { joinList } from '@/utils/format';
 

@@ -11,10 +11,10 @@ import ScopeField from '@/components/events/ScopeField';
 import FormPage from '@/components/FormPage';
 import Notice from '@/components/Notice';
 import QueryPage from '@/components/QueryPage';
-import { useDiscardGuard } from '@/hooks/confirm';
 import { useCreateEvent, useEvent, useUpdateEvent } from '@/hooks/events';
-import { useSchemaForm } from '@/hooks/form';
+import { useDiscardGuard } from '@/hooks/useConfirm';
 import { useOwnUser } from '@/hooks/users';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { PageProps } from '@/type/navigation';
 import {
   type EventFormValues,

@@ -10,7 +10,7 @@ import Button from '@/components/Button';
 import Note from '@/components/Note';
 import TextField from '@/components/TextField';
 import { useRequestCode, useSignIn } from '@/hooks/account';
-import { useSchemaForm } from '@/hooks/form';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { spacing } from '@/style/theme';
 import type { AuthPageProps } from '@/type/navigation/auth';
 import { showToast } from '@/utils/toast';

@@ -1,13 +1,13 @@
+import { accountRoutes } from '@/routes/account';
+import { chatRoutes } from '@/routes/chat';
+import { eventRoutes } from '@/routes/events';
+import { highlightRoutes } from '@/routes/highlights';
+import { hostingRoutes } from '@/routes/hosting';
+import { notificationRoutes } from '@/routes/notifications';
+import { peopleRoutes } from '@/routes/people';
+import { safetyRoutes } from '@/routes/safety';
+import { sharingRoutes } from '@/routes/sharing';
 import type { RouteGroup } from '@/type/navigation';
-import { accountRoutes } from './account';
-import { chatRoutes } from './chat';
-import { eventRoutes } from './events';
-import { highlightRoutes } from './highlights';
-import { hostingRoutes } from './hosting';
-import { notificationRoutes } from './notifications';
-import { peopleRoutes } from './people';
-import { safetyRoutes } from './safety';
-import { sharingRoutes } from './sharing';
 
 export const stackRoutes: RouteGroup = {
   ...accountRoutes,

@@ -1,8 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
+import { stackRoutes } from '@/routes';
 import { subscribeToLinks, takePendingLink } from '@/stores/pendingLink';
 import type { StackParams } from '@/type/navigation';
-import { stackRoutes } from '.';
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['fullnine://'],

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { subscribeToSignOut } from '@/stores/session';
 import type { UnsentMessage } from '@/type/chat';
-import { subscribeToSignOut } from './session';
 
 interface ChatState {
   /** Keyed by conversation id. */

@@ -8,10 +8,10 @@ import {
   type Persister,
 } from '@tanstack/react-query-persist-client';
 
+import { selectActiveProfileId, useSessionStore } from '@/stores/session';
 import { selectQueriesToStore } from '@/utils/cacheSnapshot';
 import { hasErrorCode, isUnavailableError } from '@/utils/requestError';
 import { DAY_MS, SECOND_MS } from '@contract/time';
-import { selectActiveProfileId, useSessionStore } from './session';
 
 /** Increment when the shape of a response changes, to discard stored caches. */
 const CACHE_VERSION = '1';

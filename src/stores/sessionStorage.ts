@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
-import type { Device, Unsubscribe } from '@/type/device';
 import {
   SESSION_STORAGE_KEY,
   sessionSchema,
   SIGNED_OUT_SESSION,
   useSessionStore,
   type Session,
-} from './session';
+} from '@/stores/session';
+import type { Device, Unsubscribe } from '@/type/device';
 
 const storedSessionSchema = v.pipe(v.string(), v.parseJson(), sessionSchema);
 

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { formatDate, formatTime } from '@/utils/dates';
 import { formatRange, joinDetails } from '@contract/formatting';
 import {
   MEASUREMENT_SCALES,
@@ -11,7 +12,6 @@ import {
   type ResumeSectionName,
   type TrainingInput,
 } from '@contract/resume';
-import { formatDate, formatTime } from './dates';
 
 interface ItemText {
   title: string;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { MAX_AGE, MIN_AGE } from '@contract/age';
 import { CLASS_LEVELS, EVENT_TYPES } from '@contract/enums';
@@ -23,7 +23,7 @@ describe('getEventStatus', () => {
     isFilled: false,
   };
 
-  it.each([
+  test.each([
     ['open', {}],
     ['open', { capacity: null, attendeeCount: 500 }],
     ['full', { attendeeCount: 2 }],
@@ -35,7 +35,7 @@ describe('getEventStatus', () => {
   });
 });
 
-it('allows a join only on an open event, for a non-host who is not signed up or removed', () => {
+test('allows a join only on an open event, for a non-host who is not signed up or removed', () => {
   const eventArbitrary = fc.record({
     type: fc.constantFrom(...EVENT_TYPES),
     status: fc.constantFrom(...EVENT_STATUSES),
@@ -59,11 +59,11 @@ it('allows a join only on an open event, for a non-host who is not signed up or 
 });
 
 describe('getClassAgeRange', () => {
-  it('gives 11–13 for 12U', () => {
+  test('gives 11–13 for 12U', () => {
     expect(getClassAgeRange('12U')).toEqual({ ageMin: 11, ageMax: 13 });
   });
 
-  it('gives an allowed range for every class', () => {
+  test('gives an allowed range for every class', () => {
     const invalidRanges = CLASS_LEVELS.map(getClassAgeRange).filter(
       ({ ageMin, ageMax }) =>
         !(MIN_AGE <= ageMin && ageMin <= ageMax && ageMax <= MAX_AGE),
@@ -72,7 +72,7 @@ describe('getClassAgeRange', () => {
   });
 });
 
-it('warns only outside the age range', () => {
+test('warns only outside the age range', () => {
   const warnings = [13, 14, 16, 17, null].map(age =>
     getAgeWarning({ ageMin: 14, ageMax: 16 }, age),
   );

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   applyMessage,
@@ -39,7 +39,7 @@ function buildMessage(
 }
 
 describe('extendHistory', () => {
-  it('leaves no gap and no duplicate, whatever the order of the frames', () => {
+  test('leaves no gap and no duplicate, whatever the order of the frames', () => {
     fc.assert(
       fc.property(sequencesArbitrary, sequences => {
         const history = sequences.reduce<Message[]>(
@@ -55,7 +55,7 @@ describe('extendHistory', () => {
     );
   });
 
-  it('takes the new part of a page that overlaps the history', () => {
+  test('takes the new part of a page that overlaps the history', () => {
     const [first, second, third] = [1, 2, 3].map(sequence =>
       buildMessage(sequence),
     );
@@ -68,7 +68,7 @@ describe('extendHistory', () => {
 });
 
 describe('a cached conversation', () => {
-  it('is unchanged by messages that it has already seen', () => {
+  test('is unchanged by messages that it has already seen', () => {
     fc.assert(
       fc.property(sequencesArbitrary, sequences => {
         const messages = sequences.map(sequence => buildMessage(sequence));
@@ -79,7 +79,7 @@ describe('a cached conversation', () => {
     );
   });
 
-  it('stays unread when a message arrives before the receipt of an earlier one', () => {
+  test('stays unread when a message arrives before the receipt of an earlier one', () => {
     const conversation = [buildMessage(1), buildMessage(2)].reduce(
       applyMessage,
       CONVERSATION,
@@ -95,7 +95,7 @@ describe('a cached conversation', () => {
 });
 
 describe('buildThreadRows', () => {
-  it('starts a day at midnight', () => {
+  test('starts a day at midnight', () => {
     const history = [
       buildMessage(3, 'other', '2027-04-11T00:01'),
       buildMessage(2, 'other', '2027-04-10T23:59'),
@@ -106,7 +106,7 @@ describe('buildThreadRows', () => {
     ).toEqual([true, false, true]);
   });
 
-  it('ends a group where the read position falls', () => {
+  test('ends a group where the read position falls', () => {
     const history = [3, 2, 1].map(sequence => buildMessage(sequence, 'owner'));
     expect(
       buildThreadRows({ ...CONVERSATION, otherReadSequence: 2 }, history, []),

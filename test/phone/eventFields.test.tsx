@@ -9,7 +9,7 @@ import { Platform } from 'react-native';
 import EventFields from '@/components/events/form/EventFields';
 import FieldFrame from '@/components/FieldFrame';
 import Tile from '@/components/Tile';
-import { useSchemaForm } from '@/hooks/form';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import en from '@/locales/en';
 import { getNewEventValues } from '@/utils/eventForm';
 import { eventInputSchema } from '@contract/eventRequests';

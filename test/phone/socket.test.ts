@@ -65,7 +65,7 @@ afterEach(() => {
 });
 
 describe('the socket', () => {
-  it.each([
+  test.each([
     [0, 1000],
     [3, 8000],
     [2000, 30_000],
@@ -81,27 +81,27 @@ describe('the socket', () => {
     },
   );
 
-  it('is replaced when a ping gets no answer', () => {
+  test('is replaced when a ping gets no answer', () => {
     jest.advanceTimersByTime(PING_INTERVAL_MS + REPLY_TIMEOUT_MS + 1000);
     expect(sockets[0].close).toHaveBeenCalled();
     expect(sockets).toHaveLength(2);
   });
 
-  it('is kept when a ping is answered', () => {
+  test('is kept when a ping is answered', () => {
     jest.advanceTimersByTime(PING_INTERVAL_MS);
     sockets[0].emitFrame('pong');
     jest.advanceTimersByTime(REPLY_TIMEOUT_MS);
     expect(sockets[0].close).not.toHaveBeenCalled();
   });
 
-  it('reconnects at once when the app returns to the foreground', () => {
+  test('reconnects at once when the app returns to the foreground', () => {
     focusManager.setFocused(false);
     sockets[0].emitClose();
     focusManager.setFocused(true);
     expect(sockets).toHaveLength(2);
   });
 
-  it('signs out and clears typed text when its token has ended', () => {
+  test('signs out and clears typed text when its token has ended', () => {
     setDraft('conversation', 'Private');
     sendMessage(MESSAGE);
     sockets[0].emitClose(SOCKET_CLOSE_CODES.unauthorized);
@@ -111,7 +111,7 @@ describe('the socket', () => {
 });
 
 describe('an unacknowledged message', () => {
-  it('is sent again with its clientId after a quick reconnect', () => {
+  test('is sent again with its clientId after a quick reconnect', () => {
     sendMessage(MESSAGE);
     sockets[0].emitClose();
     jest.advanceTimersByTime(1000);
@@ -121,7 +121,7 @@ describe('an unacknowledged message', () => {
     ]);
   });
 
-  it('is not sent by itself after the app was offline', () => {
+  test('is not sent by itself after the app was offline', () => {
     sendMessage(MESSAGE);
     sockets[0].emitClose();
     onlineManager.setOnline(false);
@@ -130,7 +130,7 @@ describe('an unacknowledged message', () => {
     expect(sockets[1].sentFrames).toEqual([]);
   });
 
-  it('fails after the timeout and keeps its text', () => {
+  test('fails after the timeout and keeps its text', () => {
     sendMessage(MESSAGE);
     jest.advanceTimersByTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
     expect(useChatStore.getState().outbox).toMatchObject([
@@ -138,7 +138,7 @@ describe('an unacknowledged message', () => {
     ]);
   });
 
-  it('fails with the server’s refusal', () => {
+  test('fails with the server’s refusal', () => {
     sendMessage(MESSAGE);
     sockets[0].emitFrame('error', {
       clientId: MESSAGE.clientId,

@@ -3,11 +3,10 @@ import events from './events.json';
 import highlights from './highlights.json';
 import family from './family.json';
 import labels from './labels.json';
-import places from './places.json';
 import resume from './resume.json';
 import users from './users.json';
 
 export default {
   labels,
-  validation: { common, events, family, highlights, places, resume, users },
+  validation: { common, events, family, highlights, resume, users },
 };

@@ -1,5 +1,4 @@
-import contractMessages from '@contract/locales/en';
-import account from './account.json';
+import contract from '@contract/locales/en';
 import auth from './auth.json';
 import chat from './chat.json';
 import events from './events.json';
@@ -17,8 +16,7 @@ import sharing from './sharing.json';
 import users from './users.json';
 
 export default {
-  ...contractMessages,
-  account,
+  ...contract,
   auth,
   chat,
   events,

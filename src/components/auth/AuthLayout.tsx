@@ -5,7 +5,10 @@ import ActionBar from '@/components/ActionBar';
 import AppText from '@/components/AppText';
 import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
-import { ErrorScrollContext, type useErrorScroll } from '@/hooks/errorScroll';
+import {
+  ErrorScrollContext,
+  type useErrorScroll,
+} from '@/hooks/useErrorScroll';
 import { colors, radii, spacing } from '@/style/theme';
 
 interface AuthLayoutProps {

@@ -12,7 +12,7 @@ import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
 import PlacePicker from '@/components/places/PlacePicker';
 import Touchable from '@/components/Touchable';
-import { useEventFilterFields } from '@/hooks/eventFilterFields';
+import { useEventFilterFields } from '@/hooks/useEventFilterFields';
 import { useOwnUser } from '@/hooks/users';
 import {
   countCriteria,

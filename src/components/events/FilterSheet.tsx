@@ -7,7 +7,7 @@ import FieldRow from '@/components/FieldRow';
 import Select from '@/components/Select';
 import Sheet, { type SheetControlProps } from '@/components/Sheet';
 import Toggle from '@/components/Toggle';
-import { useEventFilterFields } from '@/hooks/eventFilterFields';
+import { useEventFilterFields } from '@/hooks/useEventFilterFields';
 import {
   clearEventFilters,
   updateEventFilters,

@@ -13,6 +13,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import AppText from '@/components/AppText';
+import ProfileSwitcher from '@/components/family/ProfileSwitcher';
 import Icon from '@/components/Icon';
 import Sheet from '@/components/Sheet';
 import Touchable from '@/components/Touchable';
@@ -24,7 +25,6 @@ import {
 } from '@/stores/session';
 import { personalColors, sizes, spacing } from '@/style/theme';
 import type { UserSummary } from '@contract/common';
-import ProfileSwitcher from './ProfileSwitcher';
 
 const BAR_HEIGHT = 30;
 const MAX_FONT_SCALE = 1.3;

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
+import ChildRow from '@/components/family/ChildRow';
 import Notice from '@/components/Notice';
 import SectionHeader from '@/components/SectionHeader';
 import { spacing } from '@/style/theme';
 import type { Family } from '@contract/family';
-import ChildRow from './ChildRow';
 
 function ChildrenSection({ family }: { family: Family }): ReactElement {
   const { t } = useTranslation();

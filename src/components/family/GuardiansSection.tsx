@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Avatar from '@/components/Avatar';
 import Button from '@/components/Button';
+import InvitationSheet from '@/components/family/InvitationSheet';
+import UnlinkButton from '@/components/family/UnlinkButton';
 import ListRow from '@/components/ListRow';
 import SectionHeader from '@/components/SectionHeader';
 import { useInviteGuardian } from '@/hooks/familyChanges';
 import { spacing } from '@/style/theme';
 import type { Family } from '@contract/family';
-import InvitationSheet from './InvitationSheet';
-import UnlinkButton from './UnlinkButton';
 
 function GuardiansSection({ family }: { family: Family }): ReactElement {
   const { t } = useTranslation();

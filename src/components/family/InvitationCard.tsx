@@ -8,8 +8,8 @@ import Avatar from '@/components/Avatar';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import FieldRow from '@/components/FieldRow';
-import { useConfirm } from '@/hooks/confirm';
 import { useAnswerFamilyInvitation } from '@/hooks/familyChanges';
+import { useConfirm } from '@/hooks/useConfirm';
 import { spacing } from '@/style/theme';
 import type { FamilyInvitation } from '@contract/family';
 

@@ -5,7 +5,7 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import EmailField from '@/components/EmailField';
 import Sheet, { type SheetControlProps } from '@/components/Sheet';
-import { useSchemaForm } from '@/hooks/form';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/utils/toast';
 import { newFamilyInvitationSchema } from '@contract/family';
 

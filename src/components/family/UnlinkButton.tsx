@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/Button';
-import { useConfirm } from '@/hooks/confirm';
 import { useUnlinkFamilyMember } from '@/hooks/familyChanges';
+import { useConfirm } from '@/hooks/useConfirm';
 import { showToast } from '@/utils/toast';
 import type { UserSummary } from '@contract/common';
 

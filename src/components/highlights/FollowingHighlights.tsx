@@ -8,12 +8,12 @@ import {
 } from 'react-native';
 
 import AppText from '@/components/AppText';
+import HighlightPolaroid from '@/components/highlights/HighlightPolaroid';
 import QueryContent from '@/components/QueryContent';
 import SectionHeader from '@/components/SectionHeader';
 import { useFollowingHighlights } from '@/hooks/highlights';
 import { spacing } from '@/style/theme';
 import type { Highlight } from '@contract/highlights';
-import HighlightPolaroid from './HighlightPolaroid';
 
 /** The newest highlights of followed profiles; nothing if there are none. Place it inside the gutter. */
 function FollowingHighlights(): ReactElement | null {

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/Button';
+import HighlightTitleField from '@/components/highlights/HighlightTitleField';
 import Notice from '@/components/Notice';
-import { useConfirm } from '@/hooks/confirm';
-import { useSchemaForm } from '@/hooks/form';
 import { useDeleteHighlight, useUpdateHighlight } from '@/hooks/highlights';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/utils/toast';
 import { highlightFieldsSchema, type Highlight } from '@contract/highlights';
-import HighlightTitleField from './HighlightTitleField';
 
 interface HighlightEditorProps {
   highlight: Highlight;

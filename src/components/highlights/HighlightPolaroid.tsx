@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import AppText from '@/components/AppText';
+import HighlightThumbnail from '@/components/highlights/HighlightThumbnail';
 import Icon from '@/components/Icon';
 import Polaroid from '@/components/Polaroid';
 import Touchable from '@/components/Touchable';
 import { colors, radii, spacing } from '@/style/theme';
 import { formatClipTime } from '@contract/formatting';
 import type { Highlight } from '@contract/highlights';
-import HighlightThumbnail from './HighlightThumbnail';
 
 const TILTS = [-2, 1.5, -1, 2, -1.5];
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import TextField from '@/components/TextField';
-import type { SchemaForm } from '@/hooks/form';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
 import {
   MAX_HIGHLIGHT_TITLE_LENGTH,
   type HighlightFields,

@@ -5,6 +5,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
+import HighlightEditor from '@/components/highlights/HighlightEditor';
+import HighlightPolaroid from '@/components/highlights/HighlightPolaroid';
 import QueryContent from '@/components/QueryContent';
 import SectionHeader from '@/components/SectionHeader';
 import Sheet from '@/components/Sheet';
@@ -14,8 +16,6 @@ import { spacing } from '@/style/theme';
 import { showToast } from '@/utils/toast';
 import type { Highlight } from '@contract/highlights';
 import { LIMITS } from '@contract/limits';
-import HighlightEditor from './HighlightEditor';
-import HighlightPolaroid from './HighlightPolaroid';
 
 interface HighlightsSectionProps {
   ownerId: string;

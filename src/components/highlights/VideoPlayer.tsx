@@ -4,12 +4,14 @@ import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import Video from 'react-native-video';
 
 import AppText from '@/components/AppText';
+import HighlightThumbnail from '@/components/highlights/HighlightThumbnail';
+import PlaybackControls, {
+  type SkipHandlers,
+} from '@/components/highlights/PlaybackControls';
+import PlaybackFailure from '@/components/highlights/PlaybackFailure';
 import { usePlayback } from '@/hooks/usePlayback';
 import { colors, spacing } from '@/style/theme';
 import type { Highlight } from '@contract/highlights';
-import HighlightThumbnail from './HighlightThumbnail';
-import PlaybackControls, { type SkipHandlers } from './PlaybackControls';
-import PlaybackFailure from './PlaybackFailure';
 
 interface VideoPlayerProps extends SkipHandlers {
   highlight: Highlight;

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { BatterArt } from '@/assets/svg';
 import AppText from '@/components/AppText';
+import UploadProgress from '@/components/highlights/UploadProgress';
+import VideoPreview from '@/components/highlights/VideoPreview';
 import Polaroid from '@/components/Polaroid';
 import Touchable from '@/components/Touchable';
 import type { VideoUpload } from '@/hooks/useVideoUpload';
 import { colors, radii, spacing } from '@/style/theme';
-import UploadProgress from './UploadProgress';
-import VideoPreview from './VideoPreview';
 
 interface VideoWellProps {
   upload: VideoUpload;

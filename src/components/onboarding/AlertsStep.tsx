@@ -9,6 +9,7 @@ import Button from '@/components/Button';
 import InvitationCard from '@/components/family/InvitationCard';
 import ListRow from '@/components/ListRow';
 import Notice from '@/components/Notice';
+import StepLabel from '@/components/onboarding/StepLabel';
 import Polaroid from '@/components/Polaroid';
 import Toggle from '@/components/Toggle';
 import { useFinishOnboarding } from '@/hooks/onboarding';
@@ -18,7 +19,6 @@ import { spacing } from '@/style/theme';
 import type { PermissionStatus } from '@/type/device';
 import type { FamilyInvitation } from '@contract/family';
 import type { OwnUser } from '@contract/users';
-import StepLabel from './StepLabel';
 
 interface AlertsStepProps {
   user: OwnUser;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/Button';
 import { useSignOut } from '@/hooks/account';
-import { useConfirmDiscard } from '@/hooks/confirm';
+import { useConfirmDiscard } from '@/hooks/useConfirm';
 
 function ChangeEmailButton({
   hasChanges = false,

@@ -6,12 +6,18 @@ import AuthLayout from '@/components/auth/AuthLayout';
 import Button from '@/components/Button';
 import FieldRow from '@/components/FieldRow';
 import Notice from '@/components/Notice';
+import BirthYearField from '@/components/onboarding/BirthYearField';
+import ChangeEmailButton from '@/components/onboarding/ChangeEmailButton';
+import ClassLevelField from '@/components/onboarding/ClassLevelField';
+import RoleField from '@/components/onboarding/RoleField';
+import SportField from '@/components/onboarding/SportField';
+import StepLabel from '@/components/onboarding/StepLabel';
 import PlaceField from '@/components/places/PlaceField';
 import Select from '@/components/Select';
 import TextField from '@/components/TextField';
-import { useErrorScroll } from '@/hooks/errorScroll';
-import { useSchemaForm, type SchemaForm } from '@/hooks/form';
 import { useCreateProfiles } from '@/hooks/onboarding';
+import { useErrorScroll } from '@/hooks/useErrorScroll';
+import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import {
   hasChildBirthYear,
   hasChildDetails,
@@ -23,12 +29,6 @@ import {
 import { RADIUS_OPTIONS } from '@/utils/options';
 import { MAX_CHILD_AGE } from '@contract/age';
 import type { FamilyInvitation } from '@contract/family';
-import BirthYearField from './BirthYearField';
-import ChangeEmailButton from './ChangeEmailButton';
-import ClassLevelField from './ClassLevelField';
-import RoleField from './RoleField';
-import SportField from './SportField';
-import StepLabel from './StepLabel';
 
 interface FieldGroupProps {
   form: SchemaForm<OnboardingValues>;

@@ -7,6 +7,8 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import Note from '@/components/Note';
+import FactLines from '@/components/people/FactLines';
+import MeasurementStats from '@/components/people/MeasurementStats';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { spacing } from '@/style/theme';
 import { formatRelativeDay, formatTime } from '@/utils/dates';
@@ -14,8 +16,6 @@ import { describePositions, describeSides } from '@/utils/profileText';
 import { describeOpponent } from '@/utils/resumeText';
 import type { Profile } from '@contract/people';
 import type { Game, Resume } from '@contract/resume';
-import FactLines from './FactLines';
-import MeasurementStats from './MeasurementStats';
 
 const MAX_NOTE_LINES = 5;
 const NO_BREAK_SPACE = '\u00a0';

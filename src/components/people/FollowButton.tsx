@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import Button from '@/components/Button';
-import { useConfirm } from '@/hooks/confirm';
 import { useSetFollowing } from '@/hooks/people';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useOwnUser } from '@/hooks/users';
 import type { Person } from '@contract/people';
 

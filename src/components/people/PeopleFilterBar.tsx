@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Chip from '@/components/Chip';
 import ChipRow from '@/components/ChipRow';
 import FilterChip from '@/components/FilterChip';
+import AreaChip, { type SearchArea } from '@/components/people/AreaChip';
 import type { Option } from '@/type/option';
 import {
   addEmptyOption,
@@ -17,7 +18,6 @@ import {
   getThrowingSideOptions,
 } from '@/utils/options';
 import type { PeopleFilters } from '@contract/people';
-import AreaChip, { type SearchArea } from './AreaChip';
 
 type ChoiceName =
   | 'role'

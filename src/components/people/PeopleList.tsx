@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import PagedList from '@/components/PagedList';
+import FollowButton from '@/components/people/FollowButton';
+import PersonRow from '@/components/people/PersonRow';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { spacing } from '@/style/theme';
 import { describePerson } from '@/utils/profileText';
 import { joinDetails } from '@contract/formatting';
 import type { Person } from '@contract/people';
-import FollowButton from './FollowButton';
-import PersonRow from './PersonRow';
 
 interface PeopleListProps {
   query: PagedQuery<Person>;

@@ -5,9 +5,9 @@ import { Keyboard, type TextInput } from 'react-native';
 import PlaceSearch from '@/components/places/PlaceSearch';
 import VenueForm, { type VenueValues } from '@/components/places/VenueForm';
 import Sheet, { type SheetControlProps } from '@/components/Sheet';
-import { useConfirmDiscard } from '@/hooks/confirm';
-import { useSchemaForm } from '@/hooks/form';
 import { useSaveVenue } from '@/hooks/places';
+import { useConfirmDiscard } from '@/hooks/useConfirm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { PlacePurpose } from '@/utils/placePurposes';
 import { newVenueSchema, type Place } from '@contract/places';
 

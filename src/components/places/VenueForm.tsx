@@ -9,7 +9,7 @@ import Notice from '@/components/Notice';
 import PlaceSearch from '@/components/places/PlaceSearch';
 import TextField from '@/components/TextField';
 import Toggle from '@/components/Toggle';
-import type { SchemaForm } from '@/hooks/form';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
 import type { Place } from '@contract/places';
 
 export interface VenueValues {

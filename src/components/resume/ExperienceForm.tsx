@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/assets/svg';
 import FieldRow from '@/components/FieldRow';
+import ItemFormPage, {
+  type ItemFormProps,
+} from '@/components/resume/ItemFormPage';
 import TextField from '@/components/TextField';
 import TilePicker from '@/components/TilePicker';
 import { useOwnUser } from '@/hooks/users';
@@ -15,7 +18,6 @@ import {
   type Experience,
   type ExperienceKind,
 } from '@contract/resume';
-import ItemFormPage, { type ItemFormProps } from './ItemFormPage';
 
 const KIND_ICONS: Record<ExperienceKind, IconName> = {
   playing: 'shirt',

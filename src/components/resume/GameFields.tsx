@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { IconName } from '@/assets/svg';
 import DateTimeField from '@/components/DateTimeField';
 import IconButton from '@/components/IconButton';
 import PlacePicker from '@/components/places/PlacePicker';
 import TextField from '@/components/TextField';
 import TilePicker from '@/components/TilePicker';
 import Toggle from '@/components/Toggle';
-import type { IconName } from '@/assets/svg';
-import type { SchemaForm } from '@/hooks/form';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { getLocalDate } from '@/utils/dates';
 import type { Place } from '@contract/places';
 import { HOME_AWAY_VALUES, type HomeAway } from '@contract/resume';

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
+import GameFields from '@/components/resume/GameFields';
+import ItemFormPage, {
+  type ItemFormProps,
+} from '@/components/resume/ItemFormPage';
 import { gameInputSchema, type Game } from '@contract/resume';
 import type { GameDraft } from '@contract/scheduleImport';
-import GameFields from './GameFields';
-import ItemFormPage, { type ItemFormProps } from './ItemFormPage';
 
 function GameForm({ itemId }: ItemFormProps): ReactElement {
   return (

@@ -4,9 +4,9 @@ import type { GenericSchema } from 'valibot';
 
 import ErrorState from '@/components/ErrorState';
 import FormPage from '@/components/FormPage';
-import type { SchemaForm } from '@/hooks/form';
 import { useListedItem, useSaveSectionItem } from '@/hooks/resume';
 import { usePageForm } from '@/hooks/usePageForm';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
 import type {
   ResumeInputs,
   ResumeItems,

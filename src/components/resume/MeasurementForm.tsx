@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import DateTimeField from '@/components/DateTimeField';
 import FieldRow from '@/components/FieldRow';
 import Notice from '@/components/Notice';
+import ItemFormPage, {
+  type ItemFormProps,
+} from '@/components/resume/ItemFormPage';
 import Select from '@/components/Select';
 import TextField from '@/components/TextField';
 import { getToday } from '@/utils/dates';
@@ -15,7 +18,6 @@ import {
   measurementInputSchema,
   type Measurement,
 } from '@contract/resume';
-import ItemFormPage, { type ItemFormProps } from './ItemFormPage';
 
 function MeasurementForm({ itemId }: ItemFormProps): ReactElement {
   const { t } = useTranslation();

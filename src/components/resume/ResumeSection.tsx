@@ -7,13 +7,13 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
 import Notice from '@/components/Notice';
+import SectionActions from '@/components/resume/SectionActions';
+import SectionItemRow from '@/components/resume/SectionItemRow';
+import TrainingSuggestionRow from '@/components/resume/TrainingSuggestionRow';
 import SectionHeader from '@/components/SectionHeader';
 import { spacing } from '@/style/theme';
 import type { StackParams } from '@/type/navigation';
 import type { Resume, ResumeSectionName } from '@contract/resume';
-import SectionActions from './SectionActions';
-import SectionItemRow from './SectionItemRow';
-import TrainingSuggestionRow from './TrainingSuggestionRow';
 
 interface ResumeSectionProps {
   section: ResumeSectionName;

@@ -8,10 +8,10 @@ import HighlightsSection from '@/components/highlights/HighlightsSection';
 import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
 import FactsCard from '@/components/people/FactsCard';
+import ResumeSection from '@/components/resume/ResumeSection';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { spacing } from '@/style/theme';
 import { SECTION_ORDER_BY_ROLE, type Resume } from '@contract/resume';
-import ResumeSection from './ResumeSection';
 
 interface ResumeViewProps {
   resume: Resume;

@@ -5,8 +5,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import IconButton from '@/components/IconButton';
 import ListRow from '@/components/ListRow';
-import { useConfirm } from '@/hooks/confirm';
 import { useDeleteSectionItem } from '@/hooks/resume';
+import { useConfirm } from '@/hooks/useConfirm';
 import { spacing } from '@/style/theme';
 import { describeSectionItem } from '@/utils/resumeText';
 import type { ResumeItems, ResumeSectionName } from '@contract/resume';

@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/assets/svg';
+import ItemFormPage, {
+  type ItemFormProps,
+} from '@/components/resume/ItemFormPage';
 import TextField from '@/components/TextField';
 import TilePicker from '@/components/TilePicker';
 import { formatNumberText, parseNumberText } from '@/utils/formValues';
@@ -12,7 +15,6 @@ import {
   type Training,
   type TrainingKind,
 } from '@contract/resume';
-import ItemFormPage, { type ItemFormProps } from './ItemFormPage';
 
 const KIND_ICONS: Record<TrainingKind, IconName> = {
   instructor: 'graduation-cap',

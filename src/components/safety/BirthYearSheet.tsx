@@ -5,8 +5,8 @@ import Button from '@/components/Button';
 import Notice from '@/components/Notice';
 import Sheet, { type SheetControlProps } from '@/components/Sheet';
 import TextField from '@/components/TextField';
-import { useSchemaForm } from '@/hooks/form';
 import { useModerateReport } from '@/hooks/safety';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { moderationRequestSchema, type Report } from '@contract/safety';
 
 const YEAR_LENGTH = 4;

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import ActionSheet from '@/components/ActionSheet';
 import Button from '@/components/Button';
 import BirthYearSheet from '@/components/safety/BirthYearSheet';
-import { useConfirm } from '@/hooks/confirm';
 import { useModerateReport } from '@/hooks/safety';
+import { useConfirm } from '@/hooks/useConfirm';
 import { spacing } from '@/style/theme';
 import type { Report } from '@contract/safety';
 

@@ -7,8 +7,8 @@ import Notice from '@/components/Notice';
 import RadioGroup from '@/components/RadioGroup';
 import Sheet, { type SheetControlProps } from '@/components/Sheet';
 import TextField from '@/components/TextField';
-import { useSchemaForm } from '@/hooks/form';
 import { useCreateReport } from '@/hooks/safety';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/utils/toast';
 import { LIMITS } from '@contract/limits';
 import {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import ActionSheet from '@/components/ActionSheet';
 import IconButton from '@/components/IconButton';
 import ReportSheet from '@/components/safety/ReportSheet';
-import { useConfirm } from '@/hooks/confirm';
 import { useBlockUser } from '@/hooks/safety';
+import { useConfirm } from '@/hooks/useConfirm';
 import type { ColorName } from '@/style/theme';
 
 interface SafetyMenuProps {

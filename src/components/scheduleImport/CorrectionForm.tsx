@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/Button';
 import Notice from '@/components/Notice';
 import GameFields from '@/components/resume/GameFields';
-import { useSchemaForm } from '@/hooks/form';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { correctRow, type ImportRow } from '@/utils/importRows';
 import { gameInputSchema } from '@contract/resume';
 

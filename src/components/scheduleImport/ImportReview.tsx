@@ -5,10 +5,13 @@ import { FlatList, StyleSheet } from 'react-native';
 import ActionBar from '@/components/ActionBar';
 import Button from '@/components/Button';
 import ListRow from '@/components/ListRow';
+import CorrectionForm from '@/components/scheduleImport/CorrectionForm';
+import ImportQuestion from '@/components/scheduleImport/ImportQuestion';
+import ImportRowView from '@/components/scheduleImport/ImportRowView';
 import Sheet from '@/components/Sheet';
-import { useConfirm, useDiscardGuard } from '@/hooks/confirm';
 import { useSaveImportedGames } from '@/hooks/scheduleImport';
 import { useClosePage } from '@/hooks/useClosePage';
+import { useConfirm, useDiscardGuard } from '@/hooks/useConfirm';
 import { spacing } from '@/style/theme';
 import { correctRow, isSkipped, type ImportRow } from '@/utils/importRows';
 import { showToast } from '@/utils/toast';
@@ -17,9 +20,6 @@ import type {
   ImportOptions,
   ImportProblemCode,
 } from '@contract/scheduleImport';
-import CorrectionForm from './CorrectionForm';
-import ImportQuestion from './ImportQuestion';
-import ImportRowView from './ImportRowView';
 
 interface ImportReviewProps {
   fileName: string;

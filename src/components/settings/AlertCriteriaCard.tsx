@@ -9,14 +9,14 @@ import ChipRow from '@/components/ChipRow';
 import ListRow from '@/components/ListRow';
 import Notice from '@/components/Notice';
 import OptionSheet from '@/components/OptionSheet';
+import AlertAgesSheet from '@/components/settings/AlertAgesSheet';
+import RadiusSlider from '@/components/settings/RadiusSlider';
 import type { EditableSettings } from '@/hooks/settings';
 import { colors, spacing } from '@/style/theme';
 import { describeAlertCriteria, getAlertAgeRange } from '@/utils/alertSummary';
 import { addEmptyOption, getClassLevelOptions } from '@/utils/options';
 import { EVENT_TYPES, type EventType } from '@contract/enums';
 import { formatRange } from '@contract/formatting';
-import AlertAgesSheet from './AlertAgesSheet';
-import RadiusSlider from './RadiusSlider';
 
 function AlertCriteriaCard({
   user,

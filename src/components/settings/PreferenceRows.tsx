@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '@/components/ListRow';
 import OptionSheet from '@/components/OptionSheet';
 import PlacePicker from '@/components/places/PlacePicker';
+import SettingsSection from '@/components/settings/SettingsSection';
 import { useChangeLanguage, type EditableSettings } from '@/hooks/settings';
 import { useLanguageStore } from '@/stores/language';
 import { addEmptyOption } from '@/utils/options';
 import { DISTANCE_UNITS, LANGUAGES } from '@contract/enums';
-import SettingsSection from './SettingsSection';
 
 function PreferenceRows({
   user,

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '@/components/AppText';
 import ListRow from '@/components/ListRow';
+import ExportDataButton from '@/components/settings/ExportDataButton';
+import SettingsSection from '@/components/settings/SettingsSection';
 import Sheet from '@/components/Sheet';
 import { useFamily } from '@/hooks/family';
 import type { OwnUser } from '@contract/users';
-import ExportDataButton from './ExportDataButton';
-import SettingsSection from './SettingsSection';
 
 function SafetyRows({ user }: { user: OwnUser }): ReactElement {
   const { t } = useTranslation();

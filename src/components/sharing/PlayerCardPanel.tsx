@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import QueryContent from '@/components/QueryContent';
+import PlayerCard from '@/components/sharing/PlayerCard';
 import { useResume } from '@/hooks/resume';
 import { useShareActions } from '@/hooks/useShareActions';
 import { colors, radii, spacing } from '@/style/theme';
-import PlayerCard from './PlayerCard';
 
 function PlayerCardPanel({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();

@@ -5,6 +5,9 @@ import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
 import FieldRow from '@/components/FieldRow';
 import QueryContent from '@/components/QueryContent';
+import LinkCard from '@/components/sharing/LinkCard';
+import ResumeLinkOptions from '@/components/sharing/ResumeLinkOptions';
+import RevokeButton from '@/components/sharing/RevokeButton';
 import {
   useCreateResumeLink,
   useResumeLink,
@@ -12,9 +15,6 @@ import {
 } from '@/hooks/sharing';
 import { useShareActions } from '@/hooks/useShareActions';
 import type { ResumeLink } from '@contract/sharing';
-import LinkCard from './LinkCard';
-import ResumeLinkOptions from './ResumeLinkOptions';
-import RevokeButton from './RevokeButton';
 
 interface ResumeLinkPanelProps {
   ownerId: string;

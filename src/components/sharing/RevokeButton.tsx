@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/Button';
-import { useConfirm } from '@/hooks/confirm';
+import { useConfirm } from '@/hooks/useConfirm';
 
 interface RevokeButtonProps {
   /** Says what stops working. */

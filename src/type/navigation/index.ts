@@ -5,15 +5,15 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { AccountParams } from './account';
-import type { ChatParams } from './chat';
-import type { EventParams } from './events';
-import type { HighlightParams } from './highlights';
-import type { HostingParams } from './hosting';
-import type { NotificationParams } from './notifications';
-import type { PeopleParams } from './people';
-import type { SafetyParams } from './safety';
-import type { SharingParams } from './sharing';
+import type { AccountParams } from '@/type/navigation/account';
+import type { ChatParams } from '@/type/navigation/chat';
+import type { EventParams } from '@/type/navigation/events';
+import type { HighlightParams } from '@/type/navigation/highlights';
+import type { HostingParams } from '@/type/navigation/hosting';
+import type { NotificationParams } from '@/type/navigation/notifications';
+import type { PeopleParams } from '@/type/navigation/people';
+import type { SafetyParams } from '@/type/navigation/safety';
+import type { SharingParams } from '@/type/navigation/sharing';
 
 export type TabParams = {
   Discover: undefined;

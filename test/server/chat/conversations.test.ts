@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   createConversation,
@@ -12,7 +12,7 @@ import { createUser } from '../support/users';
 const server = setUpTestServer();
 
 describe('POST /conversations', () => {
-  it('gives one conversation to a pair who open it at once', async () => {
+  test('gives one conversation to a pair who open it at once', async () => {
     const [first, second] = await Promise.all([
       createUser(server),
       createUser(server),
@@ -25,7 +25,7 @@ describe('POST /conversations', () => {
     expect(new Set(ids).size).toBe(1);
   });
 
-  it('refuses a conversation with oneself', async () => {
+  test('refuses a conversation with oneself', async () => {
     const user = await createUser(server);
     expect(
       await user.post('/conversations', { withUserId: user.id }),
@@ -34,7 +34,7 @@ describe('POST /conversations', () => {
 });
 
 describe('GET /conversations', () => {
-  it('lists an empty conversation only for the member who opened it', async () => {
+  test('lists an empty conversation only for the member who opened it', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     expect(await listConversations(sender)).toMatchObject([
       { id: conversationId, pending: false, lastMessageAt: null },
@@ -42,7 +42,7 @@ describe('GET /conversations', () => {
     expect(await listConversations(reader)).toEqual([]);
   });
 
-  it('carries the last message and each member’s unread count', async () => {
+  test('carries the last message and each member’s unread count', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const [, lastMessage] = await sendMessages(server, sender, conversationId, [
       'a',
@@ -59,7 +59,7 @@ describe('GET /conversations', () => {
     expect(await listConversations(sender)).toMatchObject([{ unreadCount: 0 }]);
   });
 
-  it('pages by latest activity', async () => {
+  test('pages by latest activity', async () => {
     const { sender, conversationId } = await createConversation(server);
     const emptyConversationId = await openConversation(
       sender,
@@ -77,7 +77,7 @@ describe('GET /conversations', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['jose pen', 1],
     ['PEÑA', 1],
     ['dana', 0],
@@ -91,7 +91,7 @@ describe('GET /conversations', () => {
 });
 
 describe('GET /conversations/unread', () => {
-  it('counts conversations, not messages', async () => {
+  test('counts conversations, not messages', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     await sendMessages(server, sender, conversationId, ['a', 'b']);
     expect((await reader.get('/conversations/unread')).body).toEqual({

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   blockUser,
@@ -38,7 +38,7 @@ async function createSupervisedConversation() {
 }
 
 describe('a child', () => {
-  it('is reached through the parent', async () => {
+  test('is reached through the parent', async () => {
     const { parent, coach, child } = await createFamily();
     await joinEvent(child, await createEvent(server, coach));
     const { body } = await coach.post('/conversations', {
@@ -50,14 +50,14 @@ describe('a child', () => {
     });
   });
 
-  it('cannot be messaged by a stranger', async () => {
+  test('cannot be messaged by a stranger', async () => {
     const { coach, child } = await createFamily();
     expect(
       (await coach.post('/conversations', { withUserId: child.id })).status,
     ).toBe(404);
   });
 
-  it('has conversations that the parent sees without switching', async () => {
+  test('has conversations that the parent sees without switching', async () => {
     const { parent, coach, child } = await createFamily();
     const conversationId = await openConversation(child, coach);
     await sendMessages(server, child, conversationId, ['Is camp on?']);
@@ -72,7 +72,7 @@ describe('a child', () => {
     ).toBe(1);
   });
 
-  it('has messages marked as read by the parent', async () => {
+  test('has messages marked as read by the parent', async () => {
     const { parent, coach, child } = await createFamily();
     const conversationId = await openConversation(child, coach);
     await sendMessages(server, child, conversationId, ['Is camp on?']);
@@ -82,7 +82,7 @@ describe('a child', () => {
     expect((await socket.waitForFrame('message.read')).readerId).toBe(child.id);
   });
 
-  it('has a token that does not read the parent’s conversations', async () => {
+  test('has a token that does not read the parent’s conversations', async () => {
     const { parent, coach, child } = await createFamily();
     expect(
       (
@@ -95,7 +95,7 @@ describe('a child', () => {
 });
 
 describe('a teen’s linked guardian', () => {
-  it('reads only what was sent since the link', async () => {
+  test('reads only what was sent since the link', async () => {
     const { guardian, coach, conversationId } =
       await createSupervisedConversation();
     await sendMessages(server, coach, conversationId, ['After the link']);
@@ -104,7 +104,7 @@ describe('a teen’s linked guardian', () => {
     ]);
   });
 
-  it('gets no preview of what was sent before the link', async () => {
+  test('gets no preview of what was sent before the link', async () => {
     const { teen, guardian, conversationId } =
       await createSupervisedConversation();
     expect(await listConversations(guardian, `?ownerId=${teen.id}`)).toEqual(
@@ -115,7 +115,7 @@ describe('a teen’s linked guardian', () => {
     ).toBeNull();
   });
 
-  it('is shown to both members', async () => {
+  test('is shown to both members', async () => {
     const { teen, coach, conversationId } =
       await createSupervisedConversation();
     for (const member of [teen, coach]) {
@@ -125,7 +125,7 @@ describe('a teen’s linked guardian', () => {
     }
   });
 
-  it('can neither write nor mark a message as read', async () => {
+  test('can neither write nor mark a message as read', async () => {
     const { guardian, coach, conversationId } =
       await createSupervisedConversation();
     const [message] = await sendMessages(server, coach, conversationId, ['Hi']);
@@ -139,7 +139,7 @@ describe('a teen’s linked guardian', () => {
     ]);
   });
 
-  it('may accept a request', async () => {
+  test('may accept a request', async () => {
     const { teen, guardian } = await createSupervisedConversation();
     const scout = await createUser(server);
     const conversationId = await openConversation(scout, teen);
@@ -147,7 +147,7 @@ describe('a teen’s linked guardian', () => {
     expect((await getConversation(scout, conversationId)).pending).toBe(false);
   });
 
-  it('still reads the conversation after the adult blocks the teen', async () => {
+  test('still reads the conversation after the adult blocks the teen', async () => {
     const { teen, guardian, coach, conversationId } =
       await createSupervisedConversation();
     await sendMessages(server, coach, conversationId, ['Keep this secret']);
@@ -157,12 +157,12 @@ describe('a teen’s linked guardian', () => {
     ).toMatchObject([{ lastMessage: { text: 'Keep this secret' } }]);
   });
 
-  it('is the only outsider who can list the conversations', async () => {
+  test('is the only outsider who can list the conversations', async () => {
     const { teen, coach } = await createSupervisedConversation();
     expect(await listConversations(coach, `?ownerId=${teen.id}`)).toEqual([]);
   });
 
-  it('gets no frame and no history once the link has ended', async () => {
+  test('gets no frame and no history once the link has ended', async () => {
     const { teen, guardian, coach, conversationId } =
       await createSupervisedConversation();
     const socket = await connectSocket(server, guardian);

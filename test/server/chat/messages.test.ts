@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { LIMITS } from '@contract/limits';
 import { countWrite } from '../../../server/http/writeLimit';
@@ -20,7 +20,7 @@ function getTexts(messages: { text: string }[]) {
 }
 
 describe('message.send', () => {
-  it('delivers the stored message to every device of both members', async () => {
+  test('delivers the stored message to every device of both members', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const sockets = await Promise.all(
       [sender, sender, reader, reader].map(user => connectSocket(server, user)),
@@ -42,7 +42,7 @@ describe('message.send', () => {
     expect(frames).toEqual([stored, stored, stored, stored]);
   });
 
-  it('stores one message when it is sent again after a lost acknowledgement', async () => {
+  test('stores one message when it is sent again after a lost acknowledgement', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const readerSocket = await connectSocket(server, reader);
     const [first] = await sendMessages(server, sender, conversationId, ['Hi']);
@@ -61,7 +61,7 @@ describe('message.send', () => {
     });
   });
 
-  it('numbers racing and repeated messages without a gap', async () => {
+  test('numbers racing and repeated messages without a gap', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const sockets = await Promise.all(
       [sender, sender, reader, reader].map(user => connectSocket(server, user)),
@@ -85,7 +85,7 @@ describe('message.send', () => {
     ).toEqual(generateTexts(20));
   });
 
-  it('stores a message while another conversation is locked', async () => {
+  test('stores a message while another conversation is locked', async () => {
     const [locked, free] = await Promise.all([
       createConversation(server),
       createConversation(server),
@@ -110,7 +110,7 @@ describe('message.send', () => {
     });
   });
 
-  it.each(['NULL', '{"a",b}\\', "line\nbreak's"])(
+  test.each(['NULL', '{"a",b}\\', "line\nbreak's"])(
     'keeps the text %j literal',
     async text => {
       const { sender, reader, conversationId } =
@@ -122,7 +122,7 @@ describe('message.send', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['blank', '  ', 'required'],
     ['too long', 'a'.repeat(LIMITS.messageLength + 1), '2000'],
     ['not storable', 'a\0', 'character'],
@@ -144,14 +144,14 @@ describe('message.send', () => {
     },
   );
 
-  it('refuses a sender who is not a member', async () => {
+  test('refuses a sender who is not a member', async () => {
     const { conversationId } = await createConversation(server);
     await expect(
       sendMessages(server, await createUser(server), conversationId, ['Hi']),
     ).rejects.toThrow('not_found');
   });
 
-  it('counts toward the write limit of the account', async () => {
+  test('counts toward the write limit of the account', async () => {
     const { sender, conversationId } = await createConversation(server);
     const account = await server.db
       .selectFrom('accounts')
@@ -170,7 +170,7 @@ describe('message.send', () => {
 });
 
 describe('message history', () => {
-  it('gives 120 missed messages once and in order', async () => {
+  test('gives 120 missed messages once and in order', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const [lastSeen] = await sendMessages(server, sender, conversationId, [
       'Seen',
@@ -189,7 +189,7 @@ describe('message history', () => {
     expect(secondPage.nextCursor).toBeNull();
   });
 
-  it('pages from the newest message back', async () => {
+  test('pages from the newest message back', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     await sendMessages(server, sender, conversationId, ['a', 'b', 'c']);
     const path = `/conversations/${conversationId}/messages?limit=2`;
@@ -203,7 +203,7 @@ describe('message history', () => {
     ]);
   });
 
-  it('is hidden from a stranger', async () => {
+  test('is hidden from a stranger', async () => {
     const { conversationId } = await createConversation(server);
     const stranger = await createUser(server);
     expect(
@@ -213,7 +213,7 @@ describe('message history', () => {
 });
 
 describe('message.read', () => {
-  it('marks every message up to the given one, and tells the sender', async () => {
+  test('marks every message up to the given one, and tells the sender', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const messages = await sendMessages(server, sender, conversationId, [
       'a',
@@ -241,7 +241,7 @@ describe('message.read', () => {
     expect((await getConversation(reader, conversationId)).unreadCount).toBe(1);
   });
 
-  it('never moves the read position back', async () => {
+  test('never moves the read position back', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const messages = await sendMessages(server, sender, conversationId, [
       'a',
@@ -259,7 +259,7 @@ describe('message.read', () => {
     ).toBe(2);
   });
 
-  it('keeps the unread count right while two devices read during a burst', async () => {
+  test('keeps the unread count right while two devices read during a burst', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const sockets = await Promise.all(
       [reader, reader].map(user => connectSocket(server, user)),
@@ -281,7 +281,7 @@ describe('message.read', () => {
     );
   });
 
-  it('refuses a stranger', async () => {
+  test('refuses a stranger', async () => {
     const { sender, conversationId } = await createConversation(server);
     const [message] = await sendMessages(server, sender, conversationId, [
       'Hi',

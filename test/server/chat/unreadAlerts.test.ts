@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { SECOND_MS } from '@contract/time';
 import { queueUnreadMailJob } from '../../../server/chat/unreadAlerts';
@@ -17,7 +17,7 @@ async function runDueMail() {
 }
 
 describe('an unread message', () => {
-  it('is pushed to the reader alone', async () => {
+  test('is pushed to the reader alone', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const [listSenderPushes, listReaderPushes] = await Promise.all([
       recordPushes(server, sender),
@@ -33,7 +33,7 @@ describe('an unread message', () => {
     expect(await listSenderPushes()).toEqual([]);
   });
 
-  it('is mailed without its text', async () => {
+  test('is mailed without its text', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     await sendMessages(server, sender, conversationId, ['Gate code 4417']);
     await runDueMail();
@@ -44,7 +44,7 @@ describe('an unread message', () => {
     expect(JSON.stringify(mails)).not.toContain('Gate code');
   });
 
-  it('is not mailed while an earlier mailed one is still unread', async () => {
+  test('is not mailed while an earlier mailed one is still unread', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     for (const text of ['First', 'Second']) {
       await sendMessages(server, sender, conversationId, [text]);
@@ -55,7 +55,7 @@ describe('an unread message', () => {
 });
 
 describe('a message that an open thread reads', () => {
-  it('is neither pushed nor mailed', async () => {
+  test('is neither pushed nor mailed', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const listPushes = await recordPushes(server, reader);
     const [senderSocket, readerSocket] = await Promise.all(

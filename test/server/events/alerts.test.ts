@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { createEvent, findNotifications, movePoint } from '../support/events';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -31,13 +31,13 @@ function countAlerts(...users: TestUser[]) {
 }
 
 describe('publishing', () => {
-  it('alerts a player at 39.9 km and not one at 40.1 km', async () => {
+  test('alerts a player at 39.9 km and not one at 40.1 km', async () => {
     const players = [await createPlayerAt(39.9), await createPlayerAt(40.1)];
     await createEvent(server, host);
     expect(await countAlerts(...players)).toEqual([1, 0]);
   });
 
-  it('matches a player’s own age when no range is set', async () => {
+  test('matches a player’s own age when no range is set', async () => {
     const players = [
       await createPlayerAt(10, 15),
       await createPlayerAt(10, 19),
@@ -46,7 +46,7 @@ describe('publishing', () => {
     expect(await countAlerts(...players)).toEqual([1, 0]);
   });
 
-  it('matches each child by the child’s own criteria', async () => {
+  test('matches each child by the child’s own criteria', async () => {
     const parent = await createUser(server, { role: 'parent' });
     const children = [
       await createChild(server, parent, { age: 10 }),
@@ -56,14 +56,14 @@ describe('publishing', () => {
     expect(await countAlerts(...children, parent)).toEqual([1, 0, 0]);
   });
 
-  it('alerts neither the host nor the host’s children', async () => {
+  test('alerts neither the host nor the host’s children', async () => {
     await host.patch('/me', { alertTypes: ['tryout'] });
     const child = await createChild(server, host, { age: 10 });
     await createEvent(server, host, { ageMin: 9, ageMax: 11 });
     expect(await countAlerts(host, child)).toEqual([0, 0]);
   });
 
-  it('alerts once for a series', async () => {
+  test('alerts once for a series', async () => {
     const player = await createPlayerAt(10);
     await createEvent(server, host, { repeatWeeks: 12 });
     expect(await countAlerts(player)).toEqual([1]);
@@ -71,7 +71,7 @@ describe('publishing', () => {
 });
 
 describe('editing', () => {
-  it('alerts only those whom it brings into range', async () => {
+  test('alerts only those whom it brings into range', async () => {
     const players = [await createPlayerAt(30), await createPlayerAt(70)];
     const event = await createEvent(server, host);
     expect(await countAlerts(...players)).toEqual([1, 0]);
@@ -79,7 +79,7 @@ describe('editing', () => {
     expect(await countAlerts(...players)).toEqual([1, 1]);
   });
 
-  it('does not alert again when a later date moves away and back', async () => {
+  test('does not alert again when a later date moves away and back', async () => {
     const player = await createPlayerAt(10);
     const { seriesDates } = await createEvent(server, host, { repeatWeeks: 2 });
     await server.waitForJobs();

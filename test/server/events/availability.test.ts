@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { MINUTE_MS } from '@contract/time';
 import {
@@ -22,7 +22,7 @@ async function createFamily() {
 }
 
 describe('an availability post', () => {
-  it('shows the center of the town instead of the given point', async () => {
+  test('shows the center of the town instead of the given point', async () => {
     const post = await createEvent(
       server,
       await createUser(server, { age: 30 }),
@@ -40,7 +40,7 @@ describe('an availability post', () => {
     });
   });
 
-  it('stays on a town center after an edit', async () => {
+  test('stays on a town center after an edit', async () => {
     const player = await createUser(server, { age: 30 });
     const post = await createEvent(server, player, AVAILABILITY);
     const { body } = await player.patch(`/events/${post.id}`, {
@@ -50,7 +50,7 @@ describe('an availability post', () => {
     expect(body).toMatchObject({ placeName: 'Plano, TX', ...PLANO });
   });
 
-  it('takes its ages from the poster', async () => {
+  test('takes its ages from the poster', async () => {
     const post = await createEvent(
       server,
       await createUser(server, { age: 30 }),
@@ -59,7 +59,7 @@ describe('an availability post', () => {
     expect(post).toMatchObject({ ageMin: 30, ageMax: 30 });
   });
 
-  it('mails the poster an unread response', async () => {
+  test('mails the poster an unread response', async () => {
     const player = await createUser(server, { age: 30 });
     await joinEvent(
       await createUser(server),
@@ -71,7 +71,7 @@ describe('an availability post', () => {
     );
   });
 
-  it('turns an adult’s response to a minor into a message request', async () => {
+  test('turns an adult’s response to a minor into a message request', async () => {
     const teen = await createUser(server, { age: 15 });
     const coach = await createUser(server);
     await joinEvent(coach, await createEvent(server, teen, AVAILABILITY));
@@ -82,7 +82,7 @@ describe('an availability post', () => {
 });
 
 describe('a child’s availability post', () => {
-  it('is hosted by the parent', async () => {
+  test('is hosted by the parent', async () => {
     const { parent, child } = await createFamily();
     const post = await createEvent(server, child, AVAILABILITY);
     expect(post).toMatchObject({
@@ -93,7 +93,7 @@ describe('a child’s availability post', () => {
     });
   });
 
-  it('does not reveal the child', async () => {
+  test('does not reveal the child', async () => {
     const { child } = await createFamily();
     const post = await createEvent(server, child, AVAILABILITY);
     const shown = JSON.stringify(
@@ -104,7 +104,7 @@ describe('a child’s availability post', () => {
     );
   });
 
-  it('can be made from the parent’s profile', async () => {
+  test('can be made from the parent’s profile', async () => {
     const { parent, child } = await createFamily();
     const post = await createEvent(server, parent, {
       ...AVAILABILITY,
@@ -113,7 +113,7 @@ describe('a child’s availability post', () => {
     expect(post).toMatchObject({ hostId: parent.id, ageMin: 11 });
   });
 
-  it('cannot be made by a stranger', async () => {
+  test('cannot be made by a stranger', async () => {
     const { child } = await createFamily();
     const stranger = await createUser(server);
     const { status } = await stranger.post(

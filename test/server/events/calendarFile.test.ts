@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { createEvent } from '../support/events';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -20,7 +20,7 @@ async function readEntry(event: { id: string }) {
 }
 
 describe('GET /events/:id/calendar.ics', () => {
-  it('gives the instant of the venue time', async () => {
+  test('gives the instant of the venue time', async () => {
     const event = await createEvent(server, host, {
       lat: 40.7128,
       lng: -74.006,
@@ -32,7 +32,7 @@ describe('GET /events/:id/calendar.ics', () => {
     );
   });
 
-  it('keeps punctuation, line breaks and emoji', async () => {
+  test('keeps punctuation, line breaks and emoji', async () => {
     const placeName = 'Field 3, Lot B; Plano, TX';
     const description = `Bring cleats.\nEND:VEVENT \\ ${'🥎'.repeat(60)}`;
     const entry = await readEntry(
@@ -44,12 +44,12 @@ describe('GET /events/:id/calendar.ics', () => {
     ]);
   });
 
-  it('has a DTSTAMP', async () => {
+  test('has a DTSTAMP', async () => {
     const entry = await readEntry(await createEvent(server, host));
     expect(entry.component.hasProperty('dtstamp')).toBe(true);
   });
 
-  it('keeps the UID and raises the sequence after an edit', async () => {
+  test('keeps the UID and raises the sequence after an edit', async () => {
     const event = await createEvent(server, host);
     const before = await readEntry(event);
     await host.patch(`/events/${event.id}`, { placeName: 'Carpenter Park' });
@@ -60,7 +60,7 @@ describe('GET /events/:id/calendar.ics', () => {
     ]);
   });
 
-  it('marks a cancelled event', async () => {
+  test('marks a cancelled event', async () => {
     const event = await createEvent(server, host);
     await host.post(`/events/${event.id}/cancel`);
     expect(

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { buildEventInput, createEvent, getEvent } from '../support/events';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -16,7 +16,7 @@ async function postEvent(fields: Record<string, unknown>) {
 }
 
 describe('POST /events', () => {
-  it('publishes an open event with defaults', async () => {
+  test('publishes an open event with defaults', async () => {
     const { status, body } = await postEvent({});
     expect(status).toBe(201);
     expect(body).toMatchObject({
@@ -30,22 +30,22 @@ describe('POST /events', () => {
     });
   });
 
-  it('shows another user the event without host rights', async () => {
+  test('shows another user the event without host rights', async () => {
     const event = await createEvent(server, await createUser(server));
     const shown = await getEvent(await createUser(server), event);
     expect(shown).toMatchObject({ title: 'Summer tryout', isHost: false });
   });
 
-  it('reads a class as people type it', async () => {
+  test('reads a class as people type it', async () => {
     const { body } = await postEvent({ classLevel: 'u14' });
     expect(body).toMatchObject({ classLevel: '14U' });
   });
 
-  it('counts an emoji in a title as one character', async () => {
+  test('counts an emoji in a title as one character', async () => {
     expect((await postEvent({ title: '🥎'.repeat(80) })).status).toBe(201);
   });
 
-  it.each([
+  test.each([
     ['title', { title: 'Hi' }],
     ['title', { title: 'a'.repeat(81) }],
     ['description', { description: 'a'.repeat(2001) }],
@@ -68,7 +68,7 @@ describe('POST /events', () => {
     expect([status, Object.keys(body.fields)]).toEqual([400, [field]]);
   });
 
-  it('reports profanity to moderators', async () => {
+  test('reports profanity to moderators', async () => {
     const { body } = await postEvent({ description: 'No fucking excuses' });
     const reports = await server.db
       .selectFrom('reports')
@@ -80,7 +80,7 @@ describe('POST /events', () => {
 });
 
 describe('venue time', () => {
-  it('reads a wall-clock time in the zone of the venue', async () => {
+  test('reads a wall-clock time in the zone of the venue', async () => {
     const { body } = await postEvent({
       ...NEW_YORK,
       startAt: '2027-07-10T09:00',
@@ -94,7 +94,7 @@ describe('venue time', () => {
     });
   });
 
-  it('refuses a time that a clock change skips', async () => {
+  test('refuses a time that a clock change skips', async () => {
     const { status, body } = await postEvent({
       ...CHICAGO,
       startAt: '2027-03-14T02:30',
@@ -103,7 +103,7 @@ describe('venue time', () => {
     expect([status, body.code]).toEqual([400, 'nonexistent_time']);
   });
 
-  it('reads a time that occurs twice as the first', async () => {
+  test('reads a time that occurs twice as the first', async () => {
     const { body } = await postEvent({
       ...CHICAGO,
       startAt: '2027-11-07T01:30',
@@ -112,7 +112,7 @@ describe('venue time', () => {
     expect(body.startAt).toBe('2027-11-07T06:30:00.000Z');
   });
 
-  it('follows the current rules of British Columbia', async () => {
+  test('follows the current rules of British Columbia', async () => {
     const { body } = await postEvent({
       ...VANCOUVER,
       startAt: '2027-11-20T10:00',
@@ -125,7 +125,7 @@ describe('venue time', () => {
 describe('Idempotency-Key', () => {
   const headers = { 'idempotency-key': 'form-1' };
 
-  it('creates one event for simultaneous retries', async () => {
+  test('creates one event for simultaneous retries', async () => {
     const host = await createUser(server);
     const input = buildEventInput(server);
     const replies = await Promise.all(
@@ -138,7 +138,7 @@ describe('Idempotency-Key', () => {
     );
   });
 
-  it('keeps the keys of two hosts apart', async () => {
+  test('keeps the keys of two hosts apart', async () => {
     const hosts = [await createUser(server), await createUser(server)];
     const [first, second] = await Promise.all(
       hosts.map(host => host.post('/events', buildEventInput(server), headers)),
@@ -148,7 +148,7 @@ describe('Idempotency-Key', () => {
     );
   });
 
-  it('refuses a key that is reused with another body', async () => {
+  test('refuses a key that is reused with another body', async () => {
     const host = await createUser(server);
     await host.post('/events', buildEventInput(server), headers);
     const { status, body } = await host.post(

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import type { EventDetail } from '@contract/events';
 import {
@@ -36,17 +36,17 @@ function patchEvent(patch: object) {
 }
 
 describe('PATCH /events/:id', () => {
-  it('keeps the fields that the patch leaves out', async () => {
+  test('keeps the fields that the patch leaves out', async () => {
     const { body } = await patchEvent({ title: 'Fall tryout' });
     expect(body).toEqual({ ...event, title: 'Fall tryout', attendeeCount: 1 });
   });
 
-  it('clears an optional field with null', async () => {
+  test('clears an optional field with null', async () => {
     const { body } = await patchEvent({ capacity: null, feeNote: null });
     expect(body).toMatchObject({ capacity: null, feeNote: null });
   });
 
-  it('tells attendees the previous and current time', async () => {
+  test('tells attendees the previous and current time', async () => {
     await patchEvent({ startAt: '2027-04-10T10:00' });
     const [{ details }] = await findNotifications(server, player, 'updated');
     expect(details).toMatchObject({
@@ -55,7 +55,7 @@ describe('PATCH /events/:id', () => {
     });
   });
 
-  it('tells attendees the previous and current venue', async () => {
+  test('tells attendees the previous and current venue', async () => {
     await patchEvent({ placeName: 'Carpenter Park' });
     const [{ details }] = await findNotifications(server, player, 'updated');
     expect(details).toMatchObject({
@@ -64,7 +64,7 @@ describe('PATCH /events/:id', () => {
     });
   });
 
-  it('tells nobody when the time and venue stay the same', async () => {
+  test('tells nobody when the time and venue stay the same', async () => {
     await patchEvent({
       title: 'Fall tryout',
       startAt: event.startLocal,
@@ -73,7 +73,7 @@ describe('PATCH /events/:id', () => {
     expect(await findNotifications(server, player, 'updated')).toEqual([]);
   });
 
-  it('keeps the wall-clock time when the venue moves to another zone', async () => {
+  test('keeps the wall-clock time when the venue moves to another zone', async () => {
     const { body } = await patchEvent(DENVER);
     expect(body).toMatchObject({
       startLocal: '2027-04-10T09:00',
@@ -81,7 +81,7 @@ describe('PATCH /events/:id', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['endAt', { startAt: '2027-04-10T12:00' }],
     ['ageMax', { ageMin: 17 }],
     ['type', { type: 'sub_available' }],
@@ -90,33 +90,33 @@ describe('PATCH /events/:id', () => {
     expect([status, Object.keys(body.fields)]).toEqual([400, [field]]);
   });
 
-  it('refuses a capacity below the attendee count', async () => {
+  test('refuses a capacity below the attendee count', async () => {
     await joinEvent(await createUser(server), event);
     const { status, body } = await patchEvent({ capacity: 1 });
     expect([status, body.code]).toEqual([400, 'capacity_below_count']);
   });
 
-  it('refuses anyone but the host', async () => {
+  test('refuses anyone but the host', async () => {
     const { status } = await player.patch(`/events/${event.id}`, {
       title: 'Mine now',
     });
     expect(status).toBe(403);
   });
 
-  it('refuses a cancelled event', async () => {
+  test('refuses a cancelled event', async () => {
     await host.post(`/events/${event.id}/cancel`);
     expect((await patchEvent({ title: 'Fall tryout' })).status).toBe(409);
   });
 });
 
 describe('POST /events/:id/cancel', () => {
-  it('keeps the event in the list of an attendee', async () => {
+  test('keeps the event in the list of an attendee', async () => {
     await host.post(`/events/${event.id}/cancel`);
     const { body } = await player.get('/me/events?as=attending');
     expect(body.items).toMatchObject([{ id: event.id, status: 'cancelled' }]);
   });
 
-  it('notifies an attendee once for a repeated request', async () => {
+  test('notifies an attendee once for a repeated request', async () => {
     await host.post(`/events/${event.id}/cancel`);
     await host.post(`/events/${event.id}/cancel`);
     expect(await findNotifications(server, player, 'cancelled')).toMatchObject([
@@ -124,7 +124,7 @@ describe('POST /events/:id/cancel', () => {
     ]);
   });
 
-  it('notifies the waitlist', async () => {
+  test('notifies the waitlist', async () => {
     await patchEvent({ capacity: 1 });
     const waiting = await createUser(server);
     await joinWaitlist(waiting, event);
@@ -134,13 +134,13 @@ describe('POST /events/:id/cancel', () => {
     );
   });
 
-  it('does not notify someone who left', async () => {
+  test('does not notify someone who left', async () => {
     await player.post(`/events/${event.id}/leave`);
     await host.post(`/events/${event.id}/cancel`);
     expect(await findNotifications(server, player, 'cancelled')).toEqual([]);
   });
 
-  it('refuses anyone but the host', async () => {
+  test('refuses anyone but the host', async () => {
     expect((await player.post(`/events/${event.id}/cancel`)).status).toBe(403);
   });
 });

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { DAY_MS, HOUR_MS } from '@contract/time';
 import {
@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 describe('joining', () => {
-  it('seats the player', async () => {
+  test('seats the player', async () => {
     const event = await joinEvent(player, await createEvent(server, host));
     expect(event).toMatchObject({
       attendeeCount: 1,
@@ -33,7 +33,7 @@ describe('joining', () => {
     });
   });
 
-  it('notifies the host once for a repeated join', async () => {
+  test('notifies the host once for a repeated join', async () => {
     const event = await createEvent(server, host, { capacity: 1 });
     await joinEvent(player, event);
     await joinEvent(player, event);
@@ -42,12 +42,12 @@ describe('joining', () => {
     ]);
   });
 
-  it('admits a player outside the age range', async () => {
+  test('admits a player outside the age range', async () => {
     const event = await createEvent(server, host, { ageMin: 17, ageMax: 18 });
     expect((await joinEvent(player, event)).attendanceStatus).toBe('joined');
   });
 
-  it('admits a player to an event that is running', async () => {
+  test('admits a player to an event that is running', async () => {
     const event = await createEvent(
       server,
       host,
@@ -56,26 +56,26 @@ describe('joining', () => {
     expect((await joinEvent(player, event)).attendanceStatus).toBe('joined');
   });
 
-  it('refuses the host', async () => {
+  test('refuses the host', async () => {
     const event = await createEvent(server, host);
     expect((await host.post(`/events/${event.id}/join`)).status).toBe(403);
   });
 
-  it('refuses a full event', async () => {
+  test('refuses a full event', async () => {
     const event = await createEvent(server, host, { capacity: 1 });
     await joinEvent(await createUser(server), event);
     const { status, body } = await player.post(`/events/${event.id}/join`);
     expect([status, body.code]).toEqual([409, 'event_full']);
   });
 
-  it('refuses a cancelled event', async () => {
+  test('refuses a cancelled event', async () => {
     const event = await createEvent(server, host);
     await host.post(`/events/${event.id}/cancel`);
     const { status, body } = await player.post(`/events/${event.id}/join`);
     expect([status, body.code]).toEqual([409, 'event_cancelled']);
   });
 
-  it('refuses an event that has ended', async () => {
+  test('refuses an event that has ended', async () => {
     const event = await createEvent(server, host, buildEventTimes(server, 0));
     server.clock.advanceTime(2 * HOUR_MS);
     const { status, body } = await player.post(`/events/${event.id}/join`);
@@ -84,21 +84,21 @@ describe('joining', () => {
 });
 
 describe('leaving', () => {
-  it('reopens a full event', async () => {
+  test('reopens a full event', async () => {
     const event = await createEvent(server, host, { capacity: 1 });
     expect((await joinEvent(player, event)).status).toBe('full');
     const { body } = await player.post(`/events/${event.id}/leave`);
     expect(body).toMatchObject({ status: 'open', attendeeCount: 0 });
   });
 
-  it('notifies the host once for a repeated leave', async () => {
+  test('notifies the host once for a repeated leave', async () => {
     const event = await joinEvent(player, await createEvent(server, host));
     await player.post(`/events/${event.id}/leave`);
     await player.post(`/events/${event.id}/leave`);
     expect(await findNotifications(server, host, 'left')).toHaveLength(1);
   });
 
-  it('is refused once the event is cancelled', async () => {
+  test('is refused once the event is cancelled', async () => {
     const event = await joinEvent(player, await createEvent(server, host));
     await host.post(`/events/${event.id}/cancel`);
     expect((await player.post(`/events/${event.id}/leave`)).status).toBe(409);
@@ -116,7 +116,7 @@ describe('the waitlist', () => {
     return { event, waiting };
   }
 
-  it('shows a player their position', async () => {
+  test('shows a player their position', async () => {
     const { event, waiting } = await createFullEvent();
     expect(await getEvent(waiting[1], event)).toMatchObject({
       waitlistCount: 3,
@@ -124,26 +124,26 @@ describe('the waitlist', () => {
     });
   });
 
-  it('keeps the position of a repeated request', async () => {
+  test('keeps the position of a repeated request', async () => {
     const { event, waiting } = await createFullEvent();
     const { participants } = await joinWaitlist(waiting[0], event);
     expect(participants[0].waitlistPosition).toBe(1);
   });
 
-  it('sends a player who leaves and returns to the back', async () => {
+  test('sends a player who leaves and returns to the back', async () => {
     const { event, waiting } = await createFullEvent();
     await waiting[0].post(`/events/${event.id}/leave`);
     const { participants } = await joinWaitlist(waiting[0], event);
     expect(participants[0].waitlistPosition).toBe(3);
   });
 
-  it('gives a freed seat to the first in line', async () => {
+  test('gives a freed seat to the first in line', async () => {
     const { event, waiting } = await createFullEvent();
     await player.post(`/events/${event.id}/leave`);
     expect(await listAttendeeIds(host, event)).toEqual([waiting[0].id]);
   });
 
-  it('promotes and notifies the first two when the capacity grows by two', async () => {
+  test('promotes and notifies the first two when the capacity grows by two', async () => {
     const { event, waiting } = await createFullEvent();
     await host.patch(`/events/${event.id}`, { capacity: 3 });
     const notifications = await Promise.all(
@@ -155,7 +155,7 @@ describe('the waitlist', () => {
     ]);
   });
 
-  it('promotes nobody while the post is marked filled', async () => {
+  test('promotes nobody while the post is marked filled', async () => {
     const { event } = await createFullEvent();
     await host.patch(`/events/${event.id}`, { isFilled: true });
     const { body } = await player.post(`/events/${event.id}/leave`);
@@ -166,7 +166,7 @@ describe('the waitlist', () => {
     });
   });
 
-  it('takes nobody once the post is marked filled', async () => {
+  test('takes nobody once the post is marked filled', async () => {
     const event = await createEvent(server, host);
     await host.patch(`/events/${event.id}`, { isFilled: true });
     expect((await player.post(`/events/${event.id}/waitlist`)).status).toBe(
@@ -175,7 +175,7 @@ describe('the waitlist', () => {
   });
 });
 
-it('gives the last two seats to two of 200 simultaneous joins', async () => {
+test('gives the last two seats to two of 200 simultaneous joins', async () => {
   const event = await createEvent(server, host, { capacity: 2 });
   const players = await createPlayers(server, 100);
   const replies = await Promise.all(

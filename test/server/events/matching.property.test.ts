@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 
 import { getBirthYear } from '@contract/age';
 import type { EventDetail } from '@contract/events';
@@ -144,7 +144,7 @@ async function searchAllPages(parameters: object) {
   return eventIds;
 }
 
-it('alerts exactly the users whom plain haversine and the criteria select', async () => {
+test('alerts exactly the users whom plain haversine and the criteria select', async () => {
   const expected = events.flatMap(event =>
     userIds
       .filter((_, index) => shouldAlert(profiles[index], event))
@@ -160,7 +160,7 @@ it('alerts exactly the users whom plain haversine and the criteria select', asyn
   );
 });
 
-it('pages through exactly the events that plain haversine and the filters select', async () => {
+test('pages through exactly the events that plain haversine and the filters select', async () => {
   const filtersArbitrary = fc.record(
     {
       sport: sportArbitrary,

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createEvent } from '../support/events';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -15,7 +15,7 @@ async function createSubRequest(position: string) {
   return { host, event };
 }
 
-it.each(['Catcher', 'C or 1B', 'LHP', 'Anywhere'])(
+test.each(['Catcher', 'C or 1B', 'LHP', 'Anywhere'])(
   'keeps the position %s as typed',
   async position => {
     const { event } = await createSubRequest(position);
@@ -23,7 +23,7 @@ it.each(['Catcher', 'C or 1B', 'LHP', 'Anywhere'])(
   },
 );
 
-it.each([
+test.each([
   ['Catcher', 'catcher'],
   ['C or 1B', 'catcher'],
   ['LHP', 'pitcher'],
@@ -34,7 +34,7 @@ it.each([
   expect(body.items).toContainEqual(expect.objectContaining({ id: event.id }));
 });
 
-it('matches the typed positions of a request and an availability post', async () => {
+test('matches the typed positions of a request and an availability post', async () => {
   const { host, event } = await createSubRequest('Shortstop');
   const player = await createUser(server, { age: 15 });
   await createEvent(server, player, { type: 'sub_available', position: 'SS' });
@@ -44,7 +44,7 @@ it('matches the typed positions of a request and an availability post', async ()
   ]);
 });
 
-it.each([
+test.each([
   ['first_base', 'First base'],
   ['Lefty who can hit', 'Lefty who can hit'],
 ])(

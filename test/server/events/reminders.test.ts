@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { DAY_MS } from '@contract/time';
 import { sendRemindersJob } from '../../../server/events/reminders';
@@ -35,30 +35,30 @@ async function countRemindersAfter(dayCount: number) {
 }
 
 describe('the reminder', () => {
-  it('goes out once, a day before the start', async () => {
+  test('goes out once, a day before the start', async () => {
     expect(await countRemindersAfter(1)).toBe(0);
     expect(await countRemindersAfter(1)).toBe(1);
     expect(await countRemindersAfter(0.5)).toBe(1);
   });
 
-  it('follows a new start time', async () => {
+  test('follows a new start time', async () => {
     await host.patch(eventPath, buildEventTimes(server, 6 * DAY_MS));
     expect(await countRemindersAfter(2)).toBe(0);
     expect(await countRemindersAfter(3)).toBe(1);
   });
 
-  it('is not repeated by an edit on the last day', async () => {
+  test('is not repeated by an edit on the last day', async () => {
     await countRemindersAfter(2);
     await host.patch(eventPath, { title: 'Fall tryout' });
     expect(await countRemindersAfter(0)).toBe(1);
   });
 
-  it('is not sent for a cancelled event', async () => {
+  test('is not sent for a cancelled event', async () => {
     await host.post(`${eventPath}/cancel`);
     expect(await countRemindersAfter(2)).toBe(0);
   });
 
-  it('is not sent to someone who left', async () => {
+  test('is not sent to someone who left', async () => {
     await player.post(`${eventPath}/leave`);
     expect(await countRemindersAfter(2)).toBe(0);
   });

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { requireSuccess } from '../support/apiClient';
 import { createEvent, getEvent, joinEvent } from '../support/events';
@@ -30,7 +30,7 @@ async function listAttending(user: TestUser, query = '') {
 }
 
 describe('GET /me/events', () => {
-  it('pages through upcoming events, then past ones from the latest', async () => {
+  test('pages through upcoming events, then past ones from the latest', async () => {
     for (const day of ['02', '03', '10', '11']) {
       await createAprilEvent(`${day}T09:00`, `${day}T11:00`, {
         title: `April ${day}`,
@@ -47,7 +47,7 @@ describe('GET /me/events', () => {
     expect(titles).toEqual(['April 10', 'April 11', 'April 03', 'April 02']);
   });
 
-  it('lists an event once, with each family member who is going', async () => {
+  test('lists an event once, with each family member who is going', async () => {
     const child = await createChild(server, parent);
     const teen = await createUser(server, { age: 15 });
     await linkGuardian(teen, parent);
@@ -62,14 +62,14 @@ describe('GET /me/events', () => {
     ]);
   });
 
-  it('does not show a teen their guardian’s events', async () => {
+  test('does not show a teen their guardian’s events', async () => {
     const teen = await createUser(server, { age: 15 });
     await linkGuardian(teen, parent);
     await joinEvent(parent, await createEvent(server, host));
     expect(await listAttending(teen)).toEqual([]);
   });
 
-  it('marks an overlap between two children, and not events that only touch', async () => {
+  test('marks an overlap between two children, and not events that only touch', async () => {
     const children = [
       await createChild(server, parent),
       await createChild(server, parent, { displayName: 'Alex Child' }),
@@ -93,7 +93,7 @@ describe('GET /me/events', () => {
     ]);
   });
 
-  it('filters by the date at the venue', async () => {
+  test('filters by the date at the venue', async () => {
     const evening = await joinEvent(
       parent,
       await createAprilEvent('10T21:00', '11T00:00'),
@@ -106,7 +106,7 @@ describe('GET /me/events', () => {
 });
 
 describe('GET /me/events/calendar', () => {
-  it('marks each day of a camp in the color of the child who attends', async () => {
+  test('marks each day of a camp in the color of the child who attends', async () => {
     const child = await createChild(server, parent);
     await joinEvent(child, await createAprilEvent('16T09:00', '17T15:00'));
     const { body } = await parent.get('/me/events/calendar?month=2027-04');
@@ -121,7 +121,7 @@ describe('GET /me/events/calendar', () => {
     ]);
   });
 
-  it('marks hosted events unless they are cancelled', async () => {
+  test('marks hosted events unless they are cancelled', async () => {
     await createAprilEvent('30T21:00', '30T23:00');
     const cancelled = await createAprilEvent('12T09:00', '12T11:00');
     await host.post(`/events/${cancelled.id}/cancel`);
@@ -131,7 +131,7 @@ describe('GET /me/events/calendar', () => {
 });
 
 describe('the participants of an event', () => {
-  it('are the viewer and the minors in their care', async () => {
+  test('are the viewer and the minors in their care', async () => {
     const child = await createChild(server, parent, { age: 10 });
     const teen = await createUser(server, { age: 15 });
     await linkGuardian(teen, parent);
@@ -149,14 +149,14 @@ describe('the participants of an event', () => {
     ]);
   });
 
-  it('never include a stranger', async () => {
+  test('never include a stranger', async () => {
     const child = await createChild(server, parent);
     const event = await joinEvent(child, await createEvent(server, host));
     const shown = await getEvent(await createUser(server), event);
     expect(JSON.stringify(shown)).not.toContain(child.id);
   });
 
-  it('name a joined event at the same time', async () => {
+  test('name a joined event at the same time', async () => {
     await joinEvent(
       parent,
       await createAprilEvent('10T09:00', '10T11:00', { title: 'Infield camp' }),
@@ -168,7 +168,7 @@ describe('the participants of an event', () => {
     expect(participants[0].overlappingTitle).toBe('Infield camp');
   });
 
-  it('name a scheduled game at the same time', async () => {
+  test('name a scheduled game at the same time', async () => {
     await requireSuccess(
       parent.post('/games', {
         opponent: 'Allen Storm',

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { DAY_MS, HOUR_MS } from '@contract/time';
 import { sweepListingsJob } from '../../../server/events/listings';
@@ -22,7 +22,7 @@ async function searchIds(query = '') {
 }
 
 describe('GET /events', () => {
-  it('searches 40 km around the home by default', async () => {
+  test('searches 40 km around the home by default', async () => {
     const near = await createEvent(server, host, movePoint(PLANO, 39.9));
     await createEvent(server, host, movePoint(PLANO, 40.1));
     const { body } = await viewer.get('/events');
@@ -31,7 +31,7 @@ describe('GET /events', () => {
     ]);
   });
 
-  it('lists running, cancelled and own events', async () => {
+  test('lists running, cancelled and own events', async () => {
     const running = await createEvent(
       server,
       host,
@@ -47,19 +47,19 @@ describe('GET /events', () => {
     expect(await searchIds()).toEqual([running.id, cancelled.id, own.id]);
   });
 
-  it('omits an event as soon as it ends', async () => {
+  test('omits an event as soon as it ends', async () => {
     await createEvent(server, host, buildEventTimes(server, 0));
     server.clock.advanceTime(2 * HOUR_MS);
     expect(await searchIds()).toEqual([]);
   });
 
-  it('follows an edit', async () => {
+  test('follows an edit', async () => {
     const event = await createEvent(server, host, movePoint(PLANO, 300));
     await host.patch(`/events/${event.id}`, { ...PLANO, classLevel: '14U' });
     expect(await searchIds('class=u14')).toEqual([event.id]);
   });
 
-  it.each([
+  test.each([
     ['level', 'B'],
     ['pitchStyle', 'slowpitch'],
     ['position', 'catcher'],
@@ -72,20 +72,20 @@ describe('GET /events', () => {
     expect(await searchIds(`${field}=${value}`)).toEqual([match.id]);
   });
 
-  it('matches an age range that overlaps the event’s', async () => {
+  test('matches an age range that overlaps the event’s', async () => {
     await createEvent(server, host, { ageMin: 10, ageMax: 13 });
     const match = await createEvent(server, host, { ageMin: 16, ageMax: 18 });
     expect(await searchIds('ageMin=14&ageMax=16')).toEqual([match.id]);
   });
 
-  it('lists followed hosts at any distance', async () => {
+  test('lists followed hosts at any distance', async () => {
     await viewer.post('/follows', { followeeId: host.id });
     const distant = await createEvent(server, host, movePoint(PLANO, 900));
     await createEvent(server, await createUser(server));
     expect(await searchIds('following=true')).toEqual([distant.id]);
   });
 
-  it.each(['radiusKm=4', 'radiusKm=201', 'lat=33', 'cursor=forged'])(
+  test.each(['radiusKm=4', 'radiusKm=201', 'lat=33', 'cursor=forged'])(
     'refuses %s',
     async query => {
       expect((await viewer.get(`/events?${query}`)).status).toBe(400);
@@ -93,7 +93,7 @@ describe('GET /events', () => {
   );
 });
 
-it('sweeps only the listings of events that have ended', async () => {
+test('sweeps only the listings of events that have ended', async () => {
   await createEvent(server, host, buildEventTimes(server, 0));
   const upcoming = await createEvent(server, host);
   server.clock.advanceTime(2 * HOUR_MS);

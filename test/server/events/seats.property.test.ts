@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import {
   createEvent,
@@ -91,7 +91,7 @@ async function expectConsistentSeats(
   }
 }
 
-it('never overbooks, miscounts, deadlocks or skips the line under simultaneous writes', async () => {
+test('never overbooks, miscounts, deadlocks or skips the line under simultaneous writes', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.boolean(),

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { HOUR_MS } from '@contract/time';
 import {
@@ -45,19 +45,19 @@ const listAttendedIds = () =>
 const listDiscoveredIds = () => listField(player, '/events', 'id');
 
 describe('publishing a series', () => {
-  it('keeps the wall-clock time over a clock change', async () => {
+  test('keeps the wall-clock time over a clock change', async () => {
     const [first, second] = await listHosted('startAt');
     expect(Date.parse(second) - Date.parse(first)).toBe(167 * HOUR_MS);
   });
 
-  it('accepts 52 dates', async () => {
+  test('accepts 52 dates', async () => {
     const { seriesDates } = await createEvent(server, host, {
       repeatWeeks: 52,
     });
     expect(seriesDates).toHaveLength(52);
   });
 
-  it('refuses a last date more than a year ahead', async () => {
+  test('refuses a last date more than a year ahead', async () => {
     const input = buildEventInput(server, {
       startAt: '2027-06-01T18:00',
       endAt: '2027-06-01T19:00',
@@ -70,30 +70,30 @@ describe('publishing a series', () => {
 });
 
 describe('a series in Discover', () => {
-  it('shows only its next date', async () => {
+  test('shows only its next date', async () => {
     expect(await listDiscoveredIds()).toEqual([dates[0].id]);
     server.clock.setTime('2027-03-10T12:00:00Z');
     expect(await listDiscoveredIds()).toEqual([dates[1].id]);
   });
 
-  it('skips a cancelled date', async () => {
+  test('skips a cancelled date', async () => {
     await host.post(`/events/${dates[0].id}/cancel`);
     expect(await listDiscoveredIds()).toEqual([dates[1].id]);
   });
 
-  it('shows one cancelled card once every date is cancelled', async () => {
+  test('shows one cancelled card once every date is cancelled', async () => {
     await host.post(`/events/${dates[0].id}/cancel`, SERIES);
     expect(await listField(player, '/events', 'status')).toEqual(['cancelled']);
   });
 });
 
 describe('joining a series', () => {
-  it('joins one date by default', async () => {
+  test('joins one date by default', async () => {
     await joinEvent(player, dates[1]);
     expect(await listAttendedIds()).toEqual([dates[1].id]);
   });
 
-  it('joins every date that has a seat', async () => {
+  test('joins every date that has a seat', async () => {
     await joinEvent(await createUser(server), dates[2]);
     const { seriesDates } = await joinEvent(player, dates[0], SERIES);
     expect(seriesDates.map(date => date.isAttending)).toEqual([
@@ -104,14 +104,14 @@ describe('joining a series', () => {
     ]);
   });
 
-  it('notifies the host once', async () => {
+  test('notifies the host once', async () => {
     await joinEvent(player, dates[0], SERIES);
     expect(await findNotifications(server, host, 'joined')).toMatchObject([
       { targetId: dates[0].id, details: { dateCount: 4 } },
     ]);
   });
 
-  it('leaves the remaining dates', async () => {
+  test('leaves the remaining dates', async () => {
     await joinEvent(player, dates[0], SERIES);
     await player.post(`/events/${dates[1].id}/leave`, SERIES);
     expect(await listAttendedIds()).toEqual([dates[0].id]);
@@ -121,7 +121,7 @@ describe('joining a series', () => {
 describe('editing a series', () => {
   const wednesday = { startAt: '2027-03-17T17:00', endAt: '2027-03-17T18:00' };
 
-  it('moves one date by default', async () => {
+  test('moves one date by default', async () => {
     await host.patch(`/events/${dates[1].id}`, wednesday);
     expect(await listHosted('startLocal')).toEqual([
       '2027-03-09T18:00',
@@ -131,7 +131,7 @@ describe('editing a series', () => {
     ]);
   });
 
-  it('moves the remaining dates by whole weeks', async () => {
+  test('moves the remaining dates by whole weeks', async () => {
     await host.patch(`/events/${dates[1].id}`, { ...wednesday, ...SERIES });
     expect(await listHosted('startLocal')).toEqual([
       '2027-03-09T18:00',
@@ -141,7 +141,7 @@ describe('editing a series', () => {
     ]);
   });
 
-  it('notifies an attendee once, about their own first date', async () => {
+  test('notifies an attendee once, about their own first date', async () => {
     await joinEvent(player, dates[2], SERIES);
     await host.patch(`/events/${dates[1].id}`, { ...wednesday, ...SERIES });
     expect(await findNotifications(server, player, 'updated')).toMatchObject([
@@ -149,7 +149,7 @@ describe('editing a series', () => {
     ]);
   });
 
-  it('keeps a date’s own venue when another field changes', async () => {
+  test('keeps a date’s own venue when another field changes', async () => {
     await host.patch(`/events/${dates[2].id}`, { placeName: 'Legacy Cages' });
     await host.patch(`/events/${dates[0].id}`, {
       title: 'Hitting lab',
@@ -161,7 +161,7 @@ describe('editing a series', () => {
     });
   });
 
-  it('cancels the remaining dates', async () => {
+  test('cancels the remaining dates', async () => {
     await host.post(`/events/${dates[2].id}/cancel`, SERIES);
     expect(await listHosted('status')).toEqual([
       'open',
@@ -172,7 +172,7 @@ describe('editing a series', () => {
   });
 });
 
-it('keeps the seconds of the first date on later dates', async () => {
+test('keeps the seconds of the first date on later dates', async () => {
   const { seriesDates } = await createEvent(server, host, {
     startAt: '2027-04-06T18:00:30.5Z',
     endAt: '2027-04-06T19:00Z',

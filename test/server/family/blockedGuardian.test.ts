@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { requireSuccess } from '../support/apiClient';
 import { createEvent, joinEvent } from '../support/events';
@@ -37,7 +37,7 @@ describe('a guardian whom a host has blocked', () => {
     );
   });
 
-  it.each(['invited', 'announcement'])(
+  test.each(['invited', 'announcement'])(
     'gets the teen’s %s notification, with the host’s name',
     async kind => {
       expect(await listNotifications(guardian, kind)).toMatchObject([
@@ -46,24 +46,24 @@ describe('a guardian whom a host has blocked', () => {
     },
   );
 
-  it('lists the event that the teen attends', async () => {
+  test('lists the event that the teen attends', async () => {
     const { body } = await guardian.get('/me/events?as=attending');
     expect(body.items).toMatchObject([{ id: joinedEvent.id }]);
   });
 
-  it('has that event in the calendar feed', async () => {
+  test('has that event in the calendar feed', async () => {
     const { body } = await guardian.post('/me/calendar-feed');
     expect(await (await fetch(body.url)).text()).toContain(joinedEvent.id);
   });
 
-  it('reads its announcements', async () => {
+  test('reads its announcements', async () => {
     const { body } = await guardian.get(
       `/events/${joinedEvent.id}/announcements`,
     );
     expect(body.items).toMatchObject([{ text: 'Meet in Lot B' }]);
   });
 
-  it('can report it', async () => {
+  test('can report it', async () => {
     const { status } = await guardian.post('/reports', {
       targetKind: 'event',
       targetId: joinedEvent.id,
@@ -72,21 +72,21 @@ describe('a guardian whom a host has blocked', () => {
     expect(status).toBe(201);
   });
 
-  it('cannot join it', async () => {
+  test('cannot join it', async () => {
     const { status } = await guardian.post(`/events/${joinedEvent.id}/join`);
     expect(status).toBe(404);
   });
 
-  it('opens the event to which the teen is invited', async () => {
+  test('opens the event to which the teen is invited', async () => {
     expect((await guardian.get(`/events/${invitedEvent.id}`)).status).toBe(200);
   });
 
-  it('cannot open the host’s other events', async () => {
+  test('cannot open the host’s other events', async () => {
     const { id } = await createEvent(server, host);
     expect((await guardian.get(`/events/${id}`)).status).toBe(404);
   });
 
-  it('finds none of the host’s events in a search', async () => {
+  test('finds none of the host’s events in a search', async () => {
     expect((await guardian.get('/events')).body.items).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { HOSTING_LIMITS } from '@contract/hosting';
 import { DAY_MS } from '@contract/time';
@@ -31,7 +31,7 @@ async function listTexts(reader: TestUser) {
 }
 
 describe('an announcement', () => {
-  it('notifies an attendee once when it is retried', async () => {
+  test('notifies an attendee once when it is retried', async () => {
     await postAnnouncement('Use lot B');
     await postAnnouncement('Use lot B');
     expect(await findNotifications(server, teen, 'announcement')).toMatchObject(
@@ -39,7 +39,7 @@ describe('an announcement', () => {
     );
   });
 
-  it('stays on the event for those who join later', async () => {
+  test('stays on the event for those who join later', async () => {
     await postAnnouncement('Use lot B');
     await postAnnouncement('Bring water');
     const laterAttendee = await createUser(server);
@@ -50,14 +50,14 @@ describe('an announcement', () => {
     ]);
   });
 
-  it('is hidden from someone who has not joined', async () => {
+  test('is hidden from someone who has not joined', async () => {
     const stranger = await createUser(server);
     expect(
       (await stranger.get(`/events/${event.id}/announcements`)).status,
     ).toBe(403);
   });
 
-  it('is shown to a guardian from the time of the link', async () => {
+  test('is shown to a guardian from the time of the link', async () => {
     await postAnnouncement('Before the link');
     server.clock.advanceTime(DAY_MS);
     const guardian = await createUser(server, { role: 'parent' });
@@ -66,7 +66,7 @@ describe('an announcement', () => {
     expect(await listTexts(guardian)).toEqual(['After the link']);
   });
 
-  it('is refused past the limit for an event', async () => {
+  test('is refused past the limit for an event', async () => {
     for (let index = 0; index < HOSTING_LIMITS.announcementsPerEvent; index++) {
       await requireSuccess(postAnnouncement(`Update ${index}`));
     }

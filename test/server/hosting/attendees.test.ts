@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { DAY_MS } from '@contract/time';
 import {
@@ -32,7 +32,7 @@ async function createJoinedEvent(fields = {}) {
 }
 
 describe('the attendee list', () => {
-  it('shows age, positions and tryout number', async () => {
+  test('shows age, positions and tryout number', async () => {
     const { body } = await host.get(
       `${(await createJoinedEvent()).path}/attendees`,
     );
@@ -48,7 +48,7 @@ describe('the attendee list', () => {
     ]);
   });
 
-  it('names a child’s guardian', async () => {
+  test('names a child’s guardian', async () => {
     const parent = await createUser(server, {
       role: 'parent',
       displayName: 'Priya Shah',
@@ -64,13 +64,13 @@ describe('the attendee list', () => {
     });
   });
 
-  it('keeps the number of someone who leaves and returns', async () => {
+  test('keeps the number of someone who leaves and returns', async () => {
     const event = await createJoinedEvent();
     await jose.post(`${event.path}/leave`);
     expect((await joinEvent(jose, event)).participants[0].tryoutNumber).toBe(1);
   });
 
-  it.each([
+  test.each([
     ['jose pena', ['José Peña']],
     ["o'brien", ['Casey O’Brien']],
     ['#2', ['Casey O’Brien']],
@@ -85,7 +85,7 @@ describe('the attendee list', () => {
     );
   });
 
-  it('continues from a cursor', async () => {
+  test('continues from a cursor', async () => {
     const event = await createJoinedEvent();
     const { body } = await host.get(`${event.path}/attendees?limit=1`);
     expect(
@@ -94,7 +94,7 @@ describe('the attendee list', () => {
   });
 });
 
-it('refuses every host route to an attendee', async () => {
+test('refuses every host route to an attendee', async () => {
   const { path } = await createJoinedEvent({ type: 'sub_needed' });
   const replies = await Promise.all([
     jose.get(`${path}/attendees`),
@@ -111,7 +111,7 @@ it('refuses every host route to an attendee', async () => {
 });
 
 describe('check-in', () => {
-  it('counts who is checked in', async () => {
+  test('counts who is checked in', async () => {
     const { path } = await createJoinedEvent();
     await host.patch(`${path}/attendees/${jose.id}`, {
       isCheckedIn: true,
@@ -119,7 +119,7 @@ describe('check-in', () => {
     expect((await host.get(path)).body.checkedInCount).toBe(1);
   });
 
-  it('refuses someone on the waitlist', async () => {
+  test('refuses someone on the waitlist', async () => {
     const { path } = await createJoinedEvent({ capacity: 1 });
     const { status } = await host.patch(`${path}/attendees/${casey.id}`, {
       isCheckedIn: true,
@@ -134,7 +134,7 @@ describe('the roster file', () => {
     return parse<Record<string, string>>(body, { columns: true });
   }
 
-  it('has a row for each attendee', async () => {
+  test('has a row for each attendee', async () => {
     const event = await createJoinedEvent({ capacity: 1 });
     await host.patch(`${event.path}/attendees/${jose.id}`, {
       isCheckedIn: true,
@@ -150,7 +150,7 @@ describe('the roster file', () => {
     ]);
   });
 
-  it('keeps names as text', async () => {
+  test('keeps names as text', async () => {
     const event = await createEvent(server, host);
     for (const displayName of ['=1+1', '<b>Sam</b>', 'Al "Ace", Jr.']) {
       await joinEvent(await createUser(server, { displayName }), event);
@@ -164,7 +164,7 @@ describe('the roster file', () => {
 });
 
 describe('approval', () => {
-  it('holds a join as a request without a seat', async () => {
+  test('holds a join as a request without a seat', async () => {
     const { path } = await createJoinedEvent({ requiresApproval: true });
     expect((await host.get(path)).body).toMatchObject({
       attendeeCount: 0,
@@ -172,7 +172,7 @@ describe('approval', () => {
     });
   });
 
-  it('seats and notifies the applicant once', async () => {
+  test('seats and notifies the applicant once', async () => {
     const player = await createUser(server, { age: 15 });
     const event = await joinEvent(
       player,
@@ -184,7 +184,7 @@ describe('approval', () => {
     expect(await findNotifications(server, player, 'promoted')).toHaveLength(1);
   });
 
-  it('puts the applicant on the waitlist of a full event', async () => {
+  test('puts the applicant on the waitlist of a full event', async () => {
     const { path } = await createJoinedEvent({
       requiresApproval: true,
       capacity: 1,
@@ -195,7 +195,7 @@ describe('approval', () => {
     expect(body).toMatchObject({ attendeeCount: 1, waitlistCount: 1 });
   });
 
-  it('refuses a request that was withdrawn', async () => {
+  test('refuses a request that was withdrawn', async () => {
     const { path } = await createJoinedEvent({ requiresApproval: true });
     await jose.post(`${path}/leave`);
     expect(
@@ -203,7 +203,7 @@ describe('approval', () => {
     ).toBe(409);
   });
 
-  it('admits requests in order when it is turned off', async () => {
+  test('admits requests in order when it is turned off', async () => {
     const event = await createJoinedEvent({
       requiresApproval: true,
       capacity: 1,
@@ -214,7 +214,7 @@ describe('approval', () => {
 });
 
 describe('removal', () => {
-  it('notifies the attendee', async () => {
+  test('notifies the attendee', async () => {
     const player = await createUser(server, { age: 15 });
     const event = await joinEvent(player, await createEvent(server, host));
     await host.delete(`/events/${event.id}/attendees/${player.id}`);
@@ -223,13 +223,13 @@ describe('removal', () => {
     ]);
   });
 
-  it('gives the seat to the waitlist', async () => {
+  test('gives the seat to the waitlist', async () => {
     const event = await createJoinedEvent({ capacity: 1 });
     await host.delete(`${event.path}/attendees/${jose.id}`);
     expect(await listAttendeeIds(host, event)).toEqual([casey.id]);
   });
 
-  it('bars another join until the host sends an invitation', async () => {
+  test('bars another join until the host sends an invitation', async () => {
     const { path } = await createJoinedEvent();
     await host.delete(`${path}/attendees/${jose.id}`);
     expect((await jose.post(`${path}/join`)).status).toBe(403);
@@ -246,19 +246,19 @@ describe('a child attendee', () => {
     return { child, event };
   }
 
-  it('stays listed before the event, even outside their circle', async () => {
+  test('stays listed before the event, even outside their circle', async () => {
     const { child, event } = await createEventWithChild();
     await child.delete(`/circle/${host.id}`);
     expect(await listAttendeeIds(host, event)).toEqual([child.id]);
   });
 
-  it('stays listed for 30 days after the event', async () => {
+  test('stays listed for 30 days after the event', async () => {
     const { child, event } = await createEventWithChild();
     await server.advanceTime(32 * DAY_MS);
     expect(await listAttendeeIds(host, event)).toEqual([child.id]);
   });
 
-  it('leaves the list and the roster once the host leaves their circle', async () => {
+  test('leaves the list and the roster once the host leaves their circle', async () => {
     const { event } = await createEventWithChild();
     await joinEvent(casey, event);
     await server.advanceTime(34 * DAY_MS);

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import type { Candidate } from '@contract/hosting';
 import { DAY_MS } from '@contract/time';
@@ -72,7 +72,7 @@ async function listCandidates(): Promise<Candidate[]> {
 }
 
 describe('candidates', () => {
-  it('rank by availability, position, age, level and distance', async () => {
+  test('rank by availability, position, age, level and distance', async () => {
     const available = await createCandidate({ positions: [] });
     await postAvailability(available);
     const ranked = [
@@ -88,7 +88,7 @@ describe('candidates', () => {
     );
   });
 
-  it('rank an available player who is too old below one of the right age', async () => {
+  test('rank an available player who is too old below one of the right age', async () => {
     const older = await createCandidate({ age: 17 });
     await postAvailability(older);
     const rightAge = await createCandidate();
@@ -98,14 +98,14 @@ describe('candidates', () => {
     ]);
   });
 
-  it('say why each fits', async () => {
+  test('say why each fits', async () => {
     await createCandidate({ level: 'AA' });
     expect(await listCandidates()).toMatchObject([
       { reasons: ['open_to_sub', 'position', 'age', 'level'] },
     ]);
   });
 
-  it.each([
+  test.each([
     ['has not offered to sub', { openToSub: false }],
     ['plays another sport', { sports: ['softball'] }],
     ['lives far away', AUSTIN_HOME],
@@ -115,7 +115,7 @@ describe('candidates', () => {
     expect(await listCandidates()).toEqual([]);
   });
 
-  it('omit a post for another date, and a cancelled one', async () => {
+  test('omit a post for another date, and a cancelled one', async () => {
     const player = await createCandidate({ openToSub: false });
     await postAvailability(player, 9);
     const cancelled = await postAvailability(player);
@@ -123,13 +123,13 @@ describe('candidates', () => {
     expect(await listCandidates()).toEqual([]);
   });
 
-  it('include a later date of standing availability', async () => {
+  test('include a later date of standing availability', async () => {
     const player = await createCandidate({ openToSub: false });
     await postAvailability(player, 3, { repeatWeeks: 4 });
     expect(await listCandidates()).toMatchObject([{ userId: player.id }]);
   });
 
-  it('measure distance to the town, not the home', async () => {
+  test('measure distance to the town, not the home', async () => {
     const home = movePoint(PLANO, 1);
     await createCandidate({ homeLat: home.lat, homeLng: home.lng });
     expect(await listCandidates()).toMatchObject([
@@ -137,7 +137,7 @@ describe('candidates', () => {
     ]);
   });
 
-  it('show who was invited', async () => {
+  test('show who was invited', async () => {
     const player = await createCandidate();
     await host.post(`${eventPath}/invitations`, { inviteeId: player.id });
     expect(await listCandidates()).toMatchObject([{ status: 'invited' }]);
@@ -153,7 +153,7 @@ describe('a child', () => {
     child = await createChild(server, parent, { age: 12 });
   });
 
-  it('is a candidate only after the guardian turns on “open to sub”', async () => {
+  test('is a candidate only after the guardian turns on “open to sub”', async () => {
     expect(await listCandidates()).toEqual([]);
     await child.patch('/me', { openToSub: true });
     expect(await listCandidates()).toMatchObject([
@@ -161,7 +161,7 @@ describe('a child', () => {
     ]);
   });
 
-  it('is represented by the parent when offered only by a post', async () => {
+  test('is represented by the parent when offered only by a post', async () => {
     await postAvailability(child, 10, { position: 'catcher' });
     expect(await listCandidates()).toMatchObject([
       { userId: parent.id, isForChild: true, age: 12, positions: ['catcher'] },

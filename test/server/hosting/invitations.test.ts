@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { HOSTING_LIMITS } from '@contract/hosting';
 import { DAY_MS } from '@contract/time';
@@ -22,7 +22,7 @@ function inviteUser(event: { id: string }, invitee = player) {
 }
 
 describe('an invitation', () => {
-  it('is sent once for each person and event', async () => {
+  test('is sent once for each person and event', async () => {
     const event = await createEvent(server, host);
     await Promise.all([inviteUser(event), inviteUser(event)]);
     expect(await findNotifications(server, player, 'invited')).toMatchObject([
@@ -30,7 +30,7 @@ describe('an invitation', () => {
     ]);
   });
 
-  it('shows the host who joined', async () => {
+  test('shows the host who joined', async () => {
     const event = await createEvent(server, host);
     const other = await createUser(server, { age: 15 });
     await inviteUser(event);
@@ -43,7 +43,7 @@ describe('an invitation', () => {
     ]);
   });
 
-  it('is capped for a pair of people until the window passes', async () => {
+  test('is capped for a pair of people until the window passes', async () => {
     const { invitationsPerPair, invitationWindowDays } = HOSTING_LIMITS;
     const events = await Promise.all(
       Array.from({ length: invitationsPerPair + 1 }, () =>
@@ -61,7 +61,7 @@ describe('an invitation', () => {
     );
   });
 
-  it('cannot reach a child whom the host may not see', async () => {
+  test('cannot reach a child whom the host may not see', async () => {
     const child = await createChild(
       server,
       await createUser(server, { role: 'parent' }),
@@ -71,14 +71,14 @@ describe('an invitation', () => {
     ).toBe(404);
   });
 
-  it('is refused for a full event', async () => {
+  test('is refused for a full event', async () => {
     const event = await createEvent(server, host);
     await host.patch(`/events/${event.id}`, { isFilled: true });
     expect((await inviteUser(event)).status).toBe(409);
   });
 });
 
-it('offers only the host’s open events for an invitation', async () => {
+test('offers only the host’s open events for an invitation', async () => {
   const open = await createEvent(server, host);
   await joinEvent(
     await createUser(server),

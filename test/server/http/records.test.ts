@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createEvent, joinEvent } from '../support/events';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -6,7 +6,7 @@ import { createChild, createUser } from '../support/users';
 
 const server = setUpTestServer();
 
-it('gives the profiles of one account the same authSubject', async () => {
+test('gives the profiles of one account the same authSubject', async () => {
   const parent = await createUser(server);
   const child = await createChild(server, parent);
   const stranger = await createUser(server);
@@ -14,7 +14,7 @@ it('gives the profiles of one account the same authSubject', async () => {
   expect(stranger.profile.authSubject).not.toBe(parent.profile.authSubject);
 });
 
-it('lists an attendee as an attendance record', async () => {
+test('lists an attendee as an attendance record', async () => {
   const host = await createUser(server);
   const player = await createUser(server, { age: 15 });
   const event = await createEvent(server, host);
@@ -31,7 +31,7 @@ it('lists an attendee as an attendance record', async () => {
   ]);
 });
 
-it('answers a repeated follow with the same follow record', async () => {
+test('answers a repeated follow with the same follow record', async () => {
   const follower = await createUser(server);
   const { id: followeeId } = await createUser(server);
   const first = await follower.post('/follows', { followeeId });
@@ -44,7 +44,7 @@ it('answers a repeated follow with the same follow record', async () => {
   expect(second.body).toEqual(first.body);
 });
 
-it.each([
+test.each([
   ['/training', { kind: 'camp', name: 'Summer camp', year: 2025 }],
   ['/experience', { kind: 'playing', organization: 'Storm', startYear: 2025 }],
 ])('clears the notes of %s with null', async (path, fields) => {

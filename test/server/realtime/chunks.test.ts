@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   createChunkAssembler,
@@ -17,7 +17,7 @@ const textArbitrary = fc
   .map(([text, count]) => text.repeat(count));
 
 describe('NOTIFY chunks', () => {
-  it('stay under 8,000 bytes', () => {
+  test('stay under 8,000 bytes', () => {
     fc.assert(
       fc.property(textArbitrary, text => {
         splitIntoChunks(ORIGIN_ID, text).forEach(chunk =>
@@ -28,7 +28,7 @@ describe('NOTIFY chunks', () => {
     );
   });
 
-  it('reassemble into the texts that were split', () => {
+  test('reassemble into the texts that were split', () => {
     fc.assert(
       fc.property(fc.array(textArbitrary, { maxLength: 4 }), texts => {
         const assembleChunk = createChunkAssembler('another origin');

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { LIMITS } from '@contract/limits';
 import { SOCKET_CLOSE_CODES } from '@contract/socket';
@@ -19,19 +19,19 @@ const MIB = 1024 * 1024;
 const server = setUpTestServer();
 
 describe('socket authentication', () => {
-  it('closes a socket that presents an unknown token', async () => {
+  test('closes a socket that presents an unknown token', async () => {
     const socket = await openSocket(server);
     socket.sendFrame('auth', { token: 'unknown' });
     expect(await socket.closeCode).toBe(SOCKET_CLOSE_CODES.unauthorized);
   });
 
-  it('closes a socket whose first frame is not auth', async () => {
+  test('closes a socket whose first frame is not auth', async () => {
     const socket = await openSocket(server);
     socket.sendFrame('ping');
     expect(await socket.closeCode).toBe(SOCKET_CLOSE_CODES.unauthorized);
   });
 
-  it('closes a socket that never authenticates', async () => {
+  test('closes a socket that never authenticates', async () => {
     const setTimeoutSpy = vi.spyOn(globalThis, 'setTimeout');
     const socket = await openSocket(server);
     const [expireTimer] = setTimeoutSpy.mock.calls.find(
@@ -41,7 +41,7 @@ describe('socket authentication', () => {
     expect(await socket.closeCode).toBe(SOCKET_CLOSE_CODES.authTimeout);
   });
 
-  it('closes only the sockets of the token that signs out', async () => {
+  test('closes only the sockets of the token that signs out', async () => {
     const user = await createUser(server);
     const otherDevice = await connectSocket(
       server,
@@ -53,7 +53,7 @@ describe('socket authentication', () => {
     await expect(otherDevice.flushFrames()).resolves.toBeUndefined();
   });
 
-  it('closes a child’s socket when the parent signs out', async () => {
+  test('closes a child’s socket when the parent signs out', async () => {
     const parent = await createUser(server, { role: 'parent' });
     const socket = await connectSocket(
       server,
@@ -63,7 +63,7 @@ describe('socket authentication', () => {
     expect(await socket.closeCode).toBe(SOCKET_CLOSE_CODES.unauthorized);
   });
 
-  it('words errors in the language of the auth frame', async () => {
+  test('words errors in the language of the auth frame', async () => {
     const { token } = await createUser(server);
     const socket = await openSocket(server);
     socket.sendFrame('auth', { token, language: 'es' });
@@ -73,7 +73,7 @@ describe('socket authentication', () => {
 });
 
 describe('socket limits', () => {
-  it.each([
+  test.each([
     'not json',
     'null',
     '{"type":"unknown"}',
@@ -85,7 +85,7 @@ describe('socket limits', () => {
     expect(socket.listFrames('error')).toMatchObject([{ code: 'invalid' }]);
   });
 
-  it('names the limit when a frame is over it', async () => {
+  test('names the limit when a frame is over it', async () => {
     const socket = await connectSocket(server, await createUser(server));
     socket.webSocket.send('a'.repeat(LIMITS.socketFrameBytes + 1));
     expect(await socket.closeCode).toBe(MESSAGE_TOO_BIG);
@@ -94,13 +94,13 @@ describe('socket limits', () => {
     ]);
   });
 
-  it('closes a socket without buffering a huge frame', async () => {
+  test('closes a socket without buffering a huge frame', async () => {
     const socket = await openSocket(server);
     socket.webSocket.send('a'.repeat(MIB));
     expect(await socket.closeCode).toBe(MESSAGE_TOO_BIG);
   });
 
-  it('disconnects a reader that stops reading', async () => {
+  test('disconnects a reader that stops reading', async () => {
     const peer = await startPeerServer(server);
     const user = await createUser(server);
     const socket = await connectSocket(peer, user);
@@ -120,7 +120,7 @@ describe('socket limits', () => {
     socket.webSocket.terminate();
   });
 
-  it('stops reading from a writer that is ahead of the database', async () => {
+  test('stops reading from a writer that is ahead of the database', async () => {
     const peer = await startPeerServer(server);
     const { sender, conversationId } = await createConversation(server);
     const socket = await connectSocket(peer, sender);
@@ -140,7 +140,7 @@ describe('socket limits', () => {
     expect(socket.listFrames('message.new')).toHaveLength(40);
   });
 
-  it('terminates a socket that misses a heartbeat', async () => {
+  test('terminates a socket that misses a heartbeat', async () => {
     const user = await createUser(server);
     const setIntervalSpy = vi.spyOn(globalThis, 'setInterval');
     const peer = await startPeerServer(server);

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { LIMITS } from '@contract/limits';
 import { SOCKET_CLOSE_CODES } from '@contract/socket';
@@ -20,7 +20,7 @@ const FRAME = {
 const server = setUpTestServer();
 
 describe('two servers on one database', () => {
-  it('deliver a burst once and in order', async () => {
+  test('deliver a burst once and in order', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const socket = await connectSocket(await startPeerServer(server), reader);
     const messages = await sendMessages(
@@ -34,7 +34,7 @@ describe('two servers on one database', () => {
     expect(socket.listFrames('message.new')).toEqual(messages);
   });
 
-  it('deliver a message larger than one NOTIFY payload', async () => {
+  test('deliver a message larger than one NOTIFY payload', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const socket = await connectSocket(await startPeerServer(server), reader);
     const text = '🥎'.repeat(LIMITS.messageLength);
@@ -42,21 +42,21 @@ describe('two servers on one database', () => {
     expect((await socket.waitForFrame('message.new')).text).toBe(text);
   });
 
-  it('close a socket whose token ended on the other server', async () => {
+  test('close a socket whose token ended on the other server', async () => {
     const user = await createUser(server);
     const socket = await connectSocket(await startPeerServer(server), user);
     await user.post('/auth/logout');
     expect(await socket.closeCode).toBe(SOCKET_CLOSE_CODES.unauthorized);
   });
 
-  it('deliver a frame from a server that only runs jobs', async () => {
+  test('deliver a frame from a server that only runs jobs', async () => {
     const user = await createUser(server);
     const socket = await connectSocket(server, user);
     (await createPeerServer(server)).realtime.publish([user.id], FRAME);
     expect(await socket.waitForFrame(FRAME.type)).toEqual(FRAME.data);
   });
 
-  it('retry a broadcast that failed', async () => {
+  test('retry a broadcast that failed', async () => {
     const user = await createUser(server);
     const socket = await connectSocket(server, user);
     const peer = await createPeerServer(server);
@@ -67,7 +67,7 @@ describe('two servers on one database', () => {
     expect(await socket.waitForFrame(FRAME.type)).toEqual(FRAME.data);
   });
 
-  it('make clients reconnect, then deliver again, after the LISTEN connection is lost', async () => {
+  test('make clients reconnect, then deliver again, after the LISTEN connection is lost', async () => {
     const user = await createUser(server);
     const socket = await connectSocket(server, user);
     await server.context.pool.query(

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   blockUser,
@@ -29,7 +29,7 @@ async function blockAndUnblock(blocker: TestUser, blocked: TestUser) {
 }
 
 describe('a block', () => {
-  it.each(['blocker', 'blocked'] as const)(
+  test.each(['blocker', 'blocked'] as const)(
     'hides the conversation from the %s',
     async side => {
       const { conversationId, [side]: user } =
@@ -44,7 +44,7 @@ describe('a block', () => {
     },
   );
 
-  it.each(['blocker', 'blocked'] as const)(
+  test.each(['blocker', 'blocked'] as const)(
     'stops the %s from writing',
     async side => {
       const { conversationId, [side]: user } =
@@ -55,7 +55,7 @@ describe('a block', () => {
     },
   );
 
-  it('sends the blocked person nothing', async () => {
+  test('sends the blocked person nothing', async () => {
     const { sender, reader } = await createConversation(server);
     const socket = await connectSocket(server, sender);
     await blockUser(reader, sender);
@@ -64,7 +64,7 @@ describe('a block', () => {
     expect(socket.frames.map(frame => frame.type)).toEqual(['ready', 'pong']);
   });
 
-  it('is listed once, and for the blocker alone', async () => {
+  test('is listed once, and for the blocker alone', async () => {
     const { blocker, blocked } = await createBlockedConversation();
     await blockUser(blocker, blocked);
     expect((await blocker.get('/blocks')).body.items).toMatchObject([
@@ -73,21 +73,21 @@ describe('a block', () => {
     expect((await blocked.get('/blocks')).body.items).toEqual([]);
   });
 
-  it('cannot be undone by the blocked person', async () => {
+  test('cannot be undone by the blocked person', async () => {
     const { blocker, blocked } = await createBlockedConversation();
     await blocked.delete(`/blocks/${blocker.id}`);
     await blocked.delete(`/blocks/${blocked.id}`);
     expect((await blocked.get(`/users/${blocker.id}`)).status).toBe(404);
   });
 
-  it('gives the history back when it is undone', async () => {
+  test('gives the history back when it is undone', async () => {
     const { blocker, blocked, conversationId } =
       await createBlockedConversation();
     await blocker.delete(`/blocks/${blocked.id}`);
     expect(await listMessages(blocker, conversationId)).toHaveLength(1);
   });
 
-  it('ends the follows in both directions', async () => {
+  test('ends the follows in both directions', async () => {
     const { sender, reader } = await createConversation(server);
     await sender.post('/follows', { followeeId: reader.id });
     await reader.post('/follows', { followeeId: sender.id });
@@ -98,7 +98,7 @@ describe('a block', () => {
     });
   });
 
-  it('frees the seat of the blocked parent’s child', async () => {
+  test('frees the seat of the blocked parent’s child', async () => {
     const [host, parent] = await Promise.all([
       createUser(server),
       createUser(server),
@@ -109,7 +109,7 @@ describe('a block', () => {
     expect((await getEvent(host, event)).attendeeCount).toBe(0);
   });
 
-  it('takes an adult out of a teen’s circle', async () => {
+  test('takes an adult out of a teen’s circle', async () => {
     const [coach, teen] = await Promise.all([
       createUser(server),
       createUser(server, { age: 15 }),
@@ -122,7 +122,7 @@ describe('a block', () => {
     ).rejects.toThrow('request_pending');
   });
 
-  it('does not let an adult repeat a request', async () => {
+  test('does not let an adult repeat a request', async () => {
     const [coach, teen] = await Promise.all([
       createUser(server),
       createUser(server, { age: 15 }),
@@ -133,7 +133,7 @@ describe('a block', () => {
     expect(await listConversations(teen)).toEqual([]);
   });
 
-  it('cannot be bypassed through a managed profile', async () => {
+  test('cannot be bypassed through a managed profile', async () => {
     const { blocker, blocked } = await createBlockedConversation();
     const child = await createChild(server, blocked, { age: 15 });
     expect(
@@ -141,7 +141,7 @@ describe('a block', () => {
     ).toBe(404);
   });
 
-  it('ends the link between a teen and a guardian', async () => {
+  test('ends the link between a teen and a guardian', async () => {
     const [guardian, teen] = await Promise.all([
       createUser(server),
       createUser(server, { age: 15 }),
@@ -151,7 +151,7 @@ describe('a block', () => {
     expect((await teen.get('/circle')).body.items).toEqual([]);
   });
 
-  it('is refused within one household', async () => {
+  test('is refused within one household', async () => {
     const parent = await createUser(server);
     const child = await createChild(server, parent);
     for (const [blocker, blocked] of [
@@ -166,7 +166,7 @@ describe('a block', () => {
   });
 });
 
-it('lists a blocked child without their photo', async () => {
+test('lists a blocked child without their photo', async () => {
   const coach = await createUser(server);
   const child = await createChild(server, await createUser(server));
   await child.post('/follows', { followeeId: coach.id });

@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { getBirthYear } from '@contract/age';
 import { SOCKET_CLOSE_CODES } from '@contract/socket';
@@ -51,7 +51,7 @@ async function moderateProfile(user: TestUser, action: string, age?: number) {
 }
 
 describe('moderation', () => {
-  it('is closed to other accounts', async () => {
+  test('is closed to other accounts', async () => {
     const reportId = await createReport(
       reporter,
       'profile',
@@ -67,13 +67,13 @@ describe('moderation', () => {
     ).toBe(403);
   });
 
-  it('is closed to a moderator for a report about them', async () => {
+  test('is closed to a moderator for a report about them', async () => {
     const reportId = await createReport(reporter, 'profile', moderator);
     expect(await listReportsOf(moderator, moderator)).toEqual([]);
     await expect(moderateReport(reportId, 'dismiss')).rejects.toThrow('404');
   });
 
-  it('resolves the report and records who acted', async () => {
+  test('resolves the report and records who acted', async () => {
     const user = await createUser(server);
     await moderateProfile(user, 'dismiss');
     expect(await listReportsOf(moderator, user, 'resolved')).toMatchObject([
@@ -83,7 +83,7 @@ describe('moderation', () => {
 });
 
 describe('removing content', () => {
-  it('deletes an event and resolves each of its reports', async () => {
+  test('deletes an event and resolves each of its reports', async () => {
     const event = await createEvent(server, await createUser(server));
     await createReport(await createUser(server), 'event', event);
     await moderateReport(
@@ -94,7 +94,7 @@ describe('removing content', () => {
     expect(await listReportsOf(moderator, event)).toEqual([]);
   });
 
-  it('deletes a highlight', async () => {
+  test('deletes a highlight', async () => {
     const owner = await createUser(server);
     await moderateReport(
       await createReport(reporter, 'highlight', await createHighlight(owner)),
@@ -105,7 +105,7 @@ describe('removing content', () => {
     ).toEqual([]);
   });
 
-  it('erases a message and tells open threads', async () => {
+  test('erases a message and tells open threads', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const [message] = await sendMessages(server, sender, conversationId, [
       'Rude',
@@ -125,7 +125,7 @@ describe('removing content', () => {
     ]);
   });
 
-  it('resets the text of a reported profile', async () => {
+  test('resets the text of a reported profile', async () => {
     const user = await createUser(server, { displayName: 'Rude Name' });
     await user.patch('/me', { bio: 'Two rude\nlines' });
     await moderateProfile(user, 'remove_content');
@@ -135,7 +135,7 @@ describe('removing content', () => {
     });
   });
 
-  it('deletes only the resume row that the word filter flagged', async () => {
+  test('deletes only the resume row that the word filter flagged', async () => {
     const user = await createUser(server);
     for (const organization of ['Plano Thunder', 'Shit Show']) {
       await requireSuccess(
@@ -159,7 +159,7 @@ describe('removing content', () => {
 });
 
 describe('a suspension', () => {
-  it('ends the tokens and sockets of the account', async () => {
+  test('ends the tokens and sockets of the account', async () => {
     const user = await createUser(server);
     const socket = await connectSocket(server, user);
     await moderateProfile(user, 'suspend');
@@ -167,7 +167,7 @@ describe('a suspension', () => {
     expect((await user.get('/me')).status).toBe(401);
   });
 
-  it('hides every profile and event of the account', async () => {
+  test('hides every profile and event of the account', async () => {
     const user = await createUser(server);
     const teen = await createChild(server, user, { age: 16 });
     const event = await createEvent(server, user);
@@ -181,13 +181,13 @@ describe('a suspension', () => {
     }
   });
 
-  it('bars the address from signing in', async () => {
+  test('bars the address from signing in', async () => {
     const user = await createUser(server);
     await moderateProfile(user, 'suspend');
     await expect(signIn(server, user.email)).rejects.toThrow('suspended');
   });
 
-  it('can be lifted', async () => {
+  test('can be lifted', async () => {
     const user = await createUser(server);
     await moderateReport(await moderateProfile(user, 'suspend'), 'reinstate');
     await signIn(server, user.email);
@@ -196,7 +196,7 @@ describe('a suspension', () => {
 });
 
 describe('a corrected birth year', () => {
-  it('stops an adult who posed as a teen from writing on an open socket', async () => {
+  test('stops an adult who posed as a teen from writing on an open socket', async () => {
     const [impostor, teen] = await Promise.all([
       createUser(server, { age: 15 }),
       createUser(server, { age: 15 }),
@@ -213,7 +213,7 @@ describe('a corrected birth year', () => {
     expect((await socket.waitForFrame('error')).code).toBe('request_pending');
   });
 
-  it('takes an adult who posed as a teen out of the circles that trusted them', async () => {
+  test('takes an adult who posed as a teen out of the circles that trusted them', async () => {
     const [impostor, teen] = await Promise.all([
       createUser(server, { age: 15 }),
       createUser(server, { age: 15 }),
@@ -223,7 +223,7 @@ describe('a corrected birth year', () => {
     expect((await teen.get('/circle')).body.items).toEqual([]);
   });
 
-  it('passes a child’s profile to the linked guardian', async () => {
+  test('passes a child’s profile to the linked guardian', async () => {
     const [guardian, child] = await Promise.all([
       createUser(server),
       createUser(server, { age: 15 }),
@@ -236,7 +236,7 @@ describe('a corrected birth year', () => {
     ).toHaveProperty('token');
   });
 
-  it('keeps a child without a guardian from signing in', async () => {
+  test('keeps a child without a guardian from signing in', async () => {
     const child = await createUser(server, { age: 15 });
     const reportId = await moderateProfile(child, 'correct_birth_year', 11);
     await expect(moderateReport(reportId, 'reinstate')).rejects.toThrow(
@@ -245,7 +245,7 @@ describe('a corrected birth year', () => {
     await expect(signIn(server, child.email)).rejects.toThrow('403');
   });
 
-  it('ends the guardianships of someone who turns out to be a minor', async () => {
+  test('ends the guardianships of someone who turns out to be a minor', async () => {
     const [guardian, teen] = await Promise.all([
       createUser(server),
       createUser(server, { age: 15 }),
@@ -255,14 +255,14 @@ describe('a corrected birth year', () => {
     expect((await teen.get('/circle')).body.items).toEqual([]);
   });
 
-  it('is refused outside the allowed ages', async () => {
+  test('is refused outside the allowed ages', async () => {
     await expect(
       moderateProfile(await createUser(server), 'correct_birth_year', 2),
     ).rejects.toThrow('birth_year_out_of_range');
   });
 });
 
-it('removes a public field that the word filter reported, and no other', async () => {
+test('removes a public field that the word filter reported, and no other', async () => {
   const author = await createUser(server);
   for (const name of ['Shit Field', 'Clover Field']) {
     await requireSuccess(

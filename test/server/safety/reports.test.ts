@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { MAX_REPORTS_PER_DAY, REPORT_RETENTION_DAYS } from '@contract/safety';
 import { DAY_MS } from '@contract/time';
@@ -35,7 +35,7 @@ function createAuthorAndReporter() {
 }
 
 describe('POST /reports', () => {
-  it('keeps the content as it was when it was reported', async () => {
+  test('keeps the content as it was when it was reported', async () => {
     const [author, reporter] = await createAuthorAndReporter();
     const event = await createEvent(server, author, {
       title: 'Send me gift cards',
@@ -52,7 +52,7 @@ describe('POST /reports', () => {
     ]);
   });
 
-  it('mails the moderator once for a report that is sent twice', async () => {
+  test('mails the moderator once for a report that is sent twice', async () => {
     const [author, reporter] = await createAuthorAndReporter();
     await server.waitForJobs();
     const mailCount = server.mailbox.listMessages(moderator.email).length;
@@ -66,7 +66,7 @@ describe('POST /reports', () => {
     );
   });
 
-  it('takes a message from its recipient after the sender has blocked them', async () => {
+  test('takes a message from its recipient after the sender has blocked them', async () => {
     const { sender, reader, conversationId } = await createConversation(server);
     const [message] = await sendMessages(server, sender, conversationId, [
       'You are benched forever',
@@ -78,7 +78,7 @@ describe('POST /reports', () => {
     ]);
   });
 
-  it('refuses a message from someone who cannot read it', async () => {
+  test('refuses a message from someone who cannot read it', async () => {
     const { sender, conversationId } = await createConversation(server);
     const [message] = await sendMessages(server, sender, conversationId, [
       'Private',
@@ -88,14 +88,14 @@ describe('POST /reports', () => {
     );
   });
 
-  it('does not reveal a child to a stranger', async () => {
+  test('does not reveal a child to a stranger', async () => {
     const [parent, stranger] = await createAuthorAndReporter();
     await expect(
       createReport(stranger, 'profile', await createChild(server, parent)),
     ).rejects.toThrow('404');
   });
 
-  it('names the daily limit', async () => {
+  test('names the daily limit', async () => {
     const [author, reporter] = await createAuthorAndReporter();
     for (const reason of generateTexts(MAX_REPORTS_PER_DAY)) {
       await createReport(reporter, 'profile', author, reason);
@@ -107,7 +107,7 @@ describe('POST /reports', () => {
 });
 
 describe('the word filter', () => {
-  it('reports public text once, and refuses nothing', async () => {
+  test('reports public text once, and refuses nothing', async () => {
     const author = await createUser(server);
     await author.patch('/me', { bio: 'Umpires are full of sh1t' });
     const { body } = await author.patch('/me', {
@@ -118,7 +118,7 @@ describe('the word filter', () => {
     ]);
   });
 
-  it('passes the words of the game', async () => {
+  test('passes the words of the game', async () => {
     const event = await createEvent(server, await createUser(server), {
       title: 'Class A shortstop assists',
       description:
@@ -129,7 +129,7 @@ describe('the word filter', () => {
 });
 
 describe('a reported video', () => {
-  it('outlives the account of its author by no more than the retention period', async () => {
+  test('outlives the account of its author by no more than the retention period', async () => {
     const [author, reporter] = await createAuthorAndReporter();
     const highlight = await createHighlight(author);
     await createReport(reporter, 'highlight', highlight);

@@ -7,8 +7,8 @@ import MessageButton from '@/components/chat/MessageButton';
 import AttendanceForm from '@/components/events/detail/AttendanceForm';
 import FieldRow from '@/components/FieldRow';
 import Sheet from '@/components/Sheet';
-import { useConfirm } from '@/hooks/confirm';
 import { useChangeAttendance } from '@/hooks/useChangeAttendance';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AttendanceAction, AttendanceChange } from '@/type/attendance';
 import {

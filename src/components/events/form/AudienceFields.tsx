@@ -6,7 +6,7 @@ import AppText from '@/components/AppText';
 import FieldRow from '@/components/FieldRow';
 import Select from '@/components/Select';
 import TextField from '@/components/TextField';
-import type { SchemaForm } from '@/hooks/form';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { spacing } from '@/style/theme';
 import { changeClassLevel, type EventFormValues } from '@/utils/eventForm';
 import { formatEventAges } from '@/utils/eventLabels';

@@ -9,7 +9,7 @@ import TimeAndPlaceFields from '@/components/events/form/TimeAndPlaceFields';
 import RadioGroup from '@/components/RadioGroup';
 import TextField from '@/components/TextField';
 import TilePicker from '@/components/TilePicker';
-import type { SchemaForm } from '@/hooks/form';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
 import {
   changeType,
   type EventFormValues,

@@ -16,7 +16,7 @@ import Icon from '@/components/Icon';
 import Select from '@/components/Select';
 import Toggle from '@/components/Toggle';
 import Touchable from '@/components/Touchable';
-import type { SchemaForm } from '@/hooks/form';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { colors, radii, spacing } from '@/style/theme';
 import type { EventFormValues } from '@/utils/eventForm';
 import {

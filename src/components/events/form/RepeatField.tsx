@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Select from '@/components/Select';
-import type { SchemaForm } from '@/hooks/form';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { addToLocal, formatDate } from '@/utils/dates';
 import type { EventFormValues } from '@/utils/eventForm';
 import { addEmptyOption } from '@/utils/options';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import DateTimeField from '@/components/DateTimeField';
 import FieldRow from '@/components/FieldRow';
 import PlaceField from '@/components/places/PlaceField';
-import type { SchemaForm } from '@/hooks/form';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { addToLocal, getLocalDate, getToday } from '@/utils/dates';
 import { changeStart, type EventFormValues } from '@/utils/eventForm';
 

@@ -1,8 +1,8 @@
 import { useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { deleteAvatar, uploadAvatar } from '@/api/uploads';
+import { useGuardedMutation } from '@/hooks/useGuardedMutation';
 import type { PickedFile } from '@/type/device';
-import { useGuardedMutation } from './useGuardedMutation';
 
 /** A null photo deletes the current one. */
 export function useSetAvatar(): UseMutationResult<

@@ -1,4 +1,8 @@
+import type { DistanceUnit } from './enums';
+import { KM_PER_MILE } from './geo';
+
 const INCHES_PER_FOOT = 12;
+const MIN_WHOLE_DISTANCE = 10;
 
 /** Joins the non-empty `details` with a middle dot. */
 export function joinDetails(
@@ -10,6 +14,15 @@ export function joinDetails(
 /** "14–16", or "14" when the bounds are equal. */
 export function formatRange(min: number, max: number): string {
   return min === max ? String(min) : `${min}–${max}`;
+}
+
+/** The distance in `unit`: "4.2", or "11" from 10 up. */
+export function formatDistanceNumber(
+  distanceKm: number,
+  unit: DistanceUnit,
+): string {
+  const distance = unit === 'mi' ? distanceKm / KM_PER_MILE : distanceKm;
+  return distance.toFixed(distance < MIN_WHOLE_DISTANCE ? 1 : 0);
 }
 
 /** "5′ 7″" */

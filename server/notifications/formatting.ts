@@ -1,8 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 import { LANGUAGES, type DistanceUnit, type Language } from '@contract/enums';
-import { joinDetails } from '@contract/formatting';
-import { KM_PER_MILE } from '@contract/geo';
+import { formatDistanceNumber, joinDetails } from '@contract/formatting';
 import { describeLocalTime } from '../places/timeZones';
 
 const textCache = new LRUCache<string, string>({ max: 1000 });
@@ -56,6 +55,5 @@ export function formatVenueTime(
 }
 
 export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
-  const distance = unit === 'mi' ? distanceKm / KM_PER_MILE : distanceKm;
-  return `${distance.toFixed(distance < 10 ? 1 : 0)} ${unit}`;
+  return `${formatDistanceNumber(distanceKm, unit)} ${unit}`;
 }

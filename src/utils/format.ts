@@ -2,16 +2,16 @@ import { t } from 'i18next';
 
 import { getBirthYear } from '@contract/age';
 import type { DistanceUnit } from '@contract/enums';
-import { formatRange, joinDetails } from '@contract/formatting';
+import {
+  formatDistanceNumber,
+  formatRange,
+  joinDetails,
+} from '@contract/formatting';
 import { KM_PER_MILE } from '@contract/geo';
 
-const MIN_WHOLE_DISTANCE = 10;
-
-/** "4.2 mi", or "11 mi" from 10 up. */
+/** "4.2 mi", and "4 mi" for 4.0. */
 export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
-  const distance = unit === 'mi' ? distanceKm / KM_PER_MILE : distanceKm;
-  const fractionDigits = distance < MIN_WHOLE_DISTANCE ? 1 : 0;
-  return `${Number(distance.toFixed(fractionDigits))} ${unit}`;
+  return `${Number(formatDistanceNumber(distanceKm, unit))} ${unit}`;
 }
 
 /** "25 km · 16 mi" */

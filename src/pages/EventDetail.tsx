@@ -45,10 +45,9 @@ function EventDetail({
           ...fetchedEvent,
           status: getCurrentStatus(fetchedEvent, new Date()),
         };
+        const background = isFrozen(event.status) ? 'cancelled' : 'welcome';
         return (
-          <Page
-            key={event.id}
-            background={isFrozen(event.status) ? 'cancelled' : 'welcome'}>
+          <Page key={event.id} background={background}>
             <View style={styles.overscrollBackground} />
             <EventHeader event={event} />
             <OfflineBanner />
@@ -60,7 +59,10 @@ function EventDetail({
                 />
               }
               style={styles.scroll}
-              contentContainerStyle={styles.content}>
+              contentContainerStyle={[
+                styles.content,
+                { backgroundColor: colors[background] },
+              ]}>
               <EventOverview event={event} />
               <View style={styles.body}>
                 <AttendanceNotices event={event} />

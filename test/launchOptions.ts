@@ -1,0 +1,29 @@
+import { findChromiumPath } from './findChromiumPath';
+
+const DISABLED_CHROMIUM_FEATURES = [
+  // The address bar's hidden popups cost a second of CPU in each new context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  // The flag replaces Playwright's own list, so the entries that apply are repeated.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'AimEnabled',
+  'PreconnectToSearch',
+];
+
+export const LAUNCH_OPTIONS = {
+  executablePath: findChromiumPath(),
+  args: [
+    '--disable-background-networking',
+    '--disable-gpu',
+    `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  ],
+};

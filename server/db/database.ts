@@ -10,6 +10,7 @@ import {
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+import { ignoreRepeatedReleases } from './repeatedReleases';
 import type { Tables } from './tables';
 
 const DEFAULT_POOL_SIZE = 20;
@@ -49,6 +50,7 @@ export function createPool(
     logger.warn({ reason: error.message }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
+  ignoreRepeatedReleases(pool);
   return pool;
 }
 

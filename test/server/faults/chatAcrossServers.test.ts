@@ -26,10 +26,10 @@ beforeAll(async () => {
 test('a reader whose server restarts receives every message once and in order', async () => {
   const { sender, reader, conversationId } =
     await createConversation(stableServer);
-  const ledger = [];
+  const sentMessages = [];
   async function sendTexts(count: number) {
     const texts = generateTexts(count);
-    ledger.push(
+    sentMessages.push(
       ...(await sendMessages(stableServer, sender, conversationId, texts)),
     );
   }
@@ -52,7 +52,7 @@ test('a reader whose server restarts receives every message once and in order', 
   await sendTexts(1);
   const laterMessage = await secondSocket.waitForFrame('message.new');
   expect([...earlierMessages, ...missedPage.items, laterMessage]).toEqual(
-    ledger,
+    sentMessages,
   );
 });
 

@@ -22,9 +22,9 @@ import {
 } from './setUpDeployment';
 import { RECOVERY_TIMEOUT_MS } from './waitUntil';
 import {
-  createLedger,
+  createAcknowledgedWrites,
   startPausedOperations,
-  type Ledger,
+  type AcknowledgedWrites,
   type PausedOperations,
 } from './workload';
 
@@ -53,7 +53,9 @@ const FAULTS = [
 // The faults run concurrently, so that they share the wait for abandoned jobs.
 describe.concurrent.each(FAULTS)('when $name', fault => {
   const deployment = setUpDeployment();
-  let server: ServerProcess, ledger: Ledger, paused: PausedOperations;
+  let server: ServerProcess,
+    writes: AcknowledgedWrites,
+    paused: PausedOperations;
   let proxy, ffmpeg, outcomes;
 
   beforeAll(async () => {
@@ -67,8 +69,8 @@ describe.concurrent.each(FAULTS)('when $name', fault => {
         DATABASE_POOL_SIZE: '13',
       });
     server = await startServer();
-    ledger = await createLedger(server);
-    paused = await startPausedOperations(server, deployment.database, ledger);
+    writes = await createAcknowledgedWrites(server);
+    paused = await startPausedOperations(server, deployment.database, writes);
     await ffmpeg.waitForEncode();
 
     await fault.startFault({ server, proxy });
@@ -77,7 +79,7 @@ describe.concurrent.each(FAULTS)('when $name', fault => {
     await deployment.database.resumeWrites();
     server = await fault.endFault({ server, proxy, startServer });
 
-    const { host, attendee, players, photoOwners } = ledger;
+    const { host, attendee, players, photoOwners } = writes;
     redirectUsers(server, [host, attendee, ...players, ...photoOwners]);
     await deployment.database.waitForJobs();
   }, 2 * RECOVERY_TIMEOUT_MS);
@@ -101,7 +103,7 @@ describe.concurrent.each(FAULTS)('when $name', fault => {
 
   describe('after the fault', { concurrent: false }, () => {
     test('a join interrupted before its commit leaves only the acknowledged join', async () => {
-      const { host, attendee, events } = ledger;
+      const { host, attendee, events } = writes;
       expect(await listAttendeeIds(host, events[0])).toEqual([attendee.id]);
       expect((await getEvent(host, events[0])).attendeeCount).toBe(1);
     });
@@ -109,9 +111,9 @@ describe.concurrent.each(FAULTS)('when $name', fault => {
     test.each(PAUSE_POINTS)(
       'retrying a join interrupted %s takes one seat and notifies once',
       async point => {
-        const { host, attendee } = ledger;
-        const event = ledger.events[PAUSE_POINTS.indexOf(point)];
-        const player = ledger.players[PAUSE_POINTS.indexOf(point)];
+        const { host, attendee } = writes;
+        const event = writes.events[PAUSE_POINTS.indexOf(point)];
+        const player = writes.players[PAUSE_POINTS.indexOf(point)];
         const { attendeeCount } = await joinEvent(player, event);
         const joins = await listNotifications(host, 'joined');
         expect(attendeeCount).toBe(2);
@@ -124,8 +126,8 @@ describe.concurrent.each(FAULTS)('when $name', fault => {
     );
 
     test('each player has exactly one alert for each acknowledged event', async () => {
-      const events = [...ledger.events, ...paused.alertedEvents];
-      for (const player of ledger.players) {
+      const events = [...writes.events, ...paused.alertedEvents];
+      for (const player of writes.players) {
         const alerts = await listNotifications(player, 'nearby_event');
         expect(alerts.map(alert => alert.targetId).sort()).toEqual(
           events.map(event => event.id).sort(),
@@ -134,18 +136,18 @@ describe.concurrent.each(FAULTS)('when $name', fault => {
     });
 
     test('the thread has the acknowledged messages, then the resent one once', async () => {
-      const socket = await reconnectSocket(server, ledger.attendee);
+      const socket = await reconnectSocket(server, writes.attendee);
       socket.sendFrame('message.send', paused.message);
       const resentMessage = await socket.waitForFrame('message.new');
-      expect(await listMessages(ledger.host, ledger.conversationId)).toEqual([
-        ...ledger.messages,
+      expect(await listMessages(writes.host, writes.conversationId)).toEqual([
+        ...writes.messages,
         resentMessage,
       ]);
     });
 
     test('the acknowledged highlight is encoded', async () => {
       const { processing, videoUrl } = await requireSuccess(
-        ledger.host.get(`/highlights/${paused.highlight.id}`),
+        writes.host.get(`/highlights/${paused.highlight.id}`),
       );
       const video = await downloadFile(resolveLink(server, videoUrl));
       expect(processing).toBe(false);
@@ -153,7 +155,7 @@ describe.concurrent.each(FAULTS)('when $name', fault => {
     });
 
     test('repeating the interrupted upload gives one highlight', async () => {
-      const { attendee } = ledger;
+      const { attendee } = writes;
       const { upload, clip } = paused;
       const { id } = await finishUpload(server, attendee, upload, clip);
       const { items } = await requireSuccess(attendee.get('/highlights'));
@@ -167,7 +169,7 @@ describe.concurrent.each(FAULTS)('when $name', fault => {
         await utimes(join(server.mediaDirectory, key), 0, 0);
       }
       // Any write removes old partial files.
-      await requireSuccess(putAvatar(ledger.host));
+      await requireSuccess(putAvatar(writes.host));
       await database.skipJobDelays();
       await database.waitForJobs();
       const rows = await database.selectRows(

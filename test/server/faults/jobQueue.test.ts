@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { Client } from 'pg';
 import pino from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
@@ -91,4 +92,27 @@ test('a queue runs new jobs after its running jobs end one by one during an outa
 
   await enqueueJob(server.db, laterJob, {});
   await expect.poll(() => run.mock.calls, POLL_OPTIONS).toHaveLength(1);
+});
+
+test('a queue stops without an unhandled rejection if its connection drops during LISTEN', async () => {
+  const proxy = await startDatabaseProxy(server.databaseUrl);
+  const pool = createPool(proxy.url, logger, 4);
+  const queries: string[] = [];
+  pool.on('connect', client => {
+    client.query = (query, ...rest) => {
+      queries.push(String(query));
+      const heldQuery = /^LISTEN/.test(query) ? 'select pg_sleep(60)' : query;
+      return Client.prototype.query.call(client, heldQuery, ...rest);
+    };
+  });
+  const runners = await startJobRunners(
+    { ...server.context, logger, pool, db: createDatabase(pool) },
+    [defineJob({ name: 'idle', queue: 'default', run: vi.fn() })],
+  );
+  await waitUntil(() => queries.some(query => /^LISTEN/.test(query)));
+  const stopping = runners.stop().then(() => pool.end());
+  await waitUntil(() => queries.some(query => /^UNLISTEN/.test(query)));
+  proxy.close();
+  await stopping;
+  expect(pool.totalCount).toBe(0);
 });

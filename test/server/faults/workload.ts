@@ -14,8 +14,8 @@ import { finishUpload, putAvatar } from './mediaRequests';
 import { resolveLink, type ServerProcess } from './setUpDeployment';
 import { waitUntil } from './waitUntil';
 
-/** Returns a ledger of the acknowledged writes. Its `players`, `photoOwners` and `events` have one item for each of `PAUSE_POINTS`. */
-export async function createLedger(server: ServerProcess) {
+/** Makes writes that the server acknowledges. `players`, `photoOwners` and `events` have one item for each of `PAUSE_POINTS`. */
+export async function createAcknowledgedWrites(server: ServerProcess) {
   const [host, attendee, ...players] = await Promise.all([
     createUser(server),
     createUser(server),
@@ -47,7 +47,9 @@ export async function createLedger(server: ServerProcess) {
   };
 }
 
-export type Ledger = Awaited<ReturnType<typeof createLedger>>;
+export type AcknowledgedWrites = Awaited<
+  ReturnType<typeof createAcknowledgedWrites>
+>;
 
 /** Sends half of `clip`. The returned function sends the rest and resolves with the response. */
 async function startPartialUpload(server: ServerProcess, upload, clip: Buffer) {
@@ -79,7 +81,14 @@ async function startPartialUpload(server: ServerProcess, upload, clip: Buffer) {
 export async function startPausedOperations(
   server: ServerProcess,
   database: DatabaseControl,
-  { host, attendee, players, photoOwners, events, conversationId }: Ledger,
+  {
+    host,
+    attendee,
+    players,
+    photoOwners,
+    events,
+    conversationId,
+  }: AcknowledgedWrites,
 ) {
   await database.waitForJobs();
   await database.addPausePoint('messages', 'during commit');

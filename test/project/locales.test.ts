@@ -13,7 +13,11 @@ import {
   listPlaceholders,
   type Message,
 } from './support/catalogs';
-import { findUnusedKeys } from './support/keyUsage';
+import {
+  findUnmatchedTemplates,
+  findUnusedKeys,
+  listKeyTemplates,
+} from './support/keyUsage';
 
 const CATALOGS = [
   {
@@ -83,14 +87,27 @@ describe.each(CATALOGS)(
 
     test('has no unused string', () => {
       const keys = english.map(message => message.key);
+      const templates = listKeyTemplates(sourceDirectories);
 
-      expect(findUnusedKeys(keys, sourceDirectories)).toEqual([]);
+      expect(findUnusedKeys(keys, templates)).toEqual([]);
     });
   },
 );
 
+// The compiler checks the keys that code passes to `t`, but a schema's message is any string.
+test('every validation message of a schema is in the catalog', () => {
+  const keys = listMessages(contractEnglish).map(message => message.key);
+  const templates = listKeyTemplates(['contract', 'server', 'src']).filter(
+    template => template.startsWith('validation.'),
+  );
+
+  expect(findUnmatchedTemplates(keys, templates)).toEqual([]);
+});
+
 test('a key that no source file names is reported as unused', () => {
   const keys = ['common.born', 'labels.sport.baseball', 'common.unreferenced'];
 
-  expect(findUnusedKeys(keys, ['src/utils'])).toEqual(['common.unreferenced']);
+  expect(findUnusedKeys(keys, listKeyTemplates(['src/utils']))).toEqual([
+    'common.unreferenced',
+  ]);
 });

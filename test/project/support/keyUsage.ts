@@ -33,16 +33,25 @@ function compileKeyTemplate(template: string): RegExp {
   return new RegExp(`^${pattern}$`);
 }
 
-/** The `keys` that no string or template in the source under `directories` names. */
-export function findUnusedKeys(
-  keys: string[],
-  directories: string[],
-): string[] {
+/** The dotted strings and templates in the source under `directories`. */
+export function listKeyTemplates(directories: string[]): string[] {
   const strings = directories
     .flatMap(directory => ts.sys.readDirectory(directory, ['.ts', '.tsx']))
     .flatMap(path => listStrings(parseFile(path)));
-  const patterns = [...new Set(strings)]
-    .filter(text => KEY_TEMPLATE.test(text))
-    .map(compileKeyTemplate);
+  return [...new Set(strings)].filter(text => KEY_TEMPLATE.test(text));
+}
+
+export function findUnusedKeys(keys: string[], templates: string[]): string[] {
+  const patterns = templates.map(compileKeyTemplate);
   return keys.filter(key => !patterns.some(pattern => pattern.test(key)));
+}
+
+export function findUnmatchedTemplates(
+  keys: string[],
+  templates: string[],
+): string[] {
+  return templates.filter(template => {
+    const pattern = compileKeyTemplate(template);
+    return !keys.some(key => pattern.test(key));
+  });
 }

@@ -7,7 +7,7 @@ import type { MailKind } from './tables';
 const SIGNATURE_PURPOSE = 'unsubscribe';
 
 export const MAIL_LISTS = ['urgent', 'nearby'] as const;
-export type MailList = (typeof MAIL_LISTS)[number];
+type MailList = (typeof MAIL_LISTS)[number];
 
 /** The column of `users` that subscribes an account holder to each list. */
 export const SUBSCRIPTION_COLUMNS = {

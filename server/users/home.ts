@@ -5,7 +5,7 @@ import { findNearestTown } from '../places/nearestTown';
 import { findTimeZone } from '../places/timeZones';
 import type { UsersTable } from './tables';
 
-export interface Home {
+interface Home {
   columns: Pick<
     UsersTable,
     'homeLat' | 'homeLng' | 'homeTimeZone' | 'homePlace' | 'townLat' | 'townLng'

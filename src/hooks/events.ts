@@ -107,7 +107,7 @@ export function useEvent(
   { hasPlaceholder = false }: { hasPlaceholder?: boolean } = {},
 ): UseQueryResult<EventDetail> {
   const queryClient = useQueryClient();
-  return useQuery({
+  return useQuery<EventDetail>({
     queryKey: getEventKey(eventId),
     queryFn: ({ signal }) => fetchEvent(eventId, signal),
     placeholderData: () =>

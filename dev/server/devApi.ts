@@ -4,15 +4,12 @@ import pino from 'pino';
 import { createServer, type Server } from '../../server/app';
 import { createPool } from '../../server/db/database';
 import { DiskMediaStore } from '../../server/media/diskStore';
+import { isFfmpegAvailable } from '../../server/media/ffmpeg';
 import { getDatabaseUrl } from './databaseAdmin';
 import { createDevConfig } from './devConfig';
 import { createOutbox } from './outbox';
 import { registerOutboxRoutes } from './outboxRoutes';
-import {
-  assertPortIsFree,
-  assertProgramExists,
-  prepareDatabase,
-} from './preflight';
+import { assertPortIsFree, prepareDatabase } from './preflight';
 
 export const HOST = process.env.HOST ?? '127.0.0.1';
 const API_PORT = Number(process.env.PORT ?? 3000);
@@ -35,11 +32,14 @@ export async function createDevApi(
     ...createDevConfig(process.env.PUBLIC_URL ?? defaultPublicUrl),
     appLinkPrefix,
   };
-  assertProgramExists(config.ffmpegPath, 'FFMPEG_PATH');
-  assertProgramExists(config.ffprobePath, 'FFPROBE_PATH');
   await assertPortIsFree(HOST, API_PORT, 'PORT');
   console.log('Preparing the database (the first start loads the places)…');
   await prepareDatabase();
+  if (!(await isFfmpegAvailable(config))) {
+    console.warn(
+      'Video uploads need ffmpeg and ffprobe. Add them to PATH, or set FFMPEG_PATH and FFPROBE_PATH.',
+    );
+  }
 
   const logger = pino({ level: process.env.LOG_LEVEL ?? 'warn' });
   const pool = createPool(getDatabaseUrl(), logger);

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { Client, escapeIdentifier } from 'pg';
-import which from 'which';
 
 import { getDatabaseUrl, runAdminQuery } from './databaseAdmin';
 
@@ -29,17 +28,6 @@ export async function assertPortIsFree(
     );
   }
   await once(probeServer.close(), 'close');
-}
-
-export function assertProgramExists(
-  command: string,
-  variableName: string,
-): void {
-  if (!which.sync(command, { nothrow: true })) {
-    throw new StartupError(
-      `${command} was not found. Install ffmpeg and add it to PATH, or set ${variableName}.`,
-    );
-  }
 }
 
 async function createDatabaseIfAbsent(): Promise<void> {

@@ -2,13 +2,14 @@ import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { getDatabaseUrl } from '../../dev/server/databaseAdmin';
 import { createApiClient } from '../server/support/apiClient';
-import { dropDatabase } from '../server/support/databases';
+import { createTestDatabase, dropDatabase } from '../server/support/databases';
 
 async function spawnDevServer(environment) {
   const port = await getPort();
@@ -24,17 +25,22 @@ async function spawnDevServer(environment) {
     child.kill();
     await exit;
   });
-  return { child, exit, client: createApiClient(`http://127.0.0.1:${port}`) };
+  return { child, client: createApiClient(`http://127.0.0.1:${port}`) };
 }
 
-async function startDevServer(databaseUrl) {
-  const { child, exit, client } = await spawnDevServer({
-    DATABASE_URL: databaseUrl,
+async function startDevServer(environment) {
+  const { child, client } = await spawnDevServer({
     LOG_LEVEL: 'silent',
+    ...environment,
   });
-  child.stderr.pipe(process.stderr);
-  await Promise.race([once(child.stdout, 'data'), exit]);
-  return client;
+  const errorLines = [];
+  createInterface(child.stderr).on('line', line => errorLines.push(line));
+  for await (const line of createInterface(child.stdout)) {
+    if (line.includes('is running at')) {
+      return { ...client, errorLines };
+    }
+  }
+  throw new Error(`The dev server exited: ${errorLines.join('\n')}`);
 }
 
 async function readStartupError(environment) {
@@ -66,12 +72,19 @@ test('an unreachable PostgreSQL is reported in one line with the fix', async () 
   expect(message).toMatch(/^Cannot use PostgreSQL .* set DATABASE_URL.*$/);
 });
 
-test('a missing ffmpeg is reported in one line with the fix', async () => {
-  const message = await readStartupError({ FFMPEG_PATH: 'missing-ffmpeg' });
+test('without ffmpeg, the server starts and says in one line what uploads need', async () => {
+  const database = await createTestDatabase();
+  onTestFinished(database.drop);
 
-  expect(message).toMatch(
-    /^missing-ffmpeg was not found\..* set FFMPEG_PATH\.$/,
-  );
+  const server = await startDevServer({
+    DATABASE_URL: database.url,
+    FFMPEG_PATH: 'missing-ffmpeg',
+  });
+
+  expect((await server.get('/health')).status).toBe(200);
+  expect(server.errorLines).toEqual([
+    expect.stringMatching(/^Video uploads need ffmpeg .* set FFMPEG_PATH/),
+  ]);
 });
 
 test('servers that start together on a new database share one mailbox', async () => {
@@ -79,8 +92,8 @@ test('servers that start together on a new database share one mailbox', async ()
   onTestFinished(() => dropDatabase(databaseName));
   const databaseUrl = getDatabaseUrl(databaseName);
   const [firstServer, secondServer] = await Promise.all([
-    startDevServer(databaseUrl),
-    startDevServer(databaseUrl),
+    startDevServer({ DATABASE_URL: databaseUrl }),
+    startDevServer({ DATABASE_URL: databaseUrl }),
   ]);
 
   await firstServer.post('/auth/signup', { email: 'maya@example.com' });

@@ -11,7 +11,11 @@ export function generateEmail() {
 }
 
 export function readSignInCode(server: TestServer, email: string) {
-  return server.mailbox.listMessages(email)[0].text.match(/\d{6}/)![0];
+  // A job can mail the same address right after the code is sent.
+  const [newestCode] = server.mailbox
+    .listMessages(email)
+    .flatMap(message => message.text.match(/(?<= )\d{6}(?=\.)/) ?? []);
+  return newestCode;
 }
 
 /** Signs in with a mailed code. A new account has no profile yet. */

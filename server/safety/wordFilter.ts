@@ -14,11 +14,18 @@ const matcher = new RegExpMatcher({
   ...englishRecommendedTransformers,
 });
 
+/** The matcher reads digits as letters, so it would flag a plain number such as 455. */
+const PLAIN_NUMBER_PATTERN = /\$?\b\d+\b/g;
+
 interface PublicText {
   targetKind: Exclude<ReportTargetKind, 'message'>;
   targetId: string;
   authorId: string;
   texts: (string | null | undefined)[];
+}
+
+function hasProfanity(text: string): boolean {
+  return matcher.hasMatch(text.replace(PLAIN_NUMBER_PATTERN, ' '));
 }
 
 /** Files a report if `texts` hold profanity. It refuses nothing, and reports the same text once. */
@@ -28,7 +35,7 @@ export async function flagPublicText(
   { texts, ...target }: PublicText,
 ): Promise<void> {
   const text = [...new Set(texts)]
-    .filter(candidate => candidate && matcher.hasMatch(candidate))
+    .filter(candidate => candidate && hasProfanity(candidate))
     .join('\n');
   if (!text) {
     return;

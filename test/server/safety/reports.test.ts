@@ -118,6 +118,13 @@ describe('the word filter', () => {
     ]);
   });
 
+  test('passes plain numbers', async () => {
+    const event = await createEvent(server, await createUser(server), {
+      description: 'Meet at 455 Main Street. The season costs $455.',
+    });
+    expect(await listReportsOf(moderator, event)).toEqual([]);
+  });
+
   test('passes the words of the game', async () => {
     const event = await createEvent(server, await createUser(server), {
       title: 'Class A shortstop assists',

@@ -1,10 +1,12 @@
 import { once } from 'node:events';
+import { createWriteStream } from 'node:fs';
 import http, {
   type ClientRequest,
   type IncomingMessage,
   type RequestOptions,
 } from 'node:http';
 import https from 'node:https';
+import { basename, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { urlToHttpOptions } from 'node:url';
@@ -98,6 +100,12 @@ export class S3MediaStore implements MediaStore {
           range.end - range.start + 1,
         )
       : this.client.getObject(this.bucket, key);
+  }
+
+  async getLocalPath(key: string, tempDirectory: string): Promise<string> {
+    const path = join(tempDirectory, basename(key));
+    await pipeline(await this.readFile(key), createWriteStream(path));
+    return path;
   }
 
   async getFileSize(key: string): Promise<number | null> {

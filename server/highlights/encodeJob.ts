@@ -8,11 +8,7 @@ import {
 } from '../media/deletion';
 import { encodeVideo, probeVideo } from '../media/ffmpeg';
 import { getHighlightDirectoryKey } from '../media/keys';
-import {
-  copyFromStore,
-  copyToStore,
-  runInTempDirectory,
-} from '../media/localFiles';
+import { copyToStore, runInTempDirectory } from '../media/localFiles';
 import { MAX_MEDIA_URL_LIFETIME_MS } from '../media/signedUrls';
 
 /** Returns the key of the encode. */
@@ -22,11 +18,7 @@ function encodeStoredVideo(
   directoryKey: string,
 ): Promise<string> {
   return runInTempDirectory(async directory => {
-    const originalPath = await copyFromStore(
-      mediaStore,
-      originalKey,
-      directory,
-    );
+    const originalPath = await mediaStore.getLocalPath(originalKey, directory);
     const original = await probeVideo(config, originalPath);
     if (!original) {
       throw new Error(`No video stream in ${originalKey}`);

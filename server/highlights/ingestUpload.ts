@@ -13,11 +13,7 @@ import {
   type VideoFile,
 } from '../media/ffmpeg';
 import { getHighlightDirectoryKey, getUploadKey } from '../media/keys';
-import {
-  copyFromStore,
-  copyToStore,
-  runInTempDirectory,
-} from '../media/localFiles';
+import { copyToStore, runInTempDirectory } from '../media/localFiles';
 import { ProcessExitError } from '../media/subprocess';
 import { RejectedUploadError } from './errors';
 
@@ -90,7 +86,7 @@ export async function ingestUpload(
   }
   return runMediaTask(() =>
     runInTempDirectory(async directory => {
-      const sourcePath = await copyFromStore(mediaStore, uploadKey, directory);
+      const sourcePath = await mediaStore.getLocalPath(uploadKey, directory);
       const { video, thumbnailPath } = await prepareVideo(
         config,
         sourcePath,

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream, type Stats } from 'node:fs';
 import {
+  access,
+  constants,
   copyFile,
   mkdir,
   open,
@@ -9,7 +11,7 @@ import {
   rm,
   stat,
 } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
@@ -66,6 +68,12 @@ export class DiskMediaStore implements MediaStore {
   async readFile(key: string, range?: ByteRange): Promise<Readable> {
     const file = await open(this.getPath(key));
     return file.createReadStream({ ...range, highWaterMark: FILE_CHUNK_BYTES });
+  }
+
+  async getLocalPath(key: string): Promise<string> {
+    const path = resolve(this.getPath(key));
+    await access(path, constants.R_OK);
+    return path;
   }
 
   async getFileSize(key: string): Promise<number | null> {

@@ -1,8 +1,7 @@
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createReadStream } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 import { HOUR_MS } from '@contract/time';
 import { FILE_CHUNK_BYTES, type MediaStore } from './store';
@@ -34,17 +33,6 @@ export async function runInTempDirectory<Result>(
   } finally {
     await rm(directory, { recursive: true, force: true });
   }
-}
-
-/** Returns the path of the local copy. */
-export async function copyFromStore(
-  mediaStore: MediaStore,
-  key: string,
-  directory: string,
-): Promise<string> {
-  const path = join(directory, basename(key));
-  await pipeline(await mediaStore.readFile(key), createWriteStream(path));
-  return path;
 }
 
 /** Returns the key of the stored copy. */

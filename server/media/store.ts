@@ -21,6 +21,11 @@ export interface MediaStore {
   writeFile(key: string, source: Readable, sizeBytes: number): Promise<void>;
   /** Rejects if `key` is absent. */
   readFile(key: string, range?: ByteRange): Promise<Readable>;
+  /**
+   * Returns the path of a local file to read `key` from. A remote store
+   * downloads it into `tempDirectory`. Rejects if `key` is absent.
+   */
+  getLocalPath(key: string, tempDirectory: string): Promise<string>;
   /** Returns the size in bytes, or null if `key` is absent. */
   getFileSize(key: string): Promise<number | null>;
   /** Rejects if `sourceKey` is absent. */

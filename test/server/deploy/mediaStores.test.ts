@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
@@ -9,6 +9,7 @@ import { afterAll, afterEach, describe, expect, test } from 'vitest';
 
 import { S3MediaStore } from '../../../deploy/s3Store';
 import { DiskMediaStore } from '../../../server/media/diskStore';
+import { runInTempDirectory } from '../../../server/media/localFiles';
 import type { MediaStore } from '../../../server/media/store';
 
 const diskDirectory = join(tmpdir(), `full-nine-store-${randomUUID()}`);
@@ -111,6 +112,21 @@ describe.each(Object.entries(storesByName))('%s store', (_name, store) => {
     expect(await text(await store.readFile(`${root}/reports/video.mp4`))).toBe(
       'evidence',
     );
+  });
+
+  test('provides a local file with the content of a key', async () => {
+    await writeText(key, 'video');
+    const content = await runInTempDirectory(async directory =>
+      readFile(await store.getLocalPath(key, directory), 'utf8'),
+    );
+
+    expect(content).toBe('video');
+  });
+
+  test('rejects the local path of an absent key', async () => {
+    await expect(
+      runInTempDirectory(directory => store.getLocalPath(key, directory)),
+    ).rejects.toThrow();
   });
 
   test('rejects a copy of an absent key', async () => {

@@ -16,13 +16,11 @@ export function formatRange(min: number, max: number): string {
   return min === max ? String(min) : `${min}–${max}`;
 }
 
-/** The distance in `unit`: "4.2", or "11" from 10 up. */
-export function formatDistanceNumber(
-  distanceKm: number,
-  unit: DistanceUnit,
-): string {
+/** "4.2 mi", "4 mi" for 4.0, and "11 mi" from 10 up. */
+export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
   const distance = unit === 'mi' ? distanceKm / KM_PER_MILE : distanceKm;
-  return distance.toFixed(distance < MIN_WHOLE_DISTANCE ? 1 : 0);
+  const fractionDigits = distance < MIN_WHOLE_DISTANCE ? 1 : 0;
+  return `${Number(distance.toFixed(fractionDigits))} ${unit}`;
 }
 
 /** "5′ 7″" */

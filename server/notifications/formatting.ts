@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
-import { LANGUAGES, type DistanceUnit, type Language } from '@contract/enums';
-import { formatDistanceNumber, joinDetails } from '@contract/formatting';
+import { LANGUAGES, type Language } from '@contract/enums';
+import { joinDetails } from '@contract/formatting';
 import { describeLocalTime } from '../places/timeZones';
 
 const textCache = new LRUCache<string, string>({ max: 1000 });
@@ -52,8 +52,4 @@ export function formatVenueTime(
     DAY_FORMATS[language].format(wallClock),
     `${time} ${zoneLabel}`,
   ]);
-}
-
-export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
-  return `${formatDistanceNumber(distanceKm, unit)} ${unit}`;
 }

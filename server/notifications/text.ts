@@ -1,10 +1,10 @@
 import type { Language } from '@contract/enums';
-import { joinDetails } from '@contract/formatting';
+import { formatDistance, joinDetails } from '@contract/formatting';
 import type { Notification } from '@contract/notifications';
 import type { Context } from '../context';
 import { getTranslator } from '../i18n';
 import { toUserSummary } from '../users/summary';
-import { formatDistance, formatVenueTime, getCachedText } from './formatting';
+import { formatVenueTime, getCachedText } from './formatting';
 import { isMuted, type EventFacts, type NotificationRecord } from './records';
 import { describeUpdate } from './updateText';
 

@@ -15,9 +15,9 @@ import { usePeopleSearch } from '@/hooks/people';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useOwnUser } from '@/hooks/users';
 import { spacing } from '@/style/theme';
-import { formatDistance } from '@/utils/format';
 import { LIMITS } from '@contract/limits';
 import type { PeopleFilters } from '@contract/people';
+import { formatDistance } from '@contract/formatting';
 
 function SearchPeople(): ReactElement {
   const { t } = useTranslation();

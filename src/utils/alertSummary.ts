@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { formatDistance, joinList } from '@/utils/format';
+import { joinList } from '@/utils/format';
 import { getAge, MAX_AGE, MIN_AGE } from '@contract/age';
 import { EVENT_TYPES } from '@contract/enums';
-import { formatRange } from '@contract/formatting';
+import { formatDistance, formatRange } from '@contract/formatting';
 import type { OwnUser } from '@contract/users';
 
 /** The age that alerts match while no range is set. Null for roles other than player. */

@@ -1,18 +1,8 @@
 import { t } from 'i18next';
 
 import { getBirthYear } from '@contract/age';
-import type { DistanceUnit } from '@contract/enums';
-import {
-  formatDistanceNumber,
-  formatRange,
-  joinDetails,
-} from '@contract/formatting';
+import { formatRange, joinDetails } from '@contract/formatting';
 import { KM_PER_MILE } from '@contract/geo';
-
-/** "4.2 mi", and "4 mi" for 4.0. */
-export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
-  return `${Number(formatDistanceNumber(distanceKm, unit))} ${unit}`;
-}
 
 /** "25 km · 16 mi" */
 export function formatRadius(radiusKm: number): string {

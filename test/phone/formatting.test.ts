@@ -7,12 +7,8 @@ import {
   formatVenueTime,
   formatVenueTimeRange,
 } from '@/utils/dates';
-import {
-  formatAges,
-  formatDistance,
-  formatRadius,
-  getInitials,
-} from '@/utils/format';
+import { formatAges, formatRadius, getInitials } from '@/utils/format';
+import { formatDistance } from '@contract/formatting';
 
 beforeEach(async () => {
   await i18next.init({

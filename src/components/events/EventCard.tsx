@@ -13,11 +13,10 @@ import { useOwnUser } from '@/hooks/users';
 import { type ColorName, colors, radii, spacing } from '@/style/theme';
 import { formatVenueTime } from '@/utils/dates';
 import { getUrgencyLabel } from '@/utils/eventLabels';
-import { formatDistance } from '@/utils/format';
 import { EVENT_TYPE_ICONS } from '@/utils/options';
 import { getCurrentStatus, isFrozen } from '@contract/eventRules';
 import type { SportEvent } from '@contract/events';
-import { joinDetails } from '@contract/formatting';
+import { formatDistance, joinDetails } from '@contract/formatting';
 
 const CARD_COLORS_BY_PAGE_COLOR = { white: colors.card, field: colors.white };
 

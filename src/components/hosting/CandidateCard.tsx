@@ -12,8 +12,8 @@ import Icon from '@/components/Icon';
 import ListRow from '@/components/ListRow';
 import { useOwnUser } from '@/hooks/users';
 import { colors, radii, spacing } from '@/style/theme';
-import { formatAges, formatDistance } from '@/utils/format';
-import { joinDetails } from '@contract/formatting';
+import { formatAges } from '@/utils/format';
+import { formatDistance, joinDetails } from '@contract/formatting';
 import type { Candidate } from '@contract/hosting';
 
 interface CandidateCardProps {

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { BallArt } from '@/assets/svg';
 import AppText from '@/components/AppText';
 import { colors, radii, sizes, spacing } from '@/style/theme';
-import { formatDistance, formatRadius } from '@/utils/format';
+import { formatRadius } from '@/utils/format';
 import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '@contract/geo';
+import { formatDistance } from '@contract/formatting';
 
 const STEP_KM = 5;
 const THUMB_SIZE = 26;

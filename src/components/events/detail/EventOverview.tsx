@@ -14,11 +14,10 @@ import { colors, radii, sizes, spacing } from '@/style/theme';
 import { getDestination } from '@/utils/directions';
 import { formatVenueTimeRange } from '@/utils/dates';
 import { getStampKind, isShortFeeNote } from '@/utils/eventLabels';
-import { formatDistance } from '@/utils/format';
 import { showToast } from '@/utils/toast';
 import { getSpotsLeft } from '@contract/eventRules';
 import type { SportEvent } from '@contract/events';
-import { joinDetails } from '@contract/formatting';
+import { formatDistance, joinDetails } from '@contract/formatting';
 
 /** The title, the time, and the map with its notes. It spans the edge between the colored header and the white body. */
 function EventOverview({ event }: { event: SportEvent }): ReactElement {

@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 // Keeps the workers' pools within PostgreSQL's default of 100 connections.
@@ -9,7 +8,7 @@ export default defineConfig({
   test: {
     include: ['test/{contract,server,project}/**/*.test.ts'],
     globalSetup: 'test/server/support/globalSetup.ts',
-    maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
+    maxWorkers: MAX_WORKERS,
     // Each file has its own database and server, so workers can reuse loaded modules.
     isolate: false,
     restoreMocks: true,

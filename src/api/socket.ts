@@ -141,13 +141,13 @@ export function subscribeToFrames<Type extends ServerFrameType>(
   type: Type,
   handler: (data: ServerFrameData[Type]) => void,
 ): Unsubscribe {
-  const listener = (frame: ServerFrame) => {
+  const handleFrame = (frame: ServerFrame) => {
     if (frame.type === type) {
       handler(frame.data as ServerFrameData[Type]);
     }
   };
-  frameListeners.add(listener);
+  frameListeners.add(handleFrame);
   return () => {
-    frameListeners.delete(listener);
+    frameListeners.delete(handleFrame);
   };
 }

@@ -1,12 +1,23 @@
 import type { AddressInfo } from 'node:net';
 import { resolve } from 'node:path';
 import type { Pool } from 'pg';
-import { mergeConfig, preview } from 'vite';
+import { mergeConfig, preview, type Plugin } from 'vite';
 
 import { createProxyConfig } from '../../../dev/vite/proxyConfig';
 import { startTestServer } from '../../server/support/testServer';
 
 export const BUILD_DIRECTORY = resolve('.data/browser-tests');
+
+/** The preview server would otherwise gzip the whole bundle for each page. */
+const NO_COMPRESSION_PLUGIN: Plugin = {
+  name: 'no-compression',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use((request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
 
 async function listEmptyTables(pool: Pool) {
   const { rows } = await pool.query(
@@ -31,6 +42,7 @@ export async function startSite() {
     mergeConfig(createProxyConfig(server.url), {
       configFile: false,
       logLevel: 'silent',
+      plugins: [NO_COMPRESSION_PLUGIN],
       build: { outDir: BUILD_DIRECTORY },
       preview: { host: '127.0.0.1', port: 0 },
     }),

@@ -34,5 +34,7 @@ export async function dropDatabase(name: string) {
 export async function createTestDatabase(templateName = getTemplateName()) {
   const name = `full_nine_test_${randomBytes(6).toString('hex')}`;
   await runAdminQuery(`create database ${name} template ${templateName}`);
+  // No test crashes PostgreSQL itself, so commits need not wait for the disk.
+  await runAdminQuery(`alter database ${name} set synchronous_commit = off`);
   return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }

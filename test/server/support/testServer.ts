@@ -53,6 +53,8 @@ export async function startTestServer(options: { now?: string } = {}) {
   }
 
   async function stop() {
+    // A response that a test left unread would hold its connection until the keep-alive timeout.
+    server.app.server.closeAllConnections();
     await server.close();
     await pool.end();
     await database.drop();

@@ -28,6 +28,7 @@ const OWNER_COLUMNS: { [Table in keyof Tables]?: keyof Tables[Table] } = {
   invitations: 'inviteeId',
   notificationMails: 'userId',
   notificationReadMarks: 'userId',
+  guardianReadMarks: 'guardianId',
   blocks: 'blockerId',
   circleGrants: 'minorId',
 };

@@ -11,7 +11,7 @@ export interface MessagesTable {
 }
 
 export interface ChatTables {
-  /** Deleting either member deletes the conversation, and through it the other two tables' rows. */
+  /** Deleting either member deletes the conversation, and through it the other tables' rows. */
   conversations: {
     id: Generated<string>;
     firstId: string;
@@ -33,6 +33,12 @@ export interface ChatTables {
     /** When to push and to mail, if a message is still unread then. */
     pushDueAt: Date | null;
     mailDueAt: Date | null;
+  };
+  /** A linked guardian's own read position, which neither member sees. */
+  guardianReadMarks: {
+    guardianId: string;
+    conversationId: string;
+    readSequence: number;
   };
   messages: MessagesTable;
 }

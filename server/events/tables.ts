@@ -74,6 +74,8 @@ interface AttendancesTable {
   queueNumber: Generated<string>;
   tryoutNumber: number | null;
   isCheckedIn: Generated<boolean>;
+  /** The poster of an availability post chose this response. */
+  isAccepted: Generated<boolean>;
   /** When the user last asked to attend. A promotion or approval leaves it unchanged. */
   requestedAt: Date;
 }

@@ -98,6 +98,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       queue_number bigint not null default nextval('attendance_queue_numbers'),
       tryout_number integer,
       is_checked_in boolean not null default false,
+      is_accepted boolean not null default false,
       requested_at timestamptz not null,
       primary key (user_id, event_id)
     );

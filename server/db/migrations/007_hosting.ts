@@ -5,6 +5,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table invitations (
       event_id uuid not null references events on delete cascade,
       invitee_id uuid not null references users on delete cascade,
+      is_declined boolean not null default false,
       created_at timestamptz not null,
       primary key (event_id, invitee_id)
     );

@@ -30,6 +30,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on conversation_members (push_due_at) where push_due_at is not null;
     create index on conversation_members (mail_due_at) where mail_due_at is not null;
 
+    create table guardian_read_marks (
+      guardian_id uuid not null references users on delete cascade,
+      conversation_id uuid not null references conversations on delete cascade,
+      read_sequence integer not null,
+      primary key (guardian_id, conversation_id)
+    );
+    create index on guardian_read_marks (conversation_id);
+
     create table messages (
       id uuid not null unique,
       conversation_id uuid not null references conversations on delete cascade,

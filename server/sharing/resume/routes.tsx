@@ -25,6 +25,7 @@ import {
   updateResumeLink,
 } from './resumeLinks';
 import ResumePage from './ResumePage';
+import { isBrowserUserAgent } from './userAgent';
 
 export const resumeLinkRoutes: Route[] = [
   defineRoute({
@@ -77,7 +78,11 @@ export const resumeLinkRoutes: Route[] = [
     query: v.object({ preview: v.optional(v.string()) }),
     async render({ context, params, query, request }) {
       const resume = await getPublicResume(context, params.token);
-      if (!query.preview && request.method === 'GET') {
+      if (
+        !query.preview &&
+        request.method === 'GET' &&
+        isBrowserUserAgent(request.headers['user-agent'])
+      ) {
         await countResumeView(context, params.token);
       }
       return (

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { requireSuccess } from '../support/apiClient';
 import { linkGuardian } from '../support/family';
@@ -72,11 +72,40 @@ test('creating the link again keeps its URL and options', async () => {
   expect(await createResumeLink(player)).toEqual(link);
 });
 
-test('a view is counted, and a preview is not', async () => {
-  const player = await createUser(server);
-  const { url, previewUrl } = await createResumeLink(player);
-  await Promise.all([url, url, previewUrl].map(fetchText));
-  expect((await player.get('/me/share-link')).body.link.viewCount).toBe(2);
+describe('the view count', () => {
+  const SAFARI =
+    'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15 Safari/604.1';
+
+  async function countViews(userAgents: string[], urlField = 'url') {
+    const player = await createUser(server);
+    const link = await requireSuccess(player.post('/me/share-link'));
+    for (const userAgent of userAgents) {
+      await fetch(link[urlField], { headers: { 'user-agent': userAgent } });
+    }
+    return (await player.get('/me/share-link')).body.link.viewCount;
+  }
+
+  test('counts each visit of a browser', async () => {
+    expect(
+      await countViews([SAFARI, 'Mozilla/5.0 (Linux; Android 13; CUBOT P80)']),
+    ).toBe(2);
+  });
+
+  test('leaves out the owner’s preview', async () => {
+    expect(await countViews([SAFARI], 'previewUrl')).toBe(0);
+  });
+
+  test('leaves out the link previews of chat apps', async () => {
+    expect(
+      await countViews([
+        `${SAFARI} facebookexternalhit/1.1 Facebot Twitterbot/1.0`,
+        'WhatsApp/2.24.1',
+        'Slackbot-LinkExpanding 1.0',
+        'Mozilla/5.0 (compatible; Discordbot/2.0)',
+        'Mozilla/5.0 (Windows NT 6.1; WOW64) SkypeUriPreview Preview/0.5',
+      ]),
+    ).toBe(0);
+  });
 });
 
 test('the page is kept from search engines, caches and referrers', async () => {

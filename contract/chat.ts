@@ -67,7 +67,12 @@ export const messageQuerySchema = v.object({
 });
 export type MessageQuery = v.InferOutput<typeof messageQuerySchema>;
 
-export const unreadSummarySchema = v.object({ conversationCount: v.number() });
+export const unreadSummarySchema = v.object({
+  /** Covers the caller and the profiles that they run. */
+  conversationCount: v.number(),
+  /** The same count for each linked teen, by the guardian's own reading. Omits zeros. */
+  countsByTeenId: v.record(v.string(), v.number()),
+});
 export type UnreadSummary = v.InferOutput<typeof unreadSummarySchema>;
 
 export const newMessageSchema = v.object({

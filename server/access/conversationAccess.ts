@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import type { Tables } from '../db/tables';
 import { createNotFoundError } from '../http/errors';
 import { selectAudienceIds, selectReadingGuardianIds } from './messagingRules';
-import { canListUser, type Viewer } from './predicates';
+import { canListUser, requiresMessageRequest, type Viewer } from './predicates';
 
 type ViewerRole = Conversation['viewerRole'];
 
@@ -48,6 +48,11 @@ export function selectViewerRole(actor: Viewer): RawBuilder<ViewerRole> {
 
 export function selectVisibleSince(actor: Viewer): RawBuilder<Date> {
   return sql<Date>`case ${selectViewerRole(actor)} when 'guardian' then viewer_link.linked_at else 'epoch' end`;
+}
+
+/** Whether a message request awaits the answer of `owner`. */
+export function hasReceivedRequest(now: Date): RawBuilder<boolean> {
+  return sql<boolean>`(member.request_status = 'open' and ${requiresMessageRequest('other', 'owner', now)})`;
 }
 
 /**

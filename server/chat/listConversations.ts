@@ -6,7 +6,9 @@ import type {
   UnreadSummary,
 } from '@contract/chat';
 import type { Page } from '@contract/common';
+import { MAX_UNREAD_COUNT } from '@contract/notifications';
 import {
+  hasReceivedRequest,
   isInCircle,
   isMinorWritingFirst,
   requiresMessageRequest,
@@ -27,6 +29,7 @@ import {
   toUserSummary,
   type UserSummaryRow,
 } from '../users/summary';
+import { countUnreadByTeen, selectGuardianUnreadCount } from './guardianUnread';
 import type { MessagesTable } from './tables';
 import { toMessage } from './toMessage';
 
@@ -59,7 +62,9 @@ function selectConversationRows(
   return sides.select([
     'conversations.id',
     'conversations.activeAt',
-    'member.unreadCount',
+    sql<number>`case ${selectViewerRole(actor)}
+      when 'guardian' then ${selectGuardianUnreadCount(MAX_UNREAD_COUNT)}
+      else member.unread_count end`.as('unreadCount'),
     'member.readSequence as ownerReadSequence',
     'peer.readSequence as otherReadSequence',
     'other.homePlace as otherHomePlace',
@@ -69,7 +74,7 @@ function selectConversationRows(
     selectReadingGuardianIds('owner', now).as('ownerGuardianIds'),
     selectReadingGuardianIds('other', now).as('otherGuardianIds'),
     sql<Conversation['request']>`case
-      when member.request_status = 'open' and ${requiresMessageRequest('other', 'owner', now)} then 'received'
+      when ${hasReceivedRequest(now)} then 'received'
       when not ${requiresMessageRequest('owner', 'other', now)} then null
       when peer.request_status is null then 'required'
       else 'sent' end`.as('request'),
@@ -198,19 +203,22 @@ export async function listConversations(
 export function selectUnreadSummary(
   context: Context,
   actor: Viewer,
-): SideQuery<UnreadSummary> {
+): SideQuery<{ conversationCount: number }> {
   return selectVisibleSides(context, actor)
     .where(isInboxMember(actor))
     .select(sql<number>`count(*)::integer`.as('conversationCount'))
     .where(
-      sql<boolean>`(member.unread_count > 0
-        or (member.request_status = 'open' and ${requiresMessageRequest('other', 'owner', context.clock.now())}))`,
+      sql<boolean>`(member.unread_count > 0 or ${hasReceivedRequest(context.clock.now())})`,
     );
 }
 
-export function getUnreadSummary(
+export async function getUnreadSummary(
   context: Context,
   actor: Actor,
 ): Promise<UnreadSummary> {
-  return selectUnreadSummary(context, actor).executeTakeFirstOrThrow();
+  const [{ conversationCount }, countsByTeenId] = await Promise.all([
+    selectUnreadSummary(context, actor).executeTakeFirstOrThrow(),
+    countUnreadByTeen(context, actor),
+  ]);
+  return { conversationCount, countsByTeenId };
 }

@@ -4,7 +4,7 @@ import type { ReadMarker } from '@contract/chat';
 import { requireConversationAccess } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
-import { createForbiddenError } from '../http/errors';
+import { markReadByGuardian } from './guardianUnread';
 import { getMessageSequence } from './listMessages';
 
 /** Marks every message up to `messageId` as read. The read position never moves back. */
@@ -15,10 +15,11 @@ export async function markRead(
 ): Promise<void> {
   const { ownerId, otherId, viewerRole, audienceIds } =
     await requireConversationAccess(context, actor, conversationId);
-  if (viewerRole === 'guardian') {
-    throw createForbiddenError();
-  }
   const sequence = await getMessageSequence(context, conversationId, messageId);
+  if (viewerRole === 'guardian') {
+    await markReadByGuardian(context, actor.userId, conversationId, sequence);
+    return;
+  }
   const { numUpdatedRows } = await context.preparedDb
     .updateTable('conversationMembers as member')
     .set({

@@ -31,7 +31,11 @@ import {
   type PagedData,
   type PagedQuery,
 } from '@/hooks/usePagedQuery';
-import type { Conversation, ConversationQuery } from '@contract/chat';
+import type {
+  Conversation,
+  ConversationQuery,
+  UnreadSummary,
+} from '@contract/chat';
 import { normalizeSearchText } from '@contract/searchText';
 
 export function useConversations(
@@ -91,13 +95,20 @@ export function useConversation(
   });
 }
 
-/** The number of conversations that have an unread message or request, a managed child's included. */
-export function useUnreadMessageCount(): number {
-  const { data } = useQuery({
+export function useUnreadSummary(): UseQueryResult<UnreadSummary> {
+  return useQuery({
     queryKey: UNREAD_SUMMARY_KEY,
     queryFn: ({ signal }) => fetchUnreadSummary(signal),
   });
-  return data?.conversationCount ?? 0;
+}
+
+/** The number of conversations that have an unread message or request, those of children and linked teens included. */
+export function useUnreadMessageCount(): number {
+  const { data } = useUnreadSummary();
+  return Object.values(data?.countsByTeenId ?? {}).reduce(
+    (total, count) => total + count,
+    data?.conversationCount ?? 0,
+  );
 }
 
 function useStoreConversation(): (conversation: Conversation) => void {

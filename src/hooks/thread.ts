@@ -132,7 +132,7 @@ export function useThreadRows(
 
 /** Marks the conversation as read up to `messageId` while its page is on screen. */
 export function useReadMarker(
-  { id: conversationId, unreadCount, viewerRole }: Conversation,
+  { id: conversationId, unreadCount }: Conversation,
   messageId: string | undefined,
 ): void {
   const isPageFocused = useIsFocused();
@@ -140,11 +140,7 @@ export function useReadMarker(
     focusManager.isFocused(),
   );
   const [connectionCount, setConnectionCount] = useState(0);
-  const shouldMark =
-    isPageFocused &&
-    isAppActive &&
-    unreadCount > 0 &&
-    viewerRole !== 'guardian';
+  const shouldMark = isPageFocused && isAppActive && unreadCount > 0;
 
   useSocketFrame('ready', () => setConnectionCount(count => count + 1));
   useEffect(() => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import ConversationList from '@/components/chat/ConversationList';
+import TeenInboxRows from '@/components/chat/TeenInboxRows';
 import EmptyState from '@/components/EmptyState';
 import IconButton from '@/components/IconButton';
 import OfflineBanner from '@/components/OfflineBanner';
@@ -45,6 +46,7 @@ function Messages(): ReactElement {
       <OfflineBanner />
       <ConversationList
         query={conversations}
+        header={name ? undefined : <TeenInboxRows />}
         empty={
           <EmptyState
             icon={name ? 'search' : 'message-circle'}

@@ -32,6 +32,10 @@ export function applyReadReceipt(
       otherReadSequence: Math.max(conversation.otherReadSequence, sequence),
     };
   }
+  // A guardian's count follows their own reading, not the teen's.
+  if (conversation.viewerRole === 'guardian') {
+    return conversation;
+  }
   const laterCount = Math.max(
     (conversation.lastMessage?.sequence ?? 0) - sequence,
     0,

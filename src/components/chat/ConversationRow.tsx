@@ -27,7 +27,7 @@ function ConversationRow({
   const isTextLarge = useIsTextLarge();
   const navigation = useNavigation();
   const { id, owner, other, lastMessage, request, viewerRole } = conversation;
-  const unreadCount = getBadgeCount(conversation);
+  const unreadCount = request === 'received' ? 1 : conversation.unreadCount;
   const isHighlighted = unreadCount > 0;
   const lineCount = isTextLarge ? 2 : 1;
   const role = t(`labels.role.${other.role}`);
@@ -94,18 +94,6 @@ function ConversationRow({
       </View>
     </Touchable>
   );
-}
-
-/** A request counts as one. A guardian's reading clears nothing, so they see no unread count. */
-function getBadgeCount({
-  request,
-  viewerRole,
-  unreadCount,
-}: Conversation): number {
-  if (request === 'received') {
-    return 1;
-  }
-  return viewerRole === 'guardian' ? 0 : unreadCount;
 }
 
 function getPreview(

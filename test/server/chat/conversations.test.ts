@@ -96,6 +96,7 @@ describe('GET /conversations/unread', () => {
     await sendMessages(server, sender, conversationId, ['a', 'b']);
     expect((await reader.get('/conversations/unread')).body).toEqual({
       conversationCount: 1,
+      countsByTeenId: {},
     });
   });
 });

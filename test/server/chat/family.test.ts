@@ -125,17 +125,46 @@ describe('a teen’s linked guardian', () => {
     }
   });
 
-  test('can neither write nor mark a message as read', async () => {
-    const { guardian, coach, conversationId } =
-      await createSupervisedConversation();
-    const [message] = await sendMessages(server, coach, conversationId, ['Hi']);
+  test('cannot write', async () => {
+    const { guardian, conversationId } = await createSupervisedConversation();
     const socket = await connectSocket(server, guardian);
     socket.sendFrame('message.send', { conversationId, text: 'Hi' });
+    expect((await socket.waitForFrame('error')).code).toBe('not_found');
+  });
+
+  test('has a message unread after the teen has read it', async () => {
+    const { teen, guardian, coach, conversationId } =
+      await createSupervisedConversation();
+    const [message] = await sendMessages(server, coach, conversationId, ['Hi']);
+    const socket = await connectSocket(server, teen);
     socket.sendFrame('message.read', { conversationId, messageId: message.id });
-    await socket.flushFrames();
-    expect(socket.listFrames('error')).toMatchObject([
-      { code: 'not_found' },
-      { code: 'forbidden' },
+    await socket.waitForFrame('message.read');
+    expect((await guardian.get('/conversations/unread')).body).toEqual({
+      conversationCount: 0,
+      countsByTeenId: { [teen.id]: 1 },
+    });
+  });
+
+  test('clears only their own unread count by reading', async () => {
+    const { teen, guardian, coach, conversationId } =
+      await createSupervisedConversation();
+    const [message] = await sendMessages(server, coach, conversationId, [
+      'Hi',
+      'Still there?',
+    ]);
+    const socket = await connectSocket(server, guardian);
+    socket.sendFrame('message.read', { conversationId, messageId: message.id });
+    await socket.waitForFrame('conversation.changed');
+    expect(
+      await Promise.all(
+        [guardian, teen, coach].map(user =>
+          getConversation(user, conversationId),
+        ),
+      ),
+    ).toMatchObject([
+      { unreadCount: 1 },
+      { unreadCount: 2 },
+      { otherReadSequence: 0 },
     ]);
   });
 

@@ -1,6 +1,11 @@
 import { t } from 'i18next';
 
-import { addToLocal, getMinutesBetween, getToday } from '@/utils/dates';
+import {
+  addToLocal,
+  getMinutesBetween,
+  getToday,
+  toDeviceLocal,
+} from '@/utils/dates';
 import type { EventType, Position } from '@contract/enums';
 import type { EventScope } from '@contract/eventRequests';
 import {
@@ -15,6 +20,7 @@ import { findPosition } from '@contract/positions';
 import type { OwnUser } from '@contract/users';
 
 const DEFAULT_START_TIME = '18:00';
+const SAME_DAY_START_TIMES = [DEFAULT_START_TIME, '19:00', '20:00', '21:00'];
 const DEFAULT_DURATION_MINUTES = 120;
 
 export interface EventFormValues extends Pick<
@@ -43,12 +49,24 @@ export interface EventFormValues extends Pick<
   scope: EventScope;
 }
 
+/** A sub request is for tonight while a game can still start. Other events are for tomorrow. */
+function getDefaultStart(type: EventType): string {
+  const today = getToday();
+  const tonight = SAME_DAY_START_TIMES.map(time => `${today}T${time}`).find(
+    startAt => startAt > toDeviceLocal(Date.now()),
+  );
+  return type === 'sub_needed' && tonight
+    ? tonight
+    : addToLocal(`${today}T${DEFAULT_START_TIME}`, 1, 'day');
+}
+
 /** The defaults that differ between event types. */
 function getTypeDefaults(
   type: EventType,
   user: OwnUser,
-): Pick<EventFormValues, 'capacity' | 'classLevel' | 'place'> {
+): Pick<EventFormValues, 'capacity' | 'classLevel' | 'place' | 'startAt'> {
   return {
+    startAt: getDefaultStart(type),
     capacity: type === 'sub_needed' ? '1' : '',
     classLevel: (hasPosition(type) && user.classLevel) || 'Open',
     // The server moves an availability post to its town's center.
@@ -68,7 +86,6 @@ export function getNewEventValues(
   user: OwnUser,
 ): EventFormValues {
   const typeDefaults = getTypeDefaults(type, user);
-  const startAt = addToLocal(`${getToday()}T${DEFAULT_START_TIME}`, 1, 'day');
   return {
     ...typeDefaults,
     ...getClassAgeRange(typeDefaults.classLevel),
@@ -76,8 +93,7 @@ export function getNewEventValues(
     sport: user.sports[0],
     title: '',
     description: '',
-    startAt,
-    endAt: addToLocal(startAt, DEFAULT_DURATION_MINUTES, 'minute'),
+    endAt: addToLocal(typeDefaults.startAt, DEFAULT_DURATION_MINUTES, 'minute'),
     level: null,
     pitchStyle: null,
     position: null,
@@ -189,8 +205,15 @@ export function changeType(
   // The home point of an availability post must never carry over to a type whose place is published as given.
   const keepsPlace =
     (values.type === 'sub_available') === (type === 'sub_available');
+  const areTimesUntouched =
+    values.startAt === previousDefaults.startAt &&
+    getMinutesBetween(values.startAt, values.endAt) ===
+      DEFAULT_DURATION_MINUTES;
   return {
-    ...changeClassLevel(values, classLevel),
+    ...changeClassLevel(
+      areTimesUntouched ? changeStart(values, defaults.startAt) : values,
+      classLevel,
+    ),
     type,
     capacity:
       values.capacity === previousDefaults.capacity

@@ -42,6 +42,25 @@ test('a sub request defaults to one spot in the user’s class', () => {
   });
 });
 
+describe('the start of a sub request', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['14:10', '2027-04-09T18:00'],
+    ['18:20', '2027-04-09T19:00'],
+    ['21:30', '2027-04-10T18:00'],
+  ])('made at %s defaults to %s', (time, startAt) => {
+    jest.useFakeTimers({ now: new Date(`2027-04-09T${time}`) });
+    const values = getNewEventValues('tryout', user);
+    expect(changeType(values, 'sub_needed', user).startAt).toBe(startAt);
+  });
+
+  test('stays as the user chose it', () => {
+    const values = changeStart(tryout, '2027-05-01T09:00');
+    expect(changeType(values, 'sub_needed', user).startAt).toBe(values.startAt);
+  });
+});
+
 test('a change of type keeps a typed capacity', () => {
   expect(
     changeType({ ...tryout, capacity: '3' }, 'sub_needed', user).capacity,

@@ -20,6 +20,7 @@ import {
   PITCH_STYLES,
   SPORTS,
 } from './enums';
+import { MAX_MANAGED_CHILDREN } from './family';
 
 export const EVENT_LIMITS = {
   titleMinLength: 3,
@@ -171,6 +172,19 @@ export const eventPatchSchema = v.object({
 export type EventPatch = v.InferOutput<typeof eventPatchSchema>;
 
 export const scopeRequestSchema = v.object({ scope: scopeSchema });
+
+export const attendanceRequestSchema = v.object({
+  scope: scopeSchema,
+  /** The caller, which is the default, and profiles that the caller runs. */
+  attendeeIds: v.optional(
+    v.pipe(
+      v.array(idSchema),
+      v.minLength(1),
+      v.maxLength(MAX_MANAGED_CHILDREN + 1),
+    ),
+  ),
+});
+export type AttendanceRequest = v.InferOutput<typeof attendanceRequestSchema>;
 
 export const eventSearchSchema = v.pipe(
   v.object({

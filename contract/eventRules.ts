@@ -1,4 +1,4 @@
-import { MAX_AGE, MIN_AGE } from './age';
+import { MAX_AGE, MAX_MINOR_AGE, MIN_AGE } from './age';
 import {
   EVENT_TYPES,
   type ClassLevel,
@@ -44,6 +44,7 @@ export type JoinState =
   | ActiveAttendanceStatus
   | 'host'
   | 'removed'
+  | 'minor'
   | 'full'
   | 'past'
   | 'cancelled';
@@ -70,6 +71,16 @@ export function getSpotsLeft(seats: Seats): number | null {
     return 0;
   }
   return seats.capacity === null ? null : seats.capacity - seats.attendeeCount;
+}
+
+/** Whether `joinCount` more people can join together. A request for approval takes no seat. */
+export function hasRoomFor(
+  event: Seats & Pick<SportEvent, 'requiresApproval'>,
+  joinCount: number,
+): boolean {
+  return (
+    event.requiresApproval || joinCount <= (getSpotsLeft(event) ?? Infinity)
+  );
 }
 
 export function getEventStatus(
@@ -104,9 +115,14 @@ export function isActiveAttendance(
   return status === 'joined' || status === 'pending' || status === 'waitlisted';
 }
 
+/**
+ * Any adult may respond to an availability post for a team, since players and
+ * parents run teams too. `playerAge` is null for the roles other than player.
+ */
 export function getJoinState(
   event: Pick<SportEvent, 'type' | 'status' | 'requiresApproval' | 'isHost'>,
   attendanceStatus: AttendanceStatus | null,
+  playerAge: number | null,
 ): JoinState {
   if (isFrozen(event.status)) {
     return event.status;
@@ -116,6 +132,13 @@ export function getJoinState(
   }
   if (attendanceStatus !== null && attendanceStatus !== 'left') {
     return attendanceStatus;
+  }
+  if (
+    event.type === 'sub_available' &&
+    playerAge !== null &&
+    playerAge <= MAX_MINOR_AGE
+  ) {
+    return 'minor';
   }
   if (event.status === 'full') {
     return 'full';

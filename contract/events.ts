@@ -100,6 +100,9 @@ const participantSchema = v.object({
   waitlistPosition: v.nullable(v.number()),
   tryoutNumber: v.nullable(v.number()),
   isInvited: v.boolean(),
+  hasDeclined: v.boolean(),
+  /** The poster of an availability post chose this person's response. */
+  isAccepted: v.boolean(),
   /** Title of an event at the same time that this person hosts or has joined. */
   overlappingTitle: v.nullable(v.string()),
   /** Opponent in a game on this person's schedule at the same time. */
@@ -113,8 +116,8 @@ const seriesDateSchema = v.object({
   status: v.picklist(EVENT_STATUSES),
   /** Null for a date with no limit. */
   spotsLeft: v.nullable(v.number()),
-  /** Someone in the viewer's family holds a seat or is asking for one. */
-  isAttending: v.boolean(),
+  /** Those in the viewer's family who hold a seat or are asking for one. */
+  attendeeIds: v.array(idSchema),
 });
 export type SeriesDate = v.InferOutput<typeof seriesDateSchema>;
 

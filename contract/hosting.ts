@@ -7,6 +7,7 @@ import {
   userSummarySchema,
 } from './common';
 import { CLASS_LEVELS, EVENT_TYPES, POSITIONS } from './enums';
+import { scopeRequestSchema } from './eventRequests';
 import { ACTIVE_ATTENDANCE_STATUSES } from './events';
 import { LIMITS } from './limits';
 
@@ -14,7 +15,7 @@ export const HOSTING_LIMITS = {
   announcementLength: 1000,
   announcementsPerEvent: 50,
   invitationsPerEvent: 200,
-  /** Invitations from one host that one person has not answered, within `invitationWindowDays`. */
+  /** Invitations from one host that one person has not accepted, within `invitationWindowDays`. */
   invitationsPerPair: 5,
   invitationWindowDays: 7,
   candidateRadiusKm: 80,
@@ -50,6 +51,8 @@ export const attendeeSchema = v.object({
   /** Given with the first seat, in order, and never reused. */
   tryoutNumber: v.nullable(v.number()),
   isCheckedIn: v.boolean(),
+  /** The chosen response to an availability post. */
+  isAccepted: v.boolean(),
   /** The parent who runs the profile, and who receives its messages. */
   guardian: v.nullable(v.object({ id: idSchema, displayName: v.string() })),
 });
@@ -57,7 +60,11 @@ export type Attendee = v.InferOutput<typeof attendeeSchema>;
 
 export const checkInSchema = v.object({ isCheckedIn: v.boolean() });
 
-const INVITATION_STATUSES = ['invited', ...ACTIVE_ATTENDANCE_STATUSES] as const;
+const INVITATION_STATUSES = [
+  'invited',
+  'declined',
+  ...ACTIVE_ATTENDANCE_STATUSES,
+] as const;
 export type InvitationStatus = (typeof INVITATION_STATUSES)[number];
 
 export const CANDIDATE_REASONS = [
@@ -115,6 +122,7 @@ export const invitableEventSchema = v.object({
 export type InvitableEvent = v.InferOutput<typeof invitableEventSchema>;
 
 export const announcementInputSchema = v.object({
+  ...scopeRequestSchema.entries,
   text: createTextSchema(1, HOSTING_LIMITS.announcementLength),
 });
 export type AnnouncementInput = v.InferOutput<typeof announcementInputSchema>;

@@ -4,7 +4,7 @@ import type { ClassLevel } from '@contract/enums';
 import type { EventInput } from '@contract/eventRequests';
 import { getClassAgeRange } from '@contract/eventRules';
 import { createEvent } from '../../server/events/createEvent';
-import { joinEvent } from '../../server/events/joinEvent';
+import { joinWaitlist } from '../../server/events/joinEvent';
 import { createAnnouncement } from '../../server/hosting/announcements';
 import { inviteUser } from '../../server/hosting/invite';
 import type { Demo, DemoUserKey } from './demoUser';
@@ -112,13 +112,15 @@ async function seedEvent(demo: Demo, event: DemoEvent): Promise<void> {
     await inviteUser(context, host.actor, eventId, users[key].id);
   }
   for (const key of event.attendees ?? []) {
-    await joinEvent(context, users[key].actor, eventId, {
+    await joinWaitlist(context, users[key].actor, eventId, {
       scope: 'series',
-      allowsWaitlist: true,
     });
   }
   if (event.announcement) {
-    await createAnnouncement(context, host.actor, eventId, event.announcement);
+    await createAnnouncement(context, host.actor, eventId, {
+      text: event.announcement,
+      scope: 'date',
+    });
   }
   if (event.isCancelled) {
     await host.post(`/events/${eventId}/cancel`);

@@ -21,23 +21,23 @@ export const IS_ACTIVE_ATTENDANCE = sql<boolean>`attendances.status in (${sql.jo
 )})`;
 
 /** Table of `keys` named `key`, whose `position` column keeps their order. */
-function selectKeys(keys: AttendanceKey[]): RawBuilder<unknown> {
+export function selectKeys(keys: AttendanceKey[]): RawBuilder<unknown> {
   return sql`unnest(${keys.map(key => key.eventId)}::uuid[], ${keys.map(key => key.userId)}::uuid[])
     with ordinality as key (event_id, user_id, position)`;
 }
 
-/** Returns the attendances of `events` in queue order, for `userId` or for everyone. */
+/** Returns the attendances of `events` in queue order, for `userIds` or for everyone. */
 export function listAttendances(
   transaction: Transaction,
   events: EventRow[],
-  userId?: string,
+  userIds?: string[],
 ): Promise<Attendance[]> {
   const query = transaction
     .selectFrom('attendances')
     .select(['eventId', 'userId', 'status'])
     .where(sql<boolean>`event_id = any(${events.map(event => event.id)})`)
     .orderBy('queueNumber');
-  return (userId ? query.where('userId', '=', userId) : query).execute();
+  return (userIds ? query.where('userId', 'in', userIds) : query).execute();
 }
 
 /** Adds `keys` to the back of the queue. An approved request keeps its `requestedAt`. */
@@ -63,14 +63,18 @@ export async function enqueueAttendances(
   );
 }
 
-/** The caller then passes the events to `assignSeats`. */
+/** Ending an accepted response reopens its post. The caller then passes the events to `assignSeats`. */
 export async function endAttendances(
   transaction: Transaction,
   keys: AttendanceKey[],
   status: 'left' | 'removed',
 ): Promise<void> {
   await sql`
-    update attendances set status = ${status}, is_checked_in = false
+    with reopened as (
+      update events set is_filled = false
+      from ${selectKeys(keys)} join attendances using (event_id, user_id)
+      where events.id = key.event_id and attendances.is_accepted)
+    update attendances set status = ${status}, is_checked_in = false, is_accepted = false
     from ${selectKeys(keys)}
     where attendances.event_id = key.event_id and attendances.user_id = key.user_id`.execute(
     transaction,

@@ -33,10 +33,10 @@ async function listSeriesDates(
       'isFilled',
     ])
     .select(
-      sql<boolean>`exists (
-        select from attendances
+      sql<string[]>`array(
+        select user_id from attendances
         where event_id = events.id and user_id = any(${selectFamilyIds(actor.userId)})
-          and ${IS_ACTIVE_ATTENDANCE})`.as('isAttending'),
+          and ${IS_ACTIVE_ATTENDANCE})`.as('attendeeIds'),
     )
     .where('seriesId', '=', seriesId)
     .orderBy('seriesIndex')
@@ -46,7 +46,7 @@ async function listSeriesDates(
     startLocal: describeLocalTime(date.startAt, date.timeZone).local,
     status: getEventStatus(date, context.clock.now()),
     spotsLeft: getSpotsLeft(date),
-    isAttending: date.isAttending,
+    attendeeIds: date.attendeeIds,
   }));
 }
 

@@ -1,60 +1,86 @@
-import type { EventScope } from '@contract/eventRequests';
+import type { AttendanceRequest } from '@contract/eventRequests';
 import {
   canJoin,
   canJoinWaitlist,
   getEventStatus,
   getJoinState,
+  hasRoomFor,
   type JoinState,
 } from '@contract/eventRules';
+import { groupBy } from '@contract/groupBy';
 import type { Actor } from '../auth/actor';
 import { requestConversation } from '../chat/openConversation';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
 import { ApiError } from '../http/errors';
-import { enqueueAttendances, listAttendances } from './attendances';
-import { getDatesInScope, lockEvent, lockUsers } from './locks';
+import {
+  enqueueAttendances,
+  listAttendances,
+  type AttendanceKey,
+} from './attendances';
+import { getDatesInScope, lockAttendees, lockEvent } from './locks';
 import { notifyHost } from './notify';
+import { getPlayerAge } from './participants';
 import { isHostOf } from './permissions';
 import { assignSeats } from './seats';
 import type { EventRow } from './tables';
 
-interface JoinOptions {
-  scope: EventScope;
+interface JoinOptions extends AttendanceRequest {
   /** Queues for a seat instead of being refused when the event is full. */
-  allowsWaitlist: boolean;
+  allowsWaitlist?: boolean;
 }
 
-/** Throws the refusal for `state`, unless the request succeeds or repeats one that did. */
-function validateJoinState(
+interface Applicant extends AttendanceKey {
+  state: JoinState;
+}
+
+function hasRoomForApplicants(
+  date: EventRow,
+  applicants: Applicant[],
+): boolean {
+  return hasRoomFor(
+    date,
+    applicants.filter(({ state }) => canJoin(state)).length,
+  );
+}
+
+/** Throws a refusal, unless the request succeeds for every applicant or repeats one that did. */
+function validateJoin(
   event: EventRow,
-  state: JoinState,
+  applicants: Applicant[],
   allowsWaitlist: boolean,
 ): void {
-  if (state === 'host' || state === 'removed') {
-    throw new ApiError(403, `events.errors.${state}_cannot_join`);
+  for (const { state } of applicants) {
+    if (state === 'host' || state === 'removed' || state === 'minor') {
+      throw new ApiError(403, `events.errors.${state}_cannot_join`);
+    }
+    if (state === 'past' || state === 'cancelled') {
+      throw new ApiError(409, `events.errors.event_${state}`);
+    }
+    const hasNoSeat = state === 'full' || state === 'waitlisted';
+    if (hasNoSeat && (!allowsWaitlist || event.isFilled)) {
+      throw new ApiError(409, 'events.errors.event_full');
+    }
   }
-  if (state === 'past' || state === 'cancelled') {
-    throw new ApiError(409, `events.errors.event_${state}`);
-  }
-  const hasNoSeat = state === 'full' || state === 'waitlisted';
-  if (hasNoSeat && (!allowsWaitlist || event.isFilled)) {
-    throw new ApiError(409, 'events.errors.event_full');
+  if (!allowsWaitlist && !hasRoomForApplicants(event, applicants)) {
+    throw new ApiError(409, 'events.errors.too_few_spots');
   }
 }
 
-async function addAttendee(
+async function addAttendances(
   transaction: Transaction,
   context: Context,
-  userId: string,
   dates: EventRow[],
+  listNewKeys: (date: EventRow) => AttendanceKey[],
 ): Promise<void> {
   const now = context.clock.now();
   const requests = dates
     .filter(date => date.requiresApproval)
-    .map(date => ({ eventId: date.id, userId, details: { isRequest: true } }));
+    .flatMap(listNewKeys)
+    .map(key => ({ ...key, details: { isRequest: true } }));
   const admitted = dates
     .filter(date => !date.requiresApproval)
-    .map(date => ({ eventId: date.id, userId }));
+    .flatMap(listNewKeys);
   await enqueueAttendances(transaction, requests, 'pending', now);
   await enqueueAttendances(transaction, admitted, 'waitlisted', now);
   const seated = await assignSeats(transaction, dates);
@@ -64,40 +90,62 @@ async function addAttendee(
   ]);
 }
 
-/** Skips the later dates of a series that cannot be joined. Repeating a join changes nothing. */
+/**
+ * Seats all of `attendeeIds` or none, and skips the later dates of a series
+ * that lack room for them all. Repeating a join changes nothing.
+ */
 export async function joinEvent(
   context: Context,
   actor: Actor,
   eventId: string,
-  { scope, allowsWaitlist }: JoinOptions,
+  { scope, attendeeIds, allowsWaitlist = false }: JoinOptions,
 ): Promise<void> {
   await context.db.transaction().execute(async transaction => {
-    await lockUsers(transaction, [actor.userId]);
+    const users = await lockAttendees(transaction, actor, attendeeIds);
     const locked = await lockEvent(transaction, actor, eventId);
     const now = context.clock.now();
     const dates = getDatesInScope(locked, scope, now);
-    const attendances = await listAttendances(transaction, dates, actor.userId);
-    const getState = (date: EventRow) =>
-      getJoinState(
-        {
-          ...date,
-          status: getEventStatus(date, now),
-          isHost: isHostOf(actor, date),
-        },
-        attendances.find(attendance => attendance.eventId === date.id)
-          ?.status ?? null,
-      );
-    validateJoinState(locked.event, getState(locked.event), allowsWaitlist);
-
-    const newDates = dates.filter(
-      date =>
-        canJoin(getState(date)) ||
-        (allowsWaitlist && canJoinWaitlist(date, getState(date))),
+    const attendancesByEvent = groupBy(
+      await listAttendances(
+        transaction,
+        dates,
+        users.map(user => user.id),
+      ),
+      attendance => attendance.eventId,
     );
+    const listApplicants = (date: EventRow): Applicant[] =>
+      users.map(user => ({
+        eventId: date.id,
+        userId: user.id,
+        state: getJoinState(
+          {
+            ...date,
+            status: getEventStatus(date, now),
+            isHost: isHostOf({ userId: user.id }, date),
+          },
+          attendancesByEvent
+            .get(date.id)
+            ?.find(({ userId }) => userId === user.id)?.status ?? null,
+          getPlayerAge(user, now),
+        ),
+      }));
+    validateJoin(locked.event, listApplicants(locked.event), allowsWaitlist);
+
+    const listNewKeys = (date: EventRow) => {
+      const applicants = listApplicants(date);
+      return allowsWaitlist || hasRoomForApplicants(date, applicants)
+        ? applicants.filter(
+            ({ state }) =>
+              canJoin(state) ||
+              (allowsWaitlist && canJoinWaitlist(date, state)),
+          )
+        : [];
+    };
+    const newDates = dates.filter(date => listNewKeys(date).length > 0);
     if (newDates.length === 0) {
       return;
     }
-    await addAttendee(transaction, context, actor.userId, newDates);
+    await addAttendances(transaction, context, newDates, listNewKeys);
     if (locked.event.type === 'sub_available') {
       await requestConversation(
         transaction,
@@ -106,5 +154,17 @@ export async function joinEvent(
         locked.event.hostId,
       );
     }
+  });
+}
+
+export function joinWaitlist(
+  context: Context,
+  actor: Actor,
+  eventId: string,
+  request: AttendanceRequest,
+): Promise<void> {
+  return joinEvent(context, actor, eventId, {
+    ...request,
+    allowsWaitlist: true,
   });
 }

@@ -4,6 +4,7 @@
  */
 import { sql, type Expression } from 'kysely';
 
+import type { Role } from '@contract/enums';
 import type { EventScope } from '@contract/eventRequests';
 import { getEventStatus, isFrozen } from '@contract/eventRules';
 import { isAvailableTo } from '../access';
@@ -18,8 +19,9 @@ import {
 } from './permissions';
 import type { EventRow } from './tables';
 
-interface LockedUser {
+export interface LockedUser {
   id: string;
+  role: Role;
   managerId: string | null;
   birthYear: number | null;
 }
@@ -37,13 +39,26 @@ export async function lockUsers(
 ): Promise<LockedUser[]> {
   const users = await transaction
     .selectFrom('users')
-    .select(['id', 'managerId', 'birthYear'])
+    .select(['id', 'role', 'managerId', 'birthYear'])
     .where('id', 'in', userIds)
     .where('suspendedAt', 'is', null)
     .orderBy('id')
     .forShare()
     .execute();
   if (users.length < new Set(userIds).size) {
+    throw createNotFoundError();
+  }
+  return users;
+}
+
+/** Like `lockUsers`. Throws a 404 unless each of `attendeeIds` is the actor or a profile that the actor runs. */
+export async function lockAttendees(
+  transaction: Transaction,
+  actor: Actor,
+  attendeeIds: string[] = [actor.userId],
+): Promise<LockedUser[]> {
+  const users = await lockUsers(transaction, attendeeIds);
+  if (!users.every(user => [user.id, user.managerId].includes(actor.userId))) {
     throw createNotFoundError();
   }
   return users;

@@ -74,7 +74,7 @@ export async function notifyAttendees(
 export async function notifyHost(
   transaction: Transaction,
   context: Context,
-  kind: 'joined' | 'left',
+  kind: 'joined' | 'left' | 'declined',
   events: EventRow[],
   attendances: NotifiedAttendance[],
 ): Promise<void> {

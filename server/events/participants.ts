@@ -23,6 +23,11 @@ export async function listParticipants(
         .onRef('attendances.userId', '=', 'users.id')
         .on('attendances.eventId', '=', event.id),
     )
+    .leftJoin('invitations', join =>
+      join
+        .onRef('invitations.inviteeId', '=', 'users.id')
+        .on('invitations.eventId', '=', event.id),
+    )
     .select([
       'users.id as userId',
       'users.displayName',
@@ -38,10 +43,9 @@ export async function listParticipants(
           and ahead.queue_number <= attendances.queue_number) end`.as(
         'waitlistPosition',
       ),
-      sql<boolean>`exists (
-        select from invitations where event_id = ${event.id} and invitee_id = users.id)`.as(
-        'isInvited',
-      ),
+      sql<boolean>`invitations.invitee_id is not null`.as('isInvited'),
+      sql<boolean>`invitations.is_declined is true`.as('hasDeclined'),
+      sql<boolean>`attendances.is_accepted is true`.as('isAccepted'),
       sql<string | null>`(
         select opponent from games
         where owner_id = users.id and has_time and start_at < ${event.endAt}

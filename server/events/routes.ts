@@ -1,5 +1,6 @@
 import { createPageSchema, idParamsSchema } from '@contract/common';
 import {
+  attendanceRequestSchema,
   calendarQuerySchema,
   eventInputSchema,
   eventPatchSchema,
@@ -14,18 +15,38 @@ import {
   scheduledEventSchema,
 } from '@contract/events';
 import { getIdempotencyKey } from '../http/idempotencyKey';
-import { defineRoute } from '../http/route';
+import { defineRoute, type Route } from '../http/route';
 import { buildCalendarEntry, formatCalendarFile } from './calendarFile';
 import { getCalendarMonth } from './calendarMonth';
 import { cancelEvent } from './cancelEvent';
 import { createEvent } from './createEvent';
 import { getEventDetail } from './eventDetail';
-import { joinEvent } from './joinEvent';
-import { leaveEvent } from './leaveEvent';
+import { joinEvent, joinWaitlist } from './joinEvent';
+import { declineInvitation, leaveEvent } from './leaveEvent';
 import { requireVisibleEvent } from './permissions';
 import { listScheduledEvents } from './schedule';
 import { searchEvents } from './search';
 import { updateEvent } from './updateEvent';
+
+function defineAttendanceRoute(
+  url: string,
+  summary: string,
+  changeAttendance: typeof leaveEvent,
+): Route {
+  return defineRoute({
+    method: 'POST',
+    url,
+    summary,
+    access: 'user',
+    params: idParamsSchema,
+    body: attendanceRequestSchema,
+    response: eventDetailSchema,
+    async handle({ context, actor, params, body }) {
+      await changeAttendance(context, actor, params.id, body);
+      return getEventDetail(context, actor, params.id);
+    },
+  });
+}
 
 export const eventRoutes = [
   defineRoute({
@@ -88,51 +109,26 @@ export const eventRoutes = [
       return getEventDetail(context, actor, params.id);
     },
   }),
-  defineRoute({
-    method: 'POST',
-    url: '/events/:id/join',
-    summary: 'Join an event, or ask its host to approve a join',
-    access: 'user',
-    params: idParamsSchema,
-    body: scopeRequestSchema,
-    response: eventDetailSchema,
-    async handle({ context, actor, params, body }) {
-      await joinEvent(context, actor, params.id, {
-        ...body,
-        allowsWaitlist: false,
-      });
-      return getEventDetail(context, actor, params.id);
-    },
-  }),
-  defineRoute({
-    method: 'POST',
-    url: '/events/:id/waitlist',
-    summary: 'Join the waitlist, or the event itself if a seat is free',
-    access: 'user',
-    params: idParamsSchema,
-    body: scopeRequestSchema,
-    response: eventDetailSchema,
-    async handle({ context, actor, params, body }) {
-      await joinEvent(context, actor, params.id, {
-        ...body,
-        allowsWaitlist: true,
-      });
-      return getEventDetail(context, actor, params.id);
-    },
-  }),
-  defineRoute({
-    method: 'POST',
-    url: '/events/:id/leave',
-    summary: 'Leave an event or its waitlist, or withdraw a request',
-    access: 'user',
-    params: idParamsSchema,
-    body: scopeRequestSchema,
-    response: eventDetailSchema,
-    async handle({ context, actor, params, body }) {
-      await leaveEvent(context, actor, params.id, body.scope);
-      return getEventDetail(context, actor, params.id);
-    },
-  }),
+  defineAttendanceRoute(
+    '/events/:id/join',
+    'Join an event, or ask its host to approve a join',
+    joinEvent,
+  ),
+  defineAttendanceRoute(
+    '/events/:id/waitlist',
+    'Join the waitlist, or the event itself if a seat is free',
+    joinWaitlist,
+  ),
+  defineAttendanceRoute(
+    '/events/:id/leave',
+    'Leave an event or its waitlist, or withdraw a request',
+    leaveEvent,
+  ),
+  defineAttendanceRoute(
+    '/events/:id/decline',
+    'Decline an invitation',
+    declineInvitation,
+  ),
   defineRoute({
     method: 'GET',
     url: '/events/:id/calendar.ics',

@@ -1,15 +1,21 @@
 import { sql } from 'kysely';
 
 import type { Page, PageQuery } from '@contract/common';
-import { HOSTING_LIMITS, type Announcement } from '@contract/hosting';
+import {
+  HOSTING_LIMITS,
+  type Announcement,
+  type AnnouncementInput,
+} from '@contract/hosting';
 import { addDuration, MINUTE_MS } from '@contract/time';
 import { selectFamilyIds } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
-import { listAttendances } from '../events/attendances';
-import { lockHostedEvent } from '../events/locks';
+import type { Transaction } from '../db/database';
+import type { AttendanceKey } from '../events/attendances';
+import { getDatesInScope, lockHostedEvent } from '../events/locks';
 import { notifyAttendees } from '../events/notify';
 import { isHostOf, requireVisibleEvent } from '../events/permissions';
+import type { EventRow } from '../events/tables';
 import { buildPage, decodeCursor, timeSortKeySchema } from '../http/cursor';
 import { ApiError } from '../http/errors';
 import { flagPublicText } from '../safety/wordFilter';
@@ -26,60 +32,72 @@ function toAnnouncement(row: {
   return { id: row.id, text: row.text, createdAt: row.createdAt.toISOString() };
 }
 
+/** Returns the ids of the `dates` that lack the announcement. Throws a 409 if one of them is at its limit. */
+async function listUnannouncedIds(
+  transaction: Transaction,
+  dates: EventRow[],
+  text: string,
+  now: Date,
+): Promise<string[]> {
+  const limit = HOSTING_LIMITS.announcementsPerEvent;
+  const { rows } = await sql<{ id: string; announcementCount: number }>`
+    select date.id, (select count(*)::integer from announcements where event_id = date.id) as announcement_count
+    from unnest(${dates.map(date => date.id)}::uuid[]) as date (id)
+    where (
+      select text = ${text} and created_at > ${addDuration(now, -RETRY_WINDOW_MS)}
+      from announcements where event_id = date.id order by created_at desc limit 1) is not true`.execute(
+    transaction,
+  );
+  if (rows.some(row => row.announcementCount >= limit)) {
+    throw new ApiError(409, 'hosting.errors.too_many_announcements', {
+      values: { limit },
+    });
+  }
+  return rows.map(row => row.id);
+}
+
+/** Keeps a copy on each date in `scope`, and notifies each attendee once, about their earliest date. */
 export function createAnnouncement(
   context: Context,
   actor: Actor,
   eventId: string,
-  text: string,
+  { text, scope }: AnnouncementInput,
 ): Promise<Announcement> {
   return context.db.transaction().execute(async transaction => {
-    const { event } = await lockHostedEvent(
-      transaction,
-      context,
-      actor,
-      eventId,
-    );
+    const locked = await lockHostedEvent(transaction, context, actor, eventId);
     const now = context.clock.now();
-    const earlier = await transaction
-      .selectFrom('announcements')
-      .selectAll()
-      .where('eventId', '=', eventId)
-      .orderBy('createdAt', 'desc')
-      .execute();
-    if (
-      earlier[0]?.text === text &&
-      now < addDuration(earlier[0].createdAt, RETRY_WINDOW_MS)
-    ) {
-      return toAnnouncement(earlier[0]);
-    }
-    if (earlier.length >= HOSTING_LIMITS.announcementsPerEvent) {
-      throw new ApiError(409, 'hosting.errors.too_many_announcements', {
-        values: { limit: HOSTING_LIMITS.announcementsPerEvent },
-      });
-    }
-    const announcement = await transaction
-      .insertInto('announcements')
-      .values({ eventId, text, createdAt: now })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    const attendances = await listAttendances(transaction, [event]);
-    const recipients = attendances
-      .filter(({ status }) => status === 'joined')
-      .map(attendance => ({ ...attendance, details: { text } }));
+    const dates = getDatesInScope(locked, scope, now);
+    const dateIds = await listUnannouncedIds(transaction, dates, text, now);
+    const { rows: recipients } = await sql<AttendanceKey>`
+      with inserted as (
+        insert into announcements (event_id, text, created_at)
+        select unnest(${dateIds}::uuid[]), ${text}, ${now})
+      select distinct on (user_id) event_id, user_id
+      from attendances join events on events.id = event_id
+      where event_id = any(${dateIds}) and status = 'joined'
+      order by user_id, series_index`.execute(transaction);
     await notifyAttendees(
       transaction,
       context,
       'announcement',
-      [event],
-      recipients,
+      dates,
+      recipients.map(key => ({ ...key, details: { text } })),
     );
     await flagPublicText(transaction, context, {
       targetKind: 'event',
       targetId: eventId,
-      authorId: event.hostId,
+      authorId: locked.event.hostId,
       texts: [text],
     });
-    return toAnnouncement(announcement);
+    return toAnnouncement(
+      await transaction
+        .selectFrom('announcements')
+        .selectAll()
+        .where('eventId', '=', eventId)
+        .where('text', '=', text)
+        .orderBy('createdAt', 'desc')
+        .executeTakeFirstOrThrow(),
+    );
   });
 }
 

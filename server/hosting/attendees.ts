@@ -20,7 +20,7 @@ import { toListedUser } from './listedUser';
 const sortKeySchema = v.tuple([v.pipe(v.string(), v.regex(/^\d{1,18}$/))]);
 
 type AttendeeRow = UserSummaryRow &
-  Pick<Attendee, 'tryoutNumber' | 'isCheckedIn' | 'guardian'> & {
+  Pick<Attendee, 'tryoutNumber' | 'isCheckedIn' | 'isAccepted' | 'guardian'> & {
     birthYear: number | null;
     positions: Position[];
     queueNumber: string;
@@ -46,6 +46,7 @@ export function selectAttendees(
       'attendances.queueNumber',
       'attendances.tryoutNumber',
       'attendances.isCheckedIn',
+      'attendances.isAccepted',
       'attendances.requestedAt',
       sql<Attendee['guardian']>`(
         select json_build_object('id', guardian.id, 'displayName', guardian.display_name)
@@ -90,6 +91,7 @@ export async function listAttendees(
       positions: row.positions,
       tryoutNumber: status === 'joined' ? row.tryoutNumber : null,
       isCheckedIn: row.isCheckedIn,
+      isAccepted: row.isAccepted,
       guardian: row.guardian,
     }),
   );

@@ -29,7 +29,7 @@ export function selectInvitationStatus(
     where attendances.event_id = ${eventId} and attendances.user_id = ${userId}`;
   return sql`coalesce(
     (select attendances.status ${attendance} and ${IS_ACTIVE_ATTENDANCE}),
-    (select 'invited' from invitations as sent
+    (select case when sent.is_declined then 'declined' else 'invited' end from invitations as sent
       where sent.event_id = ${eventId} and sent.invitee_id = ${userId}
         and not exists (select ${attendance} and attendances.status = 'removed')))`;
 }

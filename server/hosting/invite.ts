@@ -64,9 +64,19 @@ export async function inviteUser(
       eventId,
     );
     await requireProfileAccess(context, actor, inviteeId, transaction);
-    const [attendance] = await listAttendances(transaction, [event], inviteeId);
+    const [attendance] = await listAttendances(
+      transaction,
+      [event],
+      [inviteeId],
+    );
     if (attendance?.status === 'removed') {
       await endAttendances(transaction, [attendance], 'left');
+      await transaction
+        .updateTable('invitations')
+        .set({ isDeclined: false })
+        .where('eventId', '=', eventId)
+        .where('inviteeId', '=', inviteeId)
+        .execute();
     }
     const invitation = await transaction
       .selectFrom('invitations')

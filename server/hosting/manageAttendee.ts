@@ -25,7 +25,7 @@ export async function approveAttendee(
     const locked = await lockHostedEvent(transaction, context, actor, eventId);
     const now = context.clock.now();
     const dates = getDatesInScope(locked, scope, now);
-    const attendances = await listAttendances(transaction, dates, userId);
+    const attendances = await listAttendances(transaction, dates, [userId]);
     if (!attendances.some(({ status }) => isActiveAttendance(status))) {
       throw new ApiError(409, 'hosting.errors.request_withdrawn');
     }
@@ -52,7 +52,7 @@ export async function removeAttendee(
   await context.db.transaction().execute(async transaction => {
     const locked = await lockHostedEvent(transaction, context, actor, eventId);
     const dates = getDatesInScope(locked, scope, context.clock.now());
-    const attendances = await listAttendances(transaction, dates, userId);
+    const attendances = await listAttendances(transaction, dates, [userId]);
     const removed = attendances
       .filter(({ status }) => isActiveAttendance(status))
       .map(attendance => ({

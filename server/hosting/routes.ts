@@ -18,6 +18,7 @@ import {
   invitationSchema,
 } from '@contract/hosting';
 import { defineRoute } from '../http/route';
+import { acceptResponse } from './acceptResponse';
 import { createAnnouncement, listAnnouncements } from './announcements';
 import { listAttendees } from './attendees';
 import { listCandidates } from './candidates';
@@ -65,6 +66,17 @@ export const hostingRoutes = [
     body: scopeRequestSchema,
     async handle({ context, actor, params: { id: eventId, userId }, body }) {
       await approveAttendee(context, actor, { eventId, userId }, body.scope);
+    },
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/events/:id/attendees/:userId/accept',
+    summary: 'Accept a response to an availability post, which fills it',
+    access: 'user',
+    params: attendeeParamsSchema,
+    body: scopeRequestSchema,
+    async handle({ context, actor, params: { id: eventId, userId }, body }) {
+      await acceptResponse(context, actor, { eventId, userId }, body.scope);
     },
   }),
   defineRoute({
@@ -138,14 +150,14 @@ export const hostingRoutes = [
   defineRoute({
     method: 'POST',
     url: '/events/:id/announcements',
-    summary: 'Send an announcement to an event’s attendees',
+    summary: 'Send an announcement to the attendees of a date or a series',
     access: 'user',
     params: idParamsSchema,
     body: announcementInputSchema,
     response: announcementSchema,
     status: 201,
     handle: ({ context, actor, params, body }) =>
-      createAnnouncement(context, actor, params.id, body.text),
+      createAnnouncement(context, actor, params.id, body),
   }),
   defineRoute({
     method: 'GET',

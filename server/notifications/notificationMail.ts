@@ -24,6 +24,7 @@ const URGENT_KINDS: NotificationKind[] = [
   'announcement',
   'invited',
   'promoted',
+  'accepted',
   'message_request',
   'family_request',
   'guardian_unlinked',
@@ -38,7 +39,7 @@ function shouldMail(record: NotificationRecord): boolean {
     return record.mailNearby && event?.isCancelled === false;
   }
   const isSubPostAnswer =
-    kind === 'joined' &&
+    (kind === 'joined' || kind === 'left' || kind === 'declined') &&
     (event?.type === 'sub_available' || event?.type === 'sub_needed');
   return record.mailUrgent && (isSubPostAnswer || URGENT_KINDS.includes(kind));
 }

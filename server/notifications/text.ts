@@ -19,8 +19,11 @@ function getTitle(record: NotificationRecord, language: Language): string {
       }),
     );
   }
-  if (kind === 'joined' && event?.type === 'sub_available') {
-    return t('notifications.responded', { name });
+  if (
+    event?.type === 'sub_available' &&
+    (kind === 'joined' || kind === 'left' || kind === 'removed')
+  ) {
+    return t(`notifications.responseTitle.${kind}`, { name });
   }
   if (
     details?.isRequest &&
@@ -37,6 +40,7 @@ function getBody(record: NotificationRecord, language: Language): string {
   switch (record.kind) {
     case 'joined':
     case 'left':
+    case 'declined':
       return t('notifications.yourEvent', { title });
     case 'followed':
     case 'message_request':

@@ -1,5 +1,5 @@
 import { apiClient } from '@/api';
-import type { AttendanceAction } from '@/type/attendance';
+import type { AttendanceChange } from '@/type/attendance';
 import type { Page } from '@contract/common';
 import type {
   EventFilters,
@@ -48,7 +48,7 @@ export async function fetchCalendarMonth(
 
 export async function fetchEvent(
   eventId: string,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): Promise<EventDetail> {
   const { data } = await apiClient.get(
     `/events/${encodeURIComponent(eventId)}`,
@@ -90,17 +90,13 @@ export async function cancelEvent(
   return data;
 }
 
-/** Sent with the token of `profileId`, so the response is that profile's view of the event. */
 export async function changeAttendance(
   eventId: string,
-  action: AttendanceAction,
-  scope: EventScope,
-  profileId: string,
+  { action, scope, participants }: AttendanceChange,
 ): Promise<EventDetail> {
-  const { data } = await apiClient.post(
-    `/events/${eventId}/${action}`,
-    { scope },
-    { profileId },
-  );
+  const { data } = await apiClient.post(`/events/${eventId}/${action}`, {
+    scope,
+    attendeeIds: participants.map(participant => participant.userId),
+  });
   return data;
 }

@@ -46,6 +46,16 @@ export async function approveAttendee(
   });
 }
 
+export async function acceptResponse(
+  eventId: string,
+  userId: string,
+  scope: EventScope,
+): Promise<void> {
+  await apiClient.post(`${getEventPath(eventId)}/attendees/${userId}/accept`, {
+    scope,
+  });
+}
+
 export async function removeAttendee(
   eventId: string,
   userId: string,

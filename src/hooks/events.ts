@@ -10,6 +10,7 @@ import { useState } from 'react';
 
 import {
   cancelEvent,
+  changeAttendance,
   createEvent,
   fetchCalendarMonth,
   fetchEvent,
@@ -23,6 +24,7 @@ import {
   type PagedQuery,
   usePagedQuery,
 } from '@/hooks/usePagedQuery';
+import type { AttendanceChange } from '@/type/attendance';
 import type {
   EventFilters,
   EventInput,
@@ -150,5 +152,19 @@ export function useCancelEvent(
   return useGuardedMutation({
     mutationFn: (scope: EventScope) => cancelEvent(eventId, scope),
     onSuccess: event => storeChangedEvent(queryClient, event),
+  });
+}
+
+export function useChangeAttendance(
+  eventId: string,
+): UseMutationResult<EventDetail, Error, AttendanceChange> {
+  const queryClient = useQueryClient();
+  return useGuardedMutation({
+    mutationFn: (change: AttendanceChange) => changeAttendance(eventId, change),
+    onSuccess: event => storeChangedEvent(queryClient, event),
+    // A refusal can mean that the cached event is outdated.
+    onError: () => {
+      queryClient.invalidateQueries({ queryKey: EVENTS_KEY });
+    },
   });
 }

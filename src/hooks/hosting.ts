@@ -6,6 +6,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import {
+  acceptResponse,
   approveAttendee,
   createAnnouncement,
   fetchAnnouncements,
@@ -126,6 +127,17 @@ export function useApproveAttendee(
   return useEventMutation(async () => {
     await approveAttendee(eventId, userId, 'series');
     showToast(t('hosting.attendees.approved', { name: displayName }));
+  });
+}
+
+export function useAcceptResponse(
+  eventId: string,
+  { userId, displayName }: Attendee,
+): Mutation<EventScope> {
+  const { t } = useTranslation();
+  return useEventMutation(async scope => {
+    await acceptResponse(eventId, userId, scope);
+    showToast(t('hosting.responses.acceptDone', { name: displayName }));
   });
 }
 

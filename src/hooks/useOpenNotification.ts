@@ -7,7 +7,12 @@ import { useSessionStore } from '@/stores/session';
 import type { PushData } from '@contract/notifications';
 
 /** A parent handles the other kinds from their own profile. */
-const OWNER_ONLY_KINDS: PushData['kind'][] = ['joined', 'left', 'followed'];
+const OWNER_ONLY_KINDS: PushData['kind'][] = [
+  'joined',
+  'left',
+  'declined',
+  'followed',
+];
 
 /** Returns a function that marks a notification read and opens its target, as a profile that can act on it. */
 export function useOpenNotification(): (data: PushData) => void {

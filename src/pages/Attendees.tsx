@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
+import AcceptControl from '@/components/hosting/AcceptControl';
 import AttendeeMenu, {
   type AttendeeSelection,
 } from '@/components/hosting/AttendeeMenu';
@@ -66,6 +67,7 @@ function LoadedAttendees({ event }: { event: EventDetail }): ReactElement {
   const exportRoster = useExportRoster(event);
   const hasNumbers = event.type === 'tryout';
   const isAvailability = event.type === 'sub_available';
+  const isEditable = !isFrozen(event.status);
   const hasRoster = !isAvailability && event.attendeeCount > 0;
   const checkInNote = {
     headline: `${event.checkedInCount}/${event.attendeeCount}`,
@@ -138,9 +140,12 @@ function LoadedAttendees({ event }: { event: EventDetail }): ReactElement {
             attendee={item}
             hasNumber={hasNumbers}
             hasCheckIn={!isAvailability}
-            isEditable={!isFrozen(event.status)}
-            onSelect={setSelection}
-          />
+            isEditable={isEditable}
+            onSelect={setSelection}>
+            {isAvailability && isEditable && item.status === 'joined' && (
+              <AcceptControl event={event} response={item} />
+            )}
+          </AttendeeRow>
         )}
         ListHeaderComponent={header}
         empty={

@@ -14,7 +14,7 @@ import { hasErrorCode, isUnavailableError } from '@/utils/requestError';
 import { DAY_MS, SECOND_MS } from '@contract/time';
 
 /** Increment when the shape of a response changes, to discard stored caches. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 const MAX_CACHE_AGE_MS = 21 * DAY_MS;
 const STALE_TIME_MS = 5 * SECOND_MS;
 const STORAGE_KEY_PREFIX = 'queryCache:';

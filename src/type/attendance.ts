@@ -1,7 +1,7 @@
 import type { EventScope } from '@contract/eventRequests';
 import type { Participant } from '@contract/events';
 
-export type AttendanceAction = 'join' | 'waitlist' | 'leave';
+export type AttendanceAction = 'join' | 'waitlist' | 'leave' | 'decline';
 
 export interface AttendanceChange {
   action: AttendanceAction;

@@ -9,9 +9,9 @@ import {
   getAgeWarning,
   getJoinState,
   getSpotsLeft,
+  hasRoomFor,
   isActiveAttendance,
   isFrozen,
-  type JoinState,
 } from '@contract/eventRules';
 import type { EventDetail, Participant, SeriesDate } from '@contract/events';
 import { formatRange, joinDetails } from '@contract/formatting';
@@ -28,9 +28,10 @@ export function countRemainingDates(event: EventDetail): number {
 
 function isActionAllowed(
   event: EventDetail,
-  state: JoinState,
+  { status, age, isInvited, hasDeclined }: Participant,
   action: AttendanceAction,
 ): boolean {
+  const state = getJoinState(event, status, age);
   switch (action) {
     case 'join':
       return canJoin(state);
@@ -38,6 +39,8 @@ function isActionAllowed(
       return canJoinWaitlist(event, state);
     case 'leave':
       return isActiveAttendance(state);
+    case 'decline':
+      return canJoin(state) && isInvited && !hasDeclined;
   }
 }
 
@@ -66,9 +69,7 @@ export function getParticipantsForAction(
       ({ isSelf, isManageable }) =>
         isSelf || (isManageable && event.type !== 'sub_available'),
     )
-    .filter(({ status }) =>
-      isActionAllowed(event, getJoinState(event, status), action),
-    )
+    .filter(participant => isActionAllowed(event, participant, action))
     .sort((first, second) => Number(first.isSelf) - Number(second.isSelf));
 }
 
@@ -114,15 +115,14 @@ export function getJoinWarnings(
   );
 }
 
-/** Null if `event` has a seat for every participant. A request for approval takes no seat. */
+/** Null if `event` has a seat for every participant. */
 export function getCapacityError(
   event: EventDetail,
   participantCount: number,
 ): string | null {
-  const spotsLeft = getSpotsLeft(event) ?? Infinity;
-  return !event.requiresApproval && participantCount > spotsLeft
-    ? t('events.join.tooFewSpots', { count: spotsLeft })
-    : null;
+  return hasRoomFor(event, participantCount)
+    ? null
+    : t('events.join.tooFewSpots', { count: getSpotsLeft(event) ?? 0 });
 }
 
 /** Names the remaining dates of a series that lack a seat for some participant. */
@@ -154,13 +154,22 @@ export function describeAttendance(
   } = participant;
   const subject = getSubject(participant);
 
+  if (
+    participant.isSelf &&
+    getJoinState(event, status, participant.age) === 'minor'
+  ) {
+    return t('events.attendance.forTeams');
+  }
   if (status === null || status === 'left') {
+    const answer = participant.hasDeclined ? 'declined' : 'invited';
     return participant.isInvited
-      ? t(`events.attendance.${subject}.invited`, { name })
+      ? t(`events.attendance.${subject}.${answer}`, { name })
       : null;
   }
   if (status === 'joined' && event.type === 'sub_available') {
-    return t('events.attendance.responded');
+    return participant.isAccepted
+      ? t('events.attendance.accepted', { name: event.host.displayName })
+      : t('events.attendance.responded');
   }
   if (status === 'joined' && event.type === 'tryout' && tryoutNumber !== null) {
     return t(`events.attendance.${subject}.numbered`, { name, tryoutNumber });

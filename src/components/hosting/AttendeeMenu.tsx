@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ActionSheet, { type SheetAction } from '@/components/ActionSheet';
-import AppText from '@/components/AppText';
-import Button from '@/components/Button';
-import Dialog from '@/components/Dialog';
-import ScopeField from '@/components/events/ScopeField';
-import FieldRow from '@/components/FieldRow';
+import ScopeDialog from '@/components/events/ScopeDialog';
 import { useRemoveAttendee } from '@/hooks/hosting';
 import { showToast } from '@/utils/toast';
 import type { EventScope } from '@contract/eventRequests';
@@ -36,13 +32,11 @@ function AttendeeMenu({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const removeAttendee = useRemoveAttendee(event.id);
-  const [scope, setScope] = useState<EventScope>('date');
   const { userId, displayName: name } = attendee;
   const removalKind = attendee.status === 'pending' ? 'request' : 'attendee';
   const onClose = () => onChange({ attendee, overlay: null });
 
-  const onPressRemove = () => {
-    onClose();
+  const onConfirmRemoval = (scope: EventScope) => {
     removeAttendee.mutate(
       { userId, scope },
       {
@@ -76,25 +70,16 @@ function AttendeeMenu({
         onClose={onClose}
         actions={actions}
       />
-      <Dialog
+      <ScopeDialog
+        isDestructive
+        event={event}
         title={t(`hosting.removal.${removalKind}.title`, { name })}
+        message={t('hosting.removal.message')}
+        confirmLabel={t(`hosting.removal.${removalKind}.action`)}
         isOpen={overlay === 'removal'}
-        onClose={onClose}>
-        <AppText>{t('hosting.removal.message')}</AppText>
-        <ScopeField event={event} value={scope} onChange={setScope} />
-        <FieldRow>
-          <Button
-            variant="secondary"
-            label={t('common.cancel')}
-            onPress={onClose}
-          />
-          <Button
-            variant="danger"
-            label={t(`hosting.removal.${removalKind}.action`)}
-            onPress={onPressRemove}
-          />
-        </FieldRow>
-      </Dialog>
+        onClose={onClose}
+        onConfirm={onConfirmRemoval}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,6 +24,8 @@ interface AttendeeRowProps {
   hasCheckIn: boolean;
   isEditable: boolean;
   onSelect: (selection: AttendeeSelection) => void;
+  /** Shown below the row. */
+  children?: ReactNode;
 }
 
 function AttendeeRow({
@@ -33,6 +35,7 @@ function AttendeeRow({
   hasCheckIn,
   isEditable,
   onSelect,
+  children,
 }: AttendeeRowProps): ReactElement {
   const { t } = useTranslation();
   const { userId, displayName, age, guardian, tryoutNumber, status } = attendee;
@@ -80,6 +83,7 @@ function AttendeeRow({
         }
         onPress={() => onSelect({ attendee, overlay: 'menu' })}
       />
+      {children && <View style={styles.actions}>{children}</View>}
       {status === 'pending' && isEditable && (
         <RequestActions
           eventId={eventId}

@@ -11,6 +11,7 @@ import type { InvitationStatus } from '@contract/hosting';
 const STAMP_SIZE = 62;
 const STAMP_COLORS = {
   invited: 'deepGreen',
+  declined: 'red',
   joined: 'blue',
   pending: 'muted',
   waitlisted: 'muted',

@@ -92,6 +92,10 @@ export const EVENT_ROUTE_CASES: Record<string, RouteCase> = {
     path: '/events/{event}/attendees/{partner}/approve',
     ...OWNER_ONLY,
   },
+  'POST /events/:id/attendees/:userId/accept': {
+    path: '/events/{event}/attendees/{partner}/accept',
+    ...OWNER_ONLY,
+  },
   'DELETE /events/:id/attendees/:userId': {
     path: '/events/{event}/attendees/{partner}',
     ...OWNER_ONLY,
@@ -126,6 +130,7 @@ export const EVENT_ROUTE_CASES: Record<string, RouteCase> = {
   'POST /events/:id/join': { path: '/events/{event}/join', ...VISIBLE },
   'POST /events/:id/waitlist': { path: '/events/{event}/waitlist', ...VISIBLE },
   'POST /events/:id/leave': { path: '/events/{event}/leave', ...VISIBLE },
+  'POST /events/:id/decline': { path: '/events/{event}/decline', ...VISIBLE },
 };
 
 function buildResumeSectionCases(section: string): Record<string, RouteCase> {

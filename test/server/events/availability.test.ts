@@ -81,6 +81,87 @@ describe('an availability post', () => {
   });
 });
 
+describe('a response', () => {
+  async function createAnsweredPost(fields = {}) {
+    const [player, chosen, other] = await Promise.all([
+      createUser(server, { age: 30 }),
+      createUser(server),
+      createUser(server),
+    ]);
+    const post = await createEvent(server, player, {
+      ...AVAILABILITY,
+      ...fields,
+    });
+    await joinEvent(chosen, post, { scope: 'series' });
+    await joinEvent(other, post, { scope: 'series' });
+    const acceptChosen = (scope = 'date') =>
+      player.post(`/events/${post.id}/attendees/${chosen.id}/accept`, {
+        scope,
+      });
+    return { player, chosen, other, post, acceptChosen };
+  }
+
+  test.each([
+    [19, 200],
+    [18, 403],
+  ])('from a player aged %i gets a %i', async (age, status) => {
+    const post = await createEvent(
+      server,
+      await createUser(server, { age: 30 }),
+      AVAILABILITY,
+    );
+    const responder = await createUser(server, { age });
+    expect((await responder.post(`/events/${post.id}/join`)).status).toBe(
+      status,
+    );
+  });
+
+  test.each([
+    ['date', ['full', 'open']],
+    ['series', ['full', 'full']],
+  ])(
+    'accepted with the scope %s fills those dates',
+    async (scope, statuses) => {
+      const { player, post, acceptChosen } = await createAnsweredPost({
+        repeatWeeks: 2,
+      });
+      await acceptChosen(scope);
+      const { seriesDates } = await getEvent(player, post);
+      expect(seriesDates.map(date => date.status)).toEqual(statuses);
+    },
+  );
+
+  test('accepted twice tells each responder once', async () => {
+    const { chosen, other, acceptChosen } = await createAnsweredPost();
+    await acceptChosen();
+    await acceptChosen();
+    expect(await findNotifications(server, chosen, 'accepted')).toHaveLength(1);
+    expect(await findNotifications(server, other, 'removed')).toHaveLength(1);
+  });
+
+  test('that is accepted ends the others', async () => {
+    const { player, chosen, post, acceptChosen } = await createAnsweredPost();
+    await acceptChosen();
+    expect(
+      (await player.get(`/events/${post.id}/attendees`)).body.items,
+    ).toMatchObject([{ userId: chosen.id, isAccepted: true }]);
+  });
+
+  test('that is accepted and then withdrawn reopens the post', async () => {
+    const { chosen, post, acceptChosen } = await createAnsweredPost();
+    await acceptChosen();
+    expect((await chosen.post(`/events/${post.id}/leave`)).body.status).toBe(
+      'open',
+    );
+  });
+
+  test('cannot be accepted once withdrawn', async () => {
+    const { chosen, post, acceptChosen } = await createAnsweredPost();
+    await chosen.post(`/events/${post.id}/leave`);
+    expect((await acceptChosen()).status).toBe(409);
+  });
+});
+
 describe('a child’s availability post', () => {
   test('is hosted by the parent', async () => {
     const { parent, child } = await createFamily();

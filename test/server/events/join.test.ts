@@ -11,8 +11,9 @@ import {
   joinWaitlist,
   listAttendeeIds,
 } from '../support/events';
+import { linkGuardian } from '../support/family';
 import { setUpTestServer } from '../support/setUpTestServer';
-import { createUser, type TestUser } from '../support/users';
+import { createChild, createUser, type TestUser } from '../support/users';
 
 const server = setUpTestServer();
 let host: TestUser;
@@ -186,4 +187,66 @@ test('gives the last two seats to two of 200 simultaneous joins', async () => {
   expect(await listAttendeeIds(host, event)).toHaveLength(2);
   expect((await getEvent(host, event)).attendeeCount).toBe(2);
   expect(await findNotifications(server, host, 'joined')).toHaveLength(2);
+});
+
+describe('a request with attendeeIds', () => {
+  async function createFamily() {
+    const parent = await createUser(server, { role: 'parent' });
+    const children = [
+      await createChild(server, parent),
+      await createChild(server, parent),
+    ];
+    return { parent, attendeeIds: children.map(child => child.id).sort() };
+  }
+
+  test('seats one whole family when two race for three seats', async () => {
+    const event = await createEvent(server, host, { capacity: 3 });
+    const families = await Promise.all([createFamily(), createFamily()]);
+    const responses = await Promise.all(
+      families.map(({ parent, attendeeIds }) =>
+        parent.post(`/events/${event.id}/join`, { attendeeIds }),
+      ),
+    );
+    const statuses = responses.map(response => response.status);
+    expect([...statuses].sort()).toEqual([200, 409]);
+    expect(await listAttendeeIds(host, event)).toEqual(
+      families[statuses.indexOf(200)].attendeeIds,
+    );
+  });
+
+  test('succeeds again once it has filled the event', async () => {
+    const { parent, attendeeIds } = await createFamily();
+    const event = await createEvent(server, host, { capacity: 2 });
+    await joinEvent(parent, event, { attendeeIds });
+    expect(
+      (await joinEvent(parent, event, { attendeeIds })).attendeeCount,
+    ).toBe(2);
+  });
+
+  test('skips a later date that has room for only one', async () => {
+    const { parent, attendeeIds } = await createFamily();
+    const event = await createEvent(server, host, {
+      capacity: 2,
+      repeatWeeks: 3,
+    });
+    await joinEvent(player, event.seriesDates[1]);
+    const { seriesDates } = await joinEvent(parent, event, {
+      attendeeIds,
+      scope: 'series',
+    });
+    expect(seriesDates.map(date => date.attendeeIds.length)).toEqual([2, 0, 2]);
+  });
+
+  test.each(['join', 'leave', 'decline'])(
+    'refuses a guardian’s %s for a teen with their own sign-in',
+    async action => {
+      const guardian = await createUser(server, { role: 'parent' });
+      await linkGuardian(player, guardian);
+      const event = await createEvent(server, host);
+      const { status } = await guardian.post(`/events/${event.id}/${action}`, {
+        attendeeIds: [player.id],
+      });
+      expect(status).toBe(404);
+    },
+  );
 });

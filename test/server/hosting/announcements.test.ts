@@ -75,3 +75,35 @@ describe('an announcement', () => {
     );
   });
 });
+
+describe('an announcement to the rest of a series', () => {
+  async function announceFromSecondDate() {
+    const series = await createEvent(server, host, { repeatWeeks: 4 });
+    const dates = series.seriesDates;
+    await joinEvent(teen, dates[2], { scope: 'series' });
+    await requireSuccess(
+      host.post(`/events/${dates[1].id}/announcements`, {
+        text: 'Bring a bat',
+        scope: 'series',
+      }),
+    );
+    return dates;
+  }
+
+  test('stays on that date and the later ones', async () => {
+    const counts = [];
+    for (const { id } of await announceFromSecondDate()) {
+      counts.push(
+        (await host.get(`/events/${id}/announcements`)).body.items.length,
+      );
+    }
+    expect(counts).toEqual([0, 1, 1, 1]);
+  });
+
+  test('notifies an attendee once, about their first date', async () => {
+    const dates = await announceFromSecondDate();
+    expect(await findNotifications(server, teen, 'announcement')).toMatchObject(
+      [{ targetId: dates[2].id }],
+    );
+  });
+});

@@ -90,3 +90,38 @@ test('offers only the host’s open events for an invitation', async () => {
   );
   expect(body.items).toMatchObject([{ id: open.id, status: 'invited' }]);
 });
+
+describe('an invitee’s answer', () => {
+  async function answerInvitation(actions: string[]) {
+    const event = await createEvent(server, host, { type: 'sub_needed' });
+    await inviteUser(event);
+    for (const action of actions) {
+      await player.post(`/events/${event.id}/${action}`);
+    }
+    return event;
+  }
+
+  test.each([
+    [['decline'], 'declined'],
+    [['decline', 'join'], 'joined'],
+    [['join', 'decline'], 'joined'],
+    [['join', 'leave'], 'declined'],
+  ])('of %j shows to the host as %s', async (actions, status) => {
+    const event = await answerInvitation(actions);
+    const { body } = await host.get(`/events/${event.id}/invitations`);
+    expect(body.items).toMatchObject([{ status }]);
+  });
+
+  test('notifies the host once when a decline is repeated', async () => {
+    await answerInvitation(['decline', 'decline']);
+    expect(await findNotifications(server, host, 'declined')).toMatchObject([
+      { actorId: player.id },
+    ]);
+  });
+
+  test('notifies nobody without an invitation', async () => {
+    const event = await createEvent(server, host);
+    await player.post(`/events/${event.id}/decline`);
+    expect(await findNotifications(server, host, 'declined')).toEqual([]);
+  });
+});

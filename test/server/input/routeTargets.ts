@@ -85,9 +85,14 @@ function listPreparations(server: TestServer, records: Records) {
     },
     'POST /delete-account': () => ({ email: generateEmail() }),
     'POST /events': () => ({ ageMin: 14, ageMax: 16 }),
-    'POST /events/:id/(join|waitlist|leave)': async () => ({
+    'POST /events/:id/(join|waitlist|leave|decline)': async () => ({
       id: (await createEvent(server, partner, { repeatWeeks: 2 })).id,
+      attendeeIds: [user.id],
     }),
+    'POST /events/:id/attendees/:userId/accept': async () => {
+      const post = await createEvent(server, user, { type: 'sub_available' });
+      return { id: (await joinEvent(partner, post)).id };
+    },
     'POST /events/:id/attendees/:userId/approve': async () => {
       const event = await createEvent(server, user, { requiresApproval: true });
       return { id: (await joinEvent(partner, event)).id };

@@ -7,7 +7,7 @@ import MessageButton from '@/components/chat/MessageButton';
 import AttendanceForm from '@/components/events/detail/AttendanceForm';
 import FieldRow from '@/components/FieldRow';
 import Sheet from '@/components/Sheet';
-import { useChangeAttendance } from '@/hooks/useChangeAttendance';
+import { useChangeAttendance } from '@/hooks/events';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AttendanceAction, AttendanceChange } from '@/type/attendance';
@@ -18,9 +18,10 @@ import {
   getRemainingDates,
 } from '@/utils/attendance';
 import { showToast } from '@/utils/toast';
+import { getJoinState } from '@contract/eventRules';
 import type { EventDetail, Participant } from '@contract/events';
 
-/** Join, Join waitlist and Leave. A family or a series gets a sheet that asks who and which dates. */
+/** Join, Join waitlist, Leave and Decline. A family or a series gets a sheet that asks who and which dates. */
 function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -52,12 +53,25 @@ function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
     );
   }
 
+  const messageButton = (
+    <MessageButton
+      variant="primary"
+      userId={event.host.id}
+      name={event.host.displayName}
+    />
+  );
+  const [viewer] = event.participants;
+  if (getJoinState(event, viewer.status, viewer.age) === 'minor') {
+    return messageButton;
+  }
+
   const closeSheet = () => setSheet(current => ({ ...current, isOpen: false }));
 
   const submitChange = (change: AttendanceChange) => {
     closeSheet();
     mutation.mutate(change, {
-      onSuccess: responses => showToast(describeResult(t, change, responses)),
+      onSuccess: changedEvent =>
+        showToast(describeResult(t, change, changedEvent)),
     });
   };
 
@@ -97,7 +111,9 @@ function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
 
   const onPressAction = async (action: AttendanceAction) => {
     const participants = getParticipantsForAction(event, action);
-    if (
+    if (action === 'decline' && participants.length === 1) {
+      submitChange({ action, scope: 'date', participants });
+    } else if (
       hasFamily ||
       (action !== 'waitlist' && countRemainingDates(event) > 1)
     ) {
@@ -123,16 +139,11 @@ function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
   return (
     <>
       <FieldRow>
+        {isAvailable('decline') && renderButton('decline')}
         {isAvailable('leave') && renderButton('leave')}
         {(isAvailable('join') || !isAvailable('leave')) && renderButton('join')}
         {isAvailable('waitlist') && renderButton('waitlist')}
-        {isAvailability && isAvailable('leave') && (
-          <MessageButton
-            variant="primary"
-            userId={event.host.id}
-            name={event.host.displayName}
-          />
-        )}
+        {isAvailability && isAvailable('leave') && messageButton}
       </FieldRow>
       <Sheet
         title={
@@ -160,10 +171,12 @@ function getActionLabels(
   event: EventDetail,
 ): Record<AttendanceAction, string> {
   const waitlist = t('events.join.waitlist');
+  const decline = t('events.join.decline');
   if (event.type === 'sub_available') {
     return {
       join: t('events.join.respond'),
       waitlist,
+      decline,
       leave: t('events.leave.response.action'),
     };
   }
@@ -175,37 +188,36 @@ function getActionLabels(
   return {
     join: joinLabel,
     waitlist,
+    decline,
     leave: t(`events.leave.action.${sharedStatus}`),
   };
 }
 
-/** `responses` holds each participant's view of the event after the change. */
 function describeResult(
   t: TFunction,
-  { action, scope }: AttendanceChange,
-  responses: EventDetail[],
+  { action, scope, participants }: AttendanceChange,
+  changedEvent: EventDetail,
 ): string {
-  const [event] = responses;
-  if (action === 'leave') {
-    return t('events.join.result.left');
+  if (action === 'leave' || action === 'decline') {
+    return t(`events.join.result.${action}`);
   }
-  if (event.type === 'sub_available') {
+  if (changedEvent.type === 'sub_available') {
     return t('events.join.result.responded');
   }
-  if (
-    event.attendanceStatus === 'pending' ||
-    event.attendanceStatus === 'waitlisted'
-  ) {
-    return t(`events.join.result.${event.attendanceStatus}`);
+  const status = changedEvent.participants.find(
+    ({ userId }) => userId === participants[0].userId,
+  )?.status;
+  if (status === 'pending' || status === 'waitlisted') {
+    return t(`events.join.result.${status}`);
   }
   if (scope === 'series') {
-    const joinedCounts = responses.map(
-      response =>
-        getRemainingDates(response).filter(date => date.isAttending).length,
+    const dates = getRemainingDates(changedEvent);
+    const joinedDates = dates.filter(date =>
+      participants.every(({ userId }) => date.attendeeIds.includes(userId)),
     );
     return t('events.join.result.series', {
-      joined: Math.min(...joinedCounts),
-      total: countRemainingDates(event),
+      joined: joinedDates.length,
+      total: dates.length,
     });
   }
   return t('events.join.result.joined');

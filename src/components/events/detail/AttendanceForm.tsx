@@ -34,11 +34,11 @@ function AttendanceForm({
   onSubmit,
 }: AttendanceFormProps): ReactElement {
   const candidates = getParticipantsForAction(event, action);
+  const isJoining = action === 'join' || action === 'waitlist';
   const [selectedIds, setSelectedIds] = useState(
     candidates
       .filter(
-        ({ isInvited }) =>
-          candidates.length === 1 || (isInvited && action !== 'leave'),
+        ({ isInvited }) => candidates.length === 1 || (isInvited && isJoining),
       )
       .map(({ userId }) => userId),
   );
@@ -46,12 +46,9 @@ function AttendanceForm({
   const participants = candidates.filter(({ userId }) =>
     selectedIds.includes(userId),
   );
-  const warnings =
-    action === 'leave'
-      ? []
-      : participants.flatMap(participant =>
-          getJoinWarnings(event, participant),
-        );
+  const warnings = isJoining
+    ? participants.flatMap(participant => getJoinWarnings(event, participant))
+    : [];
   const capacityError =
     action === 'join' ? getCapacityError(event, participants.length) : null;
   const seriesWarning =
@@ -81,7 +78,7 @@ function AttendanceForm({
           ))}
         </View>
       )}
-      {action !== 'waitlist' && (
+      {(action === 'join' || action === 'leave') && (
         <ScopeField event={event} value={scope} onChange={setScope} />
       )}
       {warnings.map(warning => (

@@ -3,11 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import AppText from '@/components/AppText';
-import Button from '@/components/Button';
-import Dialog from '@/components/Dialog';
-import ScopeField from '@/components/events/ScopeField';
-import FieldRow from '@/components/FieldRow';
+import ScopeDialog from '@/components/events/ScopeDialog';
 import ListRow from '@/components/ListRow';
 import SectionHeader from '@/components/SectionHeader';
 import Toggle from '@/components/Toggle';
@@ -63,10 +59,8 @@ function CancelRow({ event }: { event: EventDetail }): ReactElement {
   const { t } = useTranslation();
   const cancelEvent = useCancelEvent(event.id);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const [scope, setScope] = useState<EventScope>('date');
 
-  const onPressConfirm = () => {
-    setIsDialogOpen(false);
+  const onConfirm = (scope: EventScope) => {
     cancelEvent.mutate(scope, {
       onSuccess: () => showToast(t('events.host.cancelled')),
     });
@@ -82,25 +76,17 @@ function CancelRow({ event }: { event: EventDetail }): ReactElement {
         hasDivider={false}
         onPress={() => setIsDialogOpen(true)}
       />
-      <Dialog
+      <ScopeDialog
+        isDestructive
+        event={event}
         title={t('events.host.cancelTitle')}
+        message={t('events.host.cancelMessage')}
+        confirmLabel={t('events.host.cancel')}
+        cancelLabel={t('events.host.keep')}
         isOpen={isDialogOpen}
-        onClose={() => setIsDialogOpen(false)}>
-        <AppText>{t('events.host.cancelMessage')}</AppText>
-        <ScopeField event={event} value={scope} onChange={setScope} />
-        <FieldRow>
-          <Button
-            variant="secondary"
-            label={t('events.host.keep')}
-            onPress={() => setIsDialogOpen(false)}
-          />
-          <Button
-            variant="danger"
-            label={t('events.host.cancel')}
-            onPress={onPressConfirm}
-          />
-        </FieldRow>
-      </Dialog>
+        onClose={() => setIsDialogOpen(false)}
+        onConfirm={onConfirm}
+      />
     </>
   );
 }

@@ -24,17 +24,17 @@ function SeriesDates({
     return null;
   }
   const options = event.seriesDates.map(
-    ({ id, startLocal, status, spotsLeft, isAttending }) => ({
+    ({ id, startLocal, status, spotsLeft, attendeeIds }) => ({
       value: id,
       label: joinDetails([
         formatDate(startLocal),
         formatTime(startLocal),
         status !== 'open' && t(`events.status.${status}`),
         status === 'open' &&
-          !isAttending &&
+          attendeeIds.length === 0 &&
           spotsLeft !== null &&
           t('events.detail.spotCount', { count: spotsLeft }),
-        isAttending && t('events.detail.signedUp'),
+        attendeeIds.length > 0 && t('events.detail.signedUp'),
       ]),
     }),
   );

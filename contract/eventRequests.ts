@@ -21,6 +21,7 @@ import {
   SPORTS,
 } from './enums';
 import { MAX_MANAGED_CHILDREN } from './family';
+import { isIsoDate, isIsoDateTime } from './time';
 
 export const EVENT_LIMITS = {
   titleMinLength: 3,
@@ -38,15 +39,7 @@ export const EVENT_LIMITS = {
 const EVENT_SCOPES = ['date', 'series'] as const;
 export type EventScope = (typeof EVENT_SCOPES)[number];
 
-const DATE_TIME =
-  /^[12]\d{3}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:?[0-5]\d)?$/;
 const UTC_OFFSET = /T.*[Z+-]/;
-
-/** `Date` rolls 30 February over into March, so the day is read back. */
-function isCalendarDate(text: string): boolean {
-  const date = text.slice(0, 10);
-  return new Date(date).getUTCDate() === Number(date.slice(8));
-}
 
 /** A wall-clock time and an instant cannot be compared without the venue's zone, so the server checks that pair. */
 function isInOrder(startAt: string, endAt: string): boolean {
@@ -71,8 +64,7 @@ function createNullableTextSchema(
 const dateTimeSchema = v.pipe(
   v.string(),
   v.nonEmpty(),
-  v.regex(DATE_TIME, 'validation.events.dateTime'),
-  v.check(isCalendarDate, 'validation.events.dateTime'),
+  v.check(isIsoDateTime, 'validation.events.dateTime'),
 );
 
 const scopeSchema = v.optional(v.picklist(EVENT_SCOPES), 'date');
@@ -234,13 +226,7 @@ export const scheduleQuerySchema = v.object({
   ...pageQuerySchema.entries,
   as: v.optional(v.picklist(SCHEDULE_ROLES), 'attending'),
   /** Keeps the events that run on this date at their venue. */
-  date: v.optional(
-    v.pipe(
-      v.string(),
-      v.regex(/^[12]\d{3}-\d\d-\d\d$/),
-      v.check(isCalendarDate),
-    ),
-  ),
+  date: v.optional(v.pipe(v.string(), v.isoDate(), v.check(isIsoDate))),
 });
 export type ScheduleQuery = v.InferOutput<typeof scheduleQuerySchema>;
 

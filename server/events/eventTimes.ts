@@ -1,8 +1,13 @@
 import moment from 'moment-timezone';
 
 import type { TimeRange } from '@contract/eventRules';
+import { DAY_MS } from '@contract/time';
 import { ApiError } from '../http/errors';
-import { resolveInstant } from '../places/timeZones';
+import {
+  resolveInstant,
+  resolveWallClock,
+  toWallClockMs,
+} from '../places/timeZones';
 
 function addYear(instant: Date): Date {
   return moment.utc(instant).add(1, 'year').toDate();
@@ -15,12 +20,8 @@ function addWeeks(
   timeZone: string,
   fieldName: string,
 ): Date {
-  const wallClock = moment
-    .tz(instant, timeZone)
-    .utc(true)
-    .add(weekCount, 'weeks')
-    .format(moment.HTML5_FMT.DATETIME_LOCAL_MS);
-  return resolveInstant(wallClock, timeZone, fieldName);
+  const wallClockMs = toWallClockMs(instant, timeZone) + weekCount * 7 * DAY_MS;
+  return resolveWallClock(wallClockMs, timeZone, fieldName);
 }
 
 /** Returns the validated times of the date that falls `weekCount` weeks after `first`. */

@@ -2,12 +2,12 @@ import { find as findTimeZones } from 'geo-tz/all';
 import moment from 'moment-timezone';
 
 import type { Point } from '@contract/geo';
-import { DAY_MS, MINUTE_MS } from '@contract/time';
+import { DAY_MS, isIsoDateTime, MINUTE_MS } from '@contract/time';
 import { ApiError } from '../http/errors';
 
 // The rules come from moment-timezone, because those built into Node go stale.
 const LOCAL_TIME_FORMAT = 'YYYY-MM-DDTHH:mm';
-const UTC_OFFSET_SUFFIX = /[T ].*(Z|[+-]\d\d(:?\d\d)?)$/;
+const UTC_OFFSET_SUFFIX = /T.*[Z+-]/;
 
 interface LocalTime {
   /** Wall-clock time, such as "2027-07-10T09:00". */
@@ -36,26 +36,21 @@ function toInstant(wallClockMs: number, timeZone: string): Date {
   );
 }
 
-/**
- * Reads ISO 8601 `text`: with an offset as an instant, and without one as
- * wall-clock time in `timeZone`, where a repeated time means the first.
- * Refuses an invalid or skipped time with a 400 on `fieldName`.
- */
-export function resolveInstant(
-  text: string,
+/** The inverse of `toInstant`. */
+export function toWallClockMs(instant: Date, timeZone: string): number {
+  const timestamp = instant.getTime();
+  return timestamp - getZone(timeZone).utcOffset(timestamp) * MINUTE_MS;
+}
+
+/** Like `toInstant`, but refuses a skipped time with a 400 on `fieldName`. */
+export function resolveWallClock(
+  wallClockMs: number,
   timeZone: string,
   fieldName: string,
 ): Date {
-  const wallClock = moment.utc(text, moment.ISO_8601, true);
-  if (!wallClock.isValid()) {
-    throw new ApiError(400, 'places.errors.invalid_time', { field: fieldName });
-  }
-  if (UTC_OFFSET_SUFFIX.test(text)) {
-    return wallClock.toDate();
-  }
-  const instant = toInstant(wallClock.valueOf(), timeZone);
-  const { local } = describeLocalTime(instant, timeZone);
-  if (!wallClock.toISOString().startsWith(local)) {
+  const instant = toInstant(wallClockMs, timeZone);
+  if (toWallClockMs(instant, timeZone) !== wallClockMs) {
+    const wallClock = moment.utc(wallClockMs);
     throw new ApiError(400, 'places.errors.nonexistent_time', {
       field: fieldName,
       values: {
@@ -67,10 +62,28 @@ export function resolveInstant(
   return instant;
 }
 
+/**
+ * Reads ISO 8601 `text`: with an offset as an instant, and without one as
+ * wall-clock time in `timeZone`, where a repeated time means the first.
+ * Refuses an invalid or skipped time with a 400 on `fieldName`.
+ */
+export function resolveInstant(
+  text: string,
+  timeZone: string,
+  fieldName: string,
+): Date {
+  if (!isIsoDateTime(text)) {
+    throw new ApiError(400, 'places.errors.invalid_time', { field: fieldName });
+  }
+  return UTC_OFFSET_SUFFIX.test(text)
+    ? new Date(text)
+    : resolveWallClock(Date.parse(`${text}Z`), timeZone, fieldName);
+}
+
 /** Returns the last millisecond of the local day that holds `instant`. */
 export function getEndOfDay(instant: Date, timeZone: string): Date {
-  const [date] = describeLocalTime(instant, timeZone).local.split('T');
-  return toInstant(Date.parse(date) + DAY_MS - 1, timeZone);
+  const dayNumber = Math.floor(toWallClockMs(instant, timeZone) / DAY_MS);
+  return toInstant((dayNumber + 1) * DAY_MS - 1, timeZone);
 }
 
 /** Reads the zone's rules directly: this runs for each row of a list, and a moment is slow to build. */

@@ -15,6 +15,7 @@ import {
 /** In a file with Home and Away team columns, the user's team is the only one that plays every game. */
 function findOwnTeam(rows: CsvRow[]): string | undefined {
   const pairings = rows
+    .filter(({ cells }) => cells.homeTeam)
     .map(({ cells }) =>
       [cells.homeTeam, cells.awayTeam].map(normalizeSearchText),
     )
@@ -27,11 +28,8 @@ function findOwnTeam(rows: CsvRow[]): string | undefined {
 
 function parseMatchup({ cells }: CsvRow, ownTeam: string | undefined): Matchup {
   if (cells.opponent) {
-    return {
-      ...parseTitle(cells.title),
-      problem: undefined,
-      ...parseOpponentCell(cells.opponent),
-    };
+    const { homeAway, placeName } = parseTitle(cells.title);
+    return { homeAway, placeName, ...parseOpponentCell(cells.opponent) };
   }
   if (!cells.homeTeam || !cells.awayTeam) {
     return parseTitle(cells.title);

@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 
 import type { CsvRow } from './csvTable';
-import { detectDateOrder, parseDate } from './dates';
+import { chooseDate, detectDateOrder, findDateCandidates } from './dates';
 import type { Parsed, ReadSettings } from './entry';
 import {
   findNamedTimeZone,
@@ -55,21 +55,19 @@ function applyTimeZone(
 /** Reads the start of each row. The rows together settle the date order and the clock. */
 export function parseStarts(rows: CsvRow[], settings: ReadSettings): Start[] {
   const allParts = rows.map(getStartParts);
-  const dateOrder =
-    settings.dateOrder ??
-    detectDateOrder(
-      allParts.map(parts => parts.dateText),
-      settings,
-    );
+  const allCandidates = allParts.map(parts =>
+    findDateCandidates(parts.dateText, settings),
+  );
+  const dateOrder = settings.dateOrder ?? detectDateOrder(allCandidates);
   const isTwentyFourHourFile = allParts.some(parts =>
     isTwentyFourHourTime(parts.timeText),
   );
 
-  return allParts.map(({ dateText, timeText, utcOffset }, index) => {
-    const { date, problem: dateProblem } = parseDate(dateText, {
-      ...settings,
+  return allParts.map(({ timeText, utcOffset }, index) => {
+    const { date, problem: dateProblem } = chooseDate(
+      allCandidates[index],
       dateOrder,
-    });
+    );
     const {
       time,
       zoneText,

@@ -79,13 +79,13 @@ function createCellReader(header: string[]): (values: string[]) => Cells {
       .find(index => index >= 0 && !usedIndexes.includes(index));
     indexesByColumn.set(column, freeIndex ?? -1);
   }
-  return values =>
-    Object.fromEntries(
-      [...indexesByColumn].map(([column, index]) => [
-        column,
-        values[index] ?? '',
-      ]),
-    ) as Cells;
+  return values => {
+    const cells: Record<string, string> = {};
+    for (const [column, index] of indexesByColumn) {
+      cells[column] = index < 0 ? '' : (values[index] ?? '');
+    }
+    return cells as Cells;
+  };
 }
 
 function isHeader({ values }: CsvRecord): boolean {

@@ -1,8 +1,8 @@
 import ICAL from 'ical.js';
-import moment from 'moment-timezone';
 import * as v from 'valibot';
 
 import { latitudeSchema, longitudeSchema } from '@contract/common';
+import { isIsoDate, isIsoDateTime } from '@contract/time';
 import { ApiError } from '../../http/errors';
 import {
   assertEntryCount,
@@ -51,9 +51,8 @@ function parseCalendars(text: string): ICAL.Component[] {
 }
 
 function getText(component: ICAL.Component, propertyName: string): string {
-  return cleanText(
-    String(component.getFirstProperty(propertyName)?.jCal[3] ?? ''),
-  );
+  const property = component.getFirstProperty(propertyName);
+  return property ? cleanText(String(property.jCal[3] ?? '')) : '';
 }
 
 function formatStart(time: ICAL.Time): string {
@@ -66,7 +65,7 @@ function findStartProblem(event: ICAL.Component): Problem | undefined {
   if (!value) {
     return { code: 'missing_date' };
   }
-  return moment.utc(value, moment.ISO_8601, true).isValid()
+  return isIsoDateTime(value) || isIsoDate(value)
     ? undefined
     : { code: 'unreadable_date', value };
 }

@@ -16,7 +16,7 @@ const COMPLETE_DRAFT_CODES: Problem['code'][] = [
 ];
 const REPLACEMENT_CHARACTER = '\ufffd';
 
-export interface CheckedEntry extends ScheduleEntry {
+export interface CheckedEntry extends Omit<ScheduleEntry, 'identity'> {
   importKey: string;
   /** Undefined if the start could not be read, in which case there is a problem. */
   columns?: GameColumns;
@@ -58,17 +58,20 @@ function resolveColumns(
 }
 
 function checkEntry(entry: ScheduleEntry, homeTimeZone: string): CheckedEntry {
+  const { row, text, draft } = entry;
   const { columns, problem: startProblem } = resolveColumns(
-    entry.draft,
+    draft,
     homeTimeZone,
   );
   const problems = [
     entry.problem,
-    findFieldProblem(entry.draft),
+    findFieldProblem(draft),
     startProblem,
   ].filter(problem => problem !== undefined);
   return {
-    ...entry,
+    row,
+    text,
+    draft,
     columns,
     importKey: buildImportKey(entry),
     problem:

@@ -103,22 +103,19 @@ export function parseTime(
     return unreadableTime;
   }
   const hour = resolveHour(match, isTwentyFourHourFile);
-  const minute = Number(match[2] ?? 0);
+  const minute = match[2] ?? '00';
   const zoneText = match[7].replace(/[()]/g, '').trim();
   // An ambiguous time is drafted as the evening one, for the user to confirm.
-  const clock = moment.utc({
-    hour: hour ?? applyMeridiem(Number(match[1]), 'p'),
-    minute,
-  });
+  const draftHour = hour ?? applyMeridiem(Number(match[1]), 'p');
   if (
-    !clock.isValid() ||
-    hour === 24 ||
+    draftHour > 23 ||
+    Number(minute) > 59 ||
     (zoneText && !findNamedTimeZone(zoneText))
   ) {
     return unreadableTime;
   }
   return {
-    time: clock.format('HH:mm'),
+    time: `${String(draftHour).padStart(2, '0')}:${minute}`,
     zoneText,
     problem:
       hour === undefined ? { code: 'ambiguous_time', value: text } : undefined,

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { eventInputSchema, type EventPatch } from '@contract/eventRequests';
 import type { TimeRange } from '@contract/eventRules';
 import type { Transaction } from '../db/database';
+import { insertRows } from '../db/insertRows';
 import { ApiError } from '../http/errors';
 import { parseInput } from '../http/parseInput';
 import { describeLocalTime } from '../places/timeZones';
@@ -85,9 +86,11 @@ async function saveEdits(
   const changedColumns = columns.filter(column =>
     edits.some(edit => hasChanged(edit, [column])),
   );
-  await transaction
-    .insertInto('events')
-    .values(edits.map(edit => edit.current))
+  await insertRows(
+    transaction,
+    'events',
+    edits.map(edit => edit.current),
+  )
     .onConflict(conflict =>
       conflict
         .column('id')

@@ -4,6 +4,7 @@ import type { EventInput } from '@contract/eventRequests';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
+import { insertRows } from '../db/insertRows';
 import { acquireAdvisoryLock } from '../db/locks';
 import { hashText } from '../hashText';
 import { ApiError, createNotFoundError } from '../http/errors';
@@ -86,26 +87,23 @@ export function createEvent(
       (_, weekCount) =>
         getWeeklyTimes(firstTimes, weekCount, fields.timeZone, now),
     );
-    const dates = await transaction
-      .insertInto('events')
-      .values(
-        weeklyTimes.map((times, seriesIndex) => ({
-          ...fields,
-          ...times,
-          ...(seriesIndex === 0 && idempotency),
-          hostId,
-          childId: poster.managerId ? poster.id : null,
-          seriesId,
-          seriesIndex,
-          seriesDateCount,
-          createdAt: now,
-          isReminderPending: isBeforeReminderTime(times.startAt, now),
-        })),
-      )
-      .returningAll()
+    const rows = weeklyTimes.map((times, seriesIndex) => ({
+      hostId,
+      childId: poster.managerId ? poster.id : null,
+      seriesId,
+      seriesIndex,
+      seriesDateCount,
+      createdAt: now,
+      isReminderPending: isBeforeReminderTime(times.startAt, now),
+      ...fields,
+      ...times,
+      ...(seriesIndex === 0 && idempotency),
+    }));
+    const dates = await insertRows(transaction, 'events', rows)
+      .returning('id')
       .execute();
     await refreshListings(transaction, dates, now);
-    await flagEventText(transaction, context, dates[0]);
+    await flagEventText(transaction, context, { id: dates[0].id, ...rows[0] });
     await enqueueJob(transaction, alertNearbyUsersJob, {
       eventId: dates[0].id,
     });

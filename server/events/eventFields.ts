@@ -78,7 +78,7 @@ export async function resolveEventFields(
 export async function flagEventText(
   transaction: Transaction,
   context: Context,
-  event: EventRow,
+  event: EventFields & Pick<EventRow, 'id' | 'hostId'>,
 ): Promise<void> {
   await flagPublicText(transaction, context, {
     targetKind: 'event',

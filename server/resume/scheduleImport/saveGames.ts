@@ -1,6 +1,7 @@
 import type { GameBatchResult, ImportedGame } from '@contract/scheduleImport';
 import type { Actor } from '../../auth/actor';
 import type { Context } from '../../context';
+import { insertRows } from '../../db/insertRows';
 import { flagProfileText } from '../../users/flagProfileText';
 import { toGameColumns } from '../gameRows';
 import { gamesSection } from '../games';
@@ -25,25 +26,25 @@ export function saveGames(
           .where('id', 'in', replacedIds)
           .execute();
       }
-      const savedRows = await transaction
-        .insertInto('games')
-        .values(
-          games.map(game => ({
-            ...toGameColumns(game, homeTimeZone),
-            ownerId,
-            importKey: game.importKey,
-          })),
-        )
+      const rows = games.map(game => ({
+        ownerId,
+        importKey: game.importKey,
+        ...toGameColumns(game, homeTimeZone),
+      }));
+      const { numInsertedOrUpdatedRows } = await insertRows(
+        transaction,
+        'games',
+        rows,
+      )
         .onConflict(conflict => conflict.doNothing())
-        .returning('id')
-        .execute();
+        .executeTakeFirstOrThrow();
       await flagProfileText(
         transaction,
         context,
         ownerId,
         games.flatMap(gamesSection.getPublicTexts),
       );
-      return { savedCount: savedRows.length };
+      return { savedCount: Number(numInsertedOrUpdatedRows) };
     },
   );
 }

@@ -21,20 +21,26 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** Remembers each text that takes no values, because a long page asks for the same label in every row. */
+/**
+ * Remembers the template of each key, because a long list asks for the same one
+ * in every row. A `count` selects among plural forms, so it takes the full lookup.
+ */
 function createTranslator(language: Language): TFunction {
   const translate = i18n.getFixedT(language) as (
     key: string,
-    values?: object,
+    options: object,
   ) => string;
-  const labels = new Map<string, string>();
+  const templates = new Map<string, string>();
   return ((key: string, values?: object) => {
-    if (values) {
+    if (values && 'count' in values) {
       return translate(key, values);
     }
-    const label = labels.get(key) ?? translate(key);
-    labels.set(key, label);
-    return label;
+    const template =
+      templates.get(key) ?? translate(key, { skipInterpolation: true });
+    templates.set(key, template);
+    return values
+      ? i18n.services.interpolator.interpolate(template, values, language, {})
+      : template;
   }) as TFunction;
 }
 

@@ -28,15 +28,28 @@ function hasProfanity(text: string): boolean {
   return matcher.hasMatch(text.replace(PLAIN_NUMBER_PATTERN, ' '));
 }
 
+/** Each call to the matcher runs all of its patterns, so texts are tested together, and halved only on a match. */
+function listProfaneTexts(texts: string[]): string[] {
+  if (!hasProfanity(texts.join('\n'))) {
+    return [];
+  }
+  if (texts.length === 1) {
+    return texts;
+  }
+  const middleIndex = Math.floor(texts.length / 2);
+  return [texts.slice(0, middleIndex), texts.slice(middleIndex)].flatMap(
+    listProfaneTexts,
+  );
+}
+
 /** Files a report if `texts` hold profanity. It refuses nothing, and reports the same text once. */
 export async function flagPublicText(
   transaction: Database,
   context: Context,
   { texts, ...target }: PublicText,
 ): Promise<void> {
-  const text = [...new Set(texts)]
-    .filter(candidate => candidate && hasProfanity(candidate))
-    .join('\n');
+  const distinctTexts = new Set(texts.map(candidate => candidate ?? ''));
+  const text = listProfaneTexts([...distinctTexts]).join('\n');
   if (!text) {
     return;
   }

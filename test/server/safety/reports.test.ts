@@ -118,6 +118,19 @@ describe('the word filter', () => {
     ]);
   });
 
+  test('reports only the profane texts of a batch', async () => {
+    const author = await createUser(server);
+    const opponents = ['Aces', 'Shit Show', 'Storm', 'Heat', 'Sh1t Sox'];
+    await requireSuccess(
+      author.post('/games/batch', {
+        games: opponents.map(opponent => ({ opponent, startAt: '2090-04-10' })),
+      }),
+    );
+    expect(await listReportsOf(moderator, author)).toMatchObject([
+      { snapshot: { text: 'Shit Show\nSh1t Sox' } },
+    ]);
+  });
+
   test('passes plain numbers', async () => {
     const event = await createEvent(server, await createUser(server), {
       description: 'Meet at 455 Main Street. The season costs $455.',

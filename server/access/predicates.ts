@@ -36,21 +36,23 @@ type CircleReason = 'guardian' | 'followed' | 'messaged' | 'host';
 
 /** Subquery of every act that put a member in someone's circle. No removal can postdate a guardian's. */
 function selectCircleSources(now: Date): RawBuilder<unknown> {
+  const earliestEnd = addDuration(now, -HOST_CIRCLE_DURATION_MS);
   return sql`(
-    select link.minor_id, link.guardian_id as member_id, 'guardian' as reason, 'infinity'::timestamptz as acted_at
+    select link.minor_id, link.guardian_id as member_id, 'guardian' as reason, 'infinity'::timestamptz as acted_at,
+      true as may_be_child
     from guardianships as link
     union all
-    select own_follow.follower_id, own_follow.followee_id, 'followed', own_follow.created_at
+    select own_follow.follower_id, own_follow.followee_id, 'followed', own_follow.created_at, own_follow.may_be_child
     from follows as own_follow
     union all
-    select own_grant.minor_id, own_grant.member_id, 'messaged', own_grant.granted_at
+    select own_grant.minor_id, own_grant.member_id, 'messaged', own_grant.granted_at, true
     from circle_grants as own_grant
     union all
-    select own_attendance.user_id, attended.host_id, 'host', own_attendance.requested_at
+    select own_attendance.user_id, attended.host_id, 'host', own_attendance.requested_at, true
     from attendances as own_attendance
     join events as attended on attended.id = own_attendance.event_id
     where own_attendance.status = 'joined'
-      and coalesce(attended.cancelled_at, attended.end_at) > ${addDuration(now, -HOST_CIRCLE_DURATION_MS)})`;
+      and attended.end_at > ${earliestEnd} and coalesce(attended.cancelled_at > ${earliestEnd}, true))`;
 }
 
 /** Subquery with a row for each reason that puts a member in the circle of `minorId`. */
@@ -74,18 +76,6 @@ export function isInCircle(
   return sql<boolean>`exists (
     select from ${selectCircleMembers(minorId, now)} as circle
     where circle.member_id = ${memberId})`;
-}
-
-/** Equals `isInCircle`. Its first test lets PostgreSQL rule out thousands of minors with one hash table. */
-export function isInCircleInBulk(
-  minorId: UserIdOperand,
-  memberId: UserIdOperand,
-  now: Date,
-): RawBuilder<boolean> {
-  return sql<boolean>`(exists (
-    select from ${selectCircleSources(now)} as act
-    where act.minor_id = ${minorId} and act.member_id = ${memberId})
-    and ${isInCircle(minorId, memberId, now)})`;
 }
 
 function isAtMostAge(
@@ -132,10 +122,25 @@ export function canListUser(
   viewer: Viewer,
   userAlias: string,
   now: Date,
-  testCircle: typeof isInCircle = isInCircle,
 ): RawBuilder<boolean> {
   return sql<boolean>`(${isAvailableTo(viewer, userAlias)}
-    and (not ${isChildUser(userAlias, now)} or ${isTrustedViewer(viewer, userAlias, now, testCircle)}))`;
+    and (not ${isChildUser(userAlias, now)} or ${isTrustedViewer(viewer, userAlias, now)}))`;
+}
+
+/**
+ * True for a child who never had the viewer in their circle. PostgreSQL tests thousands
+ * against one hash table. It narrows a large scan, and does not replace `canListUser`.
+ */
+export function isUnrelatedChild(
+  viewer: Viewer,
+  userAlias: string,
+  now: Date,
+): RawBuilder<boolean> {
+  const hasCircleSource = (childId: UserIdOperand) => sql<boolean>`exists (
+    select from ${selectCircleSources(now)} as act
+    where act.minor_id = ${childId} and act.member_id = ${viewer.userId} and act.may_be_child)`;
+  return sql<boolean>`(${isChildUser(userAlias, now)}
+    and not ${isTrustedViewer(viewer, userAlias, now, hasCircleSource)})`;
 }
 
 /** True if the user asked to attend the viewer's event, or is offered as a sub while the viewer needs one. */

@@ -87,7 +87,7 @@ function buildSharedRowQueries(
     db
       .selectFrom('follows')
       .innerJoin('users', 'users.id', otherColumn)
-      .selectAll('follows')
+      .select(['followerId', 'followeeId', 'follows.createdAt'])
       .select('users.displayName as otherName')
       .where(ownColumn, 'in', userIds)
       .where(

@@ -88,6 +88,11 @@ export async function correctBirthYear(
   }
   if (isChild(birthYear, now)) {
     await removeHostedEvents(transaction, context, userId);
+    await transaction
+      .updateTable('follows')
+      .set({ mayBeChild: true })
+      .where('followerId', '=', userId)
+      .execute();
   }
   const household = await getHousehold(transaction, userId);
   if (!isHolderUnderage(household, now)) {

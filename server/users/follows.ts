@@ -1,7 +1,11 @@
 import { sql } from 'kysely';
 
 import type { Follow } from '@contract/people';
-import { requireProfileAccess, selectHouseholdIds } from '../access';
+import {
+  isChildUser,
+  requireProfileAccess,
+  selectHouseholdIds,
+} from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
@@ -61,10 +65,16 @@ export async function followUser(
         },
       ]);
     }
+    const now = context.clock.now();
     // Last, because its trigger locks the followee's count until commit.
     const { createdAt } = await transaction
       .insertInto('follows')
-      .values({ followerId, followeeId, createdAt: context.clock.now() })
+      .values({
+        followerId,
+        followeeId,
+        createdAt: now,
+        mayBeChild: sql`(select ${isChildUser('users', now)} from users where id = ${followerId})`,
+      })
       // The no-op update makes RETURNING give the existing row.
       .onConflict(conflict =>
         conflict

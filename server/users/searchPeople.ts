@@ -1,10 +1,9 @@
-import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
 import type { Page } from '@contract/common';
 import type { Point } from '@contract/geo';
 import type { PeopleQuery, Person } from '@contract/people';
 import { listMatchingPositions } from '@contract/positions';
-import { canListUser, isInCircleInBulk } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import type { Tables } from '../db/tables';
@@ -13,11 +12,7 @@ import { createNotFoundError } from '../http/errors';
 import { PERSON_COLUMNS } from './columns';
 import { selectIsFollowing, toPerson } from './person';
 import { matchArea, matchName } from './searchFilters';
-
-/** The nearest users, whose share of matches estimates the selectivity of a search. */
-const SAMPLE_SIZE = 1000;
-/** Reading more users in order of distance is slower than sorting every match. */
-const MAX_SCANNED_USERS = 12_000;
+import { selectSearchPage } from './searchPage';
 
 function getAreaCenter({ lat, lng }: PeopleQuery): Point | undefined {
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
@@ -61,61 +56,25 @@ export async function searchPeople(
   actor: Actor,
   query: PeopleQuery,
 ): Promise<Page<Person>> {
-  const sortKey = decodeCursor(query.cursor, numberSortKeySchema);
-  const center =
-    getAreaCenter(query) ?? (await getOwnTownCenter(context, actor));
-  const isMatch = matchFilters(actor, query);
-  const isAfterCursor = sortKey
-    ? sql<boolean>`(degree_distance, id) > (${sql.join(sortKey)})`
-    : sql.lit(true);
-  const now = context.clock.now();
-  const rowCount = query.limit + 1;
-  const users = context.db
-    .selectFrom('users')
-    .selectAll()
-    .select(
-      sql<number>`search_point <-> point(${center.lng}, ${center.lat})`.as(
-        'degreeDistance',
-      ),
-    );
-  const selectPage = (candidates: typeof users) =>
-    context.db
-      .selectFrom(candidates.as('users'))
-      .select(['id', 'degreeDistance'])
-      .where(isAfterCursor)
-      .orderBy('degreeDistance')
-      .orderBy('id')
-      .limit(rowCount);
-  const selectNearestPage = (userCount: number) =>
-    selectPage(users.orderBy('degreeDistance').fetch(userCount, 'with ties'))
-      .where(isMatch)
-      .where(canListUser(actor, 'users', now));
-  const loadRows = (page: ReturnType<typeof selectPage>) =>
-    context.db
-      .selectFrom(page.as('page'))
-      .innerJoin('users', 'users.id', 'page.id')
-      .select([
-        ...PERSON_COLUMNS,
-        'degreeDistance',
-        selectIsFollowing(actor.userId),
-      ])
-      .orderBy('degreeDistance')
-      .orderBy('page.id')
-      .execute();
-
-  let rows = await loadRows(selectNearestPage(SAMPLE_SIZE));
-  const isCommon = (rows.length / SAMPLE_SIZE) * MAX_SCANNED_USERS >= rowCount;
-  if (rows.length < rowCount && isCommon) {
-    rows = await loadRows(selectNearestPage(MAX_SCANNED_USERS));
-  }
-  if (rows.length < rowCount) {
-    // OFFSET 0 keeps the planner from reading every user through the point index.
-    const allMatches = users
-      .where(isMatch)
-      .where(canListUser(actor, 'users', now, isInCircleInBulk))
-      .offset(0);
-    rows = await loadRows(selectPage(allMatches));
-  }
+  const page = selectSearchPage({
+    viewer: actor,
+    now: context.clock.now(),
+    center: getAreaCenter(query) ?? (await getOwnTownCenter(context, actor)),
+    isMatch: matchFilters(actor, query),
+    afterKey: decodeCursor(query.cursor, numberSortKeySchema),
+    rowCount: query.limit + 1,
+  });
+  const rows = await context.db
+    .selectFrom(page.as('page'))
+    .innerJoin('users', 'users.id', 'page.id')
+    .select([
+      ...PERSON_COLUMNS,
+      'degreeDistance',
+      selectIsFollowing(actor.userId),
+    ])
+    .orderBy('degreeDistance')
+    .orderBy('page.id')
+    .execute();
   return buildPage(
     rows,
     query.limit,

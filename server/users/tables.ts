@@ -66,7 +66,13 @@ export interface UsersTable {
 
 export interface UsersTables {
   users: UsersTable;
-  follows: { followerId: string; followeeId: string; createdAt: Date };
+  follows: {
+    followerId: string;
+    followeeId: string;
+    createdAt: Date;
+    /** Lets a search find the children among a large team's followers. */
+    mayBeChild: Generated<boolean>;
+  };
   notifiedFollows: { followerId: string; followeeId: string };
   /** Maintained by triggers on `follows`. A user has no row before their first follow. */
   followCounts: {

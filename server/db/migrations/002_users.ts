@@ -3,6 +3,7 @@ import { sql, type Kysely } from 'kysely';
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create extension if not exists unaccent;
+    create extension if not exists btree_gin;
 
     -- Lowercase words without accents, apostrophes or periods, each preceded by a space.
     create function fold_name(name text) returns text immutable parallel safe
@@ -61,31 +62,32 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check ((account_id is null) <> (manager_id is null))
     );
     create index on users (manager_id) where manager_id is not null;
-    create index on users using gin (search_name gin_trgm_ops);
-    create index on users using gist (search_point);
+    -- One GIN index intersects several filters faster than a bitmap for each.
+    create index users_filters on users using gin
+      (search_name gin_trgm_ops, role, positions, class_level, bats, throws, level, pitch_style);
+    -- A search for a common name reads thousands of the nearest users, without reading the table.
+    create index users_nearest on users using gist (search_point)
+      include (id, birth_year, search_name, manager_id, suspended_at);
     create index on users using gist (search_point) where search_name ~ '[^a-z0-9 ]';
     create index on users (town_lat, town_lng);
-    create index on users (role);
     -- A class of young players is mostly children whom the viewer may not see, so they are skipped without reading the table.
-    create index users_class_search on users (class_level)
-      include (search_point, town_lat, town_lng, suspended_at, id, manager_id, birth_year, open_to_sub,
+    create index users_class_search on users (class_level, open_to_sub)
+      include (search_point, town_lat, town_lng, suspended_at, id, manager_id, birth_year,
         role, sports, positions, bats, throws, level, pitch_style, search_name)
       where class_level is not null;
-    create index on users (bats) where bats is not null;
-    create index on users (throws) where throws is not null;
-    create index on users (level) where level is not null;
-    create index on users (pitch_style) where pitch_style is not null;
-    create index on users using gin (positions);
 
     create table follows (
       follower_id uuid not null references users on delete cascade,
       followee_id uuid not null references users on delete cascade,
       created_at timestamptz not null,
+      -- False if the follower is known not to be a child.
+      may_be_child boolean not null default true,
       primary key (follower_id, followee_id),
       check (follower_id <> followee_id)
     );
     create index on follows (followee_id, created_at, follower_id);
     create index on follows (follower_id, created_at, followee_id);
+    create index on follows (followee_id, follower_id) where may_be_child;
 
     -- Outlives an unfollow, so that following again does not notify again.
     create table notified_follows (

@@ -102,6 +102,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       requested_at timestamptz not null,
       primary key (user_id, event_id)
     );
-    create index on attendances (event_id, status, queue_number);
+    create index on attendances (event_id, status, queue_number) include (user_id);
   `.execute(db);
 }

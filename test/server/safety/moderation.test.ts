@@ -236,6 +236,20 @@ describe('a corrected birth year', () => {
     ).toHaveProperty('token');
   });
 
+  test('leaves a child in the search results of the people they follow', async () => {
+    const [guardian, coach, child] = await Promise.all([
+      createUser(server),
+      createUser(server),
+      createUser(server, { age: 15, displayName: 'Wendeline' }),
+    ]);
+    await linkGuardian(child, guardian);
+    await child.post('/follows', { followeeId: coach.id });
+    await moderateProfile(child, 'correct_birth_year', 11);
+    expect((await coach.get('/users?q=wendeline')).body.items).toMatchObject([
+      { id: child.id },
+    ]);
+  });
+
   test('keeps a child without a guardian from signing in', async () => {
     const child = await createUser(server, { age: 15 });
     const reportId = await moderateProfile(child, 'correct_birth_year', 11);

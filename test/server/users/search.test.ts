@@ -6,6 +6,7 @@ import type { Person } from '@contract/people';
 import { requireSuccess } from '../support/apiClient';
 import { blockUser } from '../support/chat';
 import { createEvent, joinEvent } from '../support/events';
+import { followUser } from '../support/people';
 import { setUpTestServer } from '../support/setUpTestServer';
 import {
   createChild,
@@ -89,6 +90,14 @@ describe('by name', () => {
     expect(await searchNames({ q: 'quillon' })).toEqual(['Quillon']);
     await requireSuccess(child.delete(`/circle/${viewer.id}`));
     expect(await searchNames({ q: 'quillon' })).toEqual([]);
+  });
+
+  test('finds a child who follows the viewer', async () => {
+    const child = await createChild(server, await createUser(server), {
+      displayName: 'Quorra',
+    });
+    await followUser(child, viewer);
+    expect(await searchNames({ q: 'quorra' })).toEqual(['Quorra']);
   });
 
   test('lists the nearest town first', async () => {

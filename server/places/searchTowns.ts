@@ -4,7 +4,8 @@ import type { Point } from '@contract/geo';
 import type { Place } from '@contract/places';
 import type { Database } from '../db/database';
 import { buildRowDistanceKm } from './degreeGrid';
-import { expandAbbreviation, listTypoVariants, splitWords } from './searchKeys';
+import { selectKeyRanges } from './keyRanges';
+import { splitWords } from './searchKeys';
 
 /** One point of score is worth a tenfold population. */
 const SCORES = {
@@ -16,11 +17,9 @@ const SCORES = {
 };
 /** A corrected spelling is offered only if it scores this close to the best result. */
 const MAX_TYPO_SCORE_GAP = 1.5;
-const TYPO_KEY_LENGTHS = { min: 4, max: 30 };
 const MAX_REGION_WORDS = 6;
 /** A prefix this short matches thousands of towns, so small distant ones are skipped. */
 const SHORT_PREFIX = { maxLength: 3, minPopulation: 50_000, maxDegrees: 3 };
-const LAST_CODE_POINT = '\u{10FFFF}';
 
 interface TownMatch extends Place {
   score: number;
@@ -32,22 +31,6 @@ interface RegionMatch {
   score: number;
 }
 
-/** Subquery of the `search_key` ranges that `words` may mean, with a score for each. */
-function selectKeyRanges(words: string[]): RawBuilder<unknown> {
-  const key = words.map(expandAbbreviation).join('');
-  // The last word may be unfinished: "st" also starts "Stockton".
-  const unfinishedKey =
-    words.slice(0, -1).map(expandAbbreviation).join('') + words.at(-1);
-  const allowsTypo =
-    key.length >= TYPO_KEY_LENGTHS.min && key.length <= TYPO_KEY_LENGTHS.max;
-  return sql`(
-    select prefix collate "C" as low, (prefix || ${LAST_CODE_POINT}) collate "C" as high, false as is_typo
-    from unnest(${[...new Set([key, unfinishedKey])]}::text[]) as prefix
-    union all
-    select variant, variant, true
-    from unnest(${allowsTypo ? listTypoVariants(key) : []}::text[]) as variant)`;
-}
-
 async function findRegions(
   db: Database,
   words: string[],
@@ -57,7 +40,7 @@ async function findRegions(
       when is_typo then 0
       when search_key = low then ${sql.lit(SCORES.exactRegion)}
       else ${sql.lit(SCORES.regionPrefix)} end) as score
-    from ${selectKeyRanges(words)} as ranges,
+    from ${selectKeyRanges(words, ['regions'])} as ranges,
       lateral (select * from regions where search_key between low and high offset 0) as region
     group by code`.execute(db);
   return rows;
@@ -106,7 +89,7 @@ async function findTowns(
   const { rows } = await sql<TownMatch>`
     select name, lat, lng, is_typo,
       match_score + ${regionScore} + log(population + 300) + ${buildProximityScore(origin)} as score
-    from ${selectKeyRanges(words)} as ranges,
+    from ${selectKeyRanges(words, ['towns', 'townAliases'])} as ranges,
       lateral (
         select towns.*, case
           when is_typo then ${sql.lit(SCORES.typo)}

@@ -19,6 +19,7 @@ import { expandAbbreviation, splitWords } from './searchKeys';
 import type { PlacesTables } from './tables';
 
 const PUBLIC_VENUE_RADIUS_KM = 100;
+const VENUE_ORDER = sql`own_saved_at desc, distance_km`;
 
 function toPlace(actor: Actor, row: Selectable<PlacesTables['venues']>): Place {
   return {
@@ -51,14 +52,18 @@ export async function searchVenues(
     return [];
   }
   const isOwn = sql<boolean>`venues.owner_id = ${actor.userId}`;
-  const rows = await context.db
+  const matches = context.db
     .selectFrom('venues')
-    .innerJoin('users', 'users.id', 'venues.ownerId')
-    .selectAll('venues')
+    .select([
+      sql`case when ${isOwn} then saved_at else '-infinity' end`.as(
+        'ownSavedAt',
+      ),
+      buildRowDistanceKm('venues', origin).as('distanceKm'),
+    ])
+    .selectAll()
     .where(
       sql<boolean>`(${isOwn} or (is_public and ${isWithinRadius('venues', origin, PUBLIC_VENUE_RADIUS_KM)}))`,
     )
-    .where(isAvailableTo(actor, 'users'))
     .where(eb =>
       eb.and(
         words.map(word =>
@@ -69,8 +74,14 @@ export async function searchVenues(
         ),
       ),
     )
-    .orderBy(sql`case when ${isOwn} then saved_at end desc nulls last`)
-    .orderBy(buildRowDistanceKm('venues', origin))
+    .orderBy(VENUE_ORDER);
+  // Sorting comes first, so that owners are checked only until the page is full.
+  const rows = await context.db
+    .selectFrom(matches.as('venues'))
+    .innerJoin('users', 'users.id', 'venues.ownerId')
+    .selectAll('venues')
+    .where(isAvailableTo(actor, 'users'))
+    .orderBy(VENUE_ORDER)
     .limit(limit)
     .execute();
   return rows.map(row => toPlace(actor, row));

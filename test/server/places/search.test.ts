@@ -56,6 +56,11 @@ describe('search', () => {
     ['Cincinatti', 'Cincinnati, OH'],
     ['Pittsburg pa', 'Pittsburgh, PA'],
     ['Tuscon', 'Tucson, AZ'],
+    ['Kooperstown', 'Cooperstown, NY'],
+    ['Coopperstown', 'Cooperstown, NY'],
+    ['Cooperstownn', 'Cooperstown, NY'],
+    ['Coopertown ny', 'Cooperstown, NY'],
+    ['Springfield Ilinois', 'Springfield, IL'],
     ['Albequerque', 'Albuquerque, NM'],
   ])(
     'lists %s as %s among the first three, with or without a home',

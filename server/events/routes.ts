@@ -138,9 +138,10 @@ export const eventRoutes = [
     async handle({ context, actor, params, reply }) {
       const event = await requireVisibleEvent(context.db, actor, params.id);
       reply.type('text/calendar; charset=utf-8');
-      return formatCalendarFile([
-        buildCalendarEntry(event, context.clock.now()),
-      ]);
+      return formatCalendarFile(
+        [buildCalendarEntry(event)],
+        context.clock.now(),
+      );
     },
   }),
   defineRoute({

@@ -12,7 +12,7 @@ import { getHomePoint, selectVisibleEvents, toSportEvent } from './eventQuery';
 import {
   findOverlappingEventIds,
   listScheduleEntries,
-  selectEventLinks,
+  selectFamilyEvents,
 } from './scheduleEntries';
 
 /** Later than any start, in epoch seconds. Subtracting from it sorts past events last, newest first. */
@@ -28,32 +28,39 @@ export async function listScheduledEvents(
   const sortValue = sql<number>`case when events.end_at > ${now}
     then date_part('epoch', events.start_at)
     else ${sql.lit(PAST_SORT_OFFSET)} - date_part('epoch', events.start_at) end`;
-  let pageIds = context.preparedDb
-    .selectFrom('events')
-    .innerJoin('users as host', 'host.id', 'events.hostId')
-    .select('events.id')
+  let sortedEvents = context.preparedDb
+    .selectFrom(selectFamilyEvents(actor.userId))
+    .select([sortValue.as('sortValue'), 'events.id', 'events.hostId'])
+    .distinct()
     .where(
-      sql<boolean>`events.id = any(array(
-        select event_id from ${selectEventLinks(actor.userId)} as link
-        where (relation = 'host') = ${role === 'hosting'}))`,
+      'relation',
+      role === 'hosting' ? '=' : '<>',
+      sql.lit('host' as const),
     )
-    .where(canViewEvent(actor, 'host'))
-    .orderBy(sortValue)
-    .orderBy('events.id')
-    .limit(limit + 1);
+    .orderBy('sortValue')
+    .orderBy('events.id');
   const after = decodeCursor(cursor, numberSortKeySchema);
   if (after) {
-    pageIds = pageIds.where(
+    sortedEvents = sortedEvents.where(
       sql<boolean>`(${sortValue}, events.id) > (${after[0]}, ${after[1]})`,
     );
   }
   if (date) {
     const entries =
       (await listEntriesByDate(context, actor, [date])).get(date) ?? [];
-    pageIds = pageIds.where(
+    sortedEvents = sortedEvents.where(
       sql<boolean>`events.id = any(${entries.map(entry => entry.eventId)})`,
     );
   }
+  // Sorting comes first, so that access is checked only until the page is full.
+  const pageIds = context.preparedDb
+    .selectFrom(sortedEvents.as('events'))
+    .innerJoin('users as host', 'host.id', 'events.hostId')
+    .select('events.id')
+    .where(canViewEvent(actor, 'host'))
+    .orderBy('sortValue')
+    .orderBy('events.id')
+    .limit(limit + 1);
 
   const rows = await selectVisibleEvents(context.preparedDb, actor.userId)
     .select(sortValue.as('sortValue'))

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder } from 'kysely';
 
 import type { PersonalColor } from '@contract/enums';
 import { isOverlapping, type TimeRange } from '@contract/eventRules';
@@ -14,7 +14,6 @@ import type { EventRow } from './tables';
 const MAX_COMMITMENT_MS = 7 * DAY_MS;
 
 interface EventLink {
-  eventId: string;
   userId: string;
   relation: 'host' | ActiveAttendanceStatus;
 }
@@ -25,17 +24,26 @@ export type ScheduleEntry = EventLink &
     EventRow,
     'type' | 'title' | 'startAt' | 'endAt' | 'timeZone' | 'cancelledAt'
   > & {
+    eventId: string;
     color: PersonalColor;
   };
 
-/** Subquery of the events that the family of `userId` hosts, attends or asked to attend. */
-export function selectEventLinks(userId: string): RawBuilder<EventLink> {
-  return sql`(
-    select id as event_id, host_id as user_id, 'host' as relation
+/**
+ * Subquery with a row for each part that the family of `userId` has in an event: hosting,
+ * attending or asking to attend. Named `events`, it takes the place of that table.
+ */
+export function selectFamilyEvents(
+  userId: string,
+): AliasedRawBuilder<EventRow & EventLink, 'events'> {
+  return sql<EventRow & EventLink>`(
+    select *, host_id as user_id, 'host' as relation
     from events where host_id = any(${selectFamilyIds(userId)}) or child_id = ${userId}
     union all
-    select event_id, user_id, status from attendances
-    where user_id = any(${selectFamilyIds(userId)}) and ${IS_ACTIVE_ATTENDANCE})`;
+    select events.*, user_id, status
+    from attendances join events on events.id = event_id
+    where user_id = any(${selectFamilyIds(userId)}) and ${IS_ACTIVE_ATTENDANCE})`.as(
+    'events',
+  );
 }
 
 export function listScheduleEntries(
@@ -44,12 +52,13 @@ export function listScheduleEntries(
   range: TimeRange,
 ): Promise<ScheduleEntry[]> {
   return context.preparedDb
-    .selectFrom(selectEventLinks(actor.userId).as('link'))
-    .innerJoin('events', 'events.id', 'link.eventId')
+    .selectFrom(selectFamilyEvents(actor.userId))
     .innerJoin('users as host', 'host.id', 'events.hostId')
-    .innerJoin('users as member', 'member.id', 'link.userId')
-    .selectAll('link')
+    .innerJoin('users as member', 'member.id', 'events.userId')
     .select([
+      'events.id as eventId',
+      'events.userId',
+      'events.relation',
       'events.type',
       'events.title',
       'events.startAt',

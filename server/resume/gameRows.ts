@@ -67,7 +67,7 @@ export function describeGameStart({
   startAt,
   hasTime,
   timeZone,
-}: GameColumns): GameStart {
+}: Pick<GameColumns, 'startAt' | 'hasTime' | 'timeZone'>): GameStart {
   const { local, zoneLabel } = describeLocalTime(startAt, timeZone);
   return {
     date: local.split('T')[0],

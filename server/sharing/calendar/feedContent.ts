@@ -1,15 +1,17 @@
 import type { TFunction } from 'i18next';
 import { sql } from 'kysely';
 
+import { groupBy } from '@contract/groupBy';
 import { addDuration, DAY_MS } from '@contract/time';
 import { canViewEvent, selectFamilyIds } from '../../access';
 import type { Context } from '../../context';
 import {
   buildCalendarEntry,
+  CALENDAR_COLUMNS,
   formatCalendarFile,
   type CalendarEntry,
 } from '../../events/calendarFile';
-import { selectEventLinks } from '../../events/scheduleEntries';
+import { selectFamilyEvents } from '../../events/scheduleEntries';
 import { createNotFoundError } from '../../http/errors';
 import { getTranslator } from '../../i18n';
 import { describeGameStart, GAME_DURATION_MS } from '../../resume/gameRows';
@@ -32,29 +34,30 @@ async function listEventEntries(
   context: Context,
   { userId, now, t }: FeedScope,
 ): Promise<CalendarEntry[]> {
-  const events = await context.db
-    .selectFrom(selectEventLinks(userId).as('link'))
-    .innerJoin('events', 'events.id', 'link.eventId')
+  const links = await context.db
+    .selectFrom(selectFamilyEvents(userId))
     .innerJoin('users as host', 'host.id', 'events.hostId')
-    .innerJoin('users as member', 'member.id', 'link.userId')
-    .selectAll('events')
+    .select(CALENDAR_COLUMNS.map(column => `events.${column}` as const))
     .select([
-      sql<
-        string | null
-      >`string_agg(member.display_name, ', ' order by member.display_name)
-        filter (where member.id <> ${userId})`.as('childNames'),
-      sql<boolean>`bool_and(link.relation in ('pending', 'waitlisted'))`.as(
-        'isWaiting',
+      'relation',
+      sql<string | null>`case when user_id <> ${userId}
+        then (select display_name from users where users.id = user_id) end`.as(
+        'childName',
       ),
     ])
     .where('events.endAt', '>', addDuration(now, -HISTORY_MS))
     .where(canViewEvent({ userId }, 'host'))
-    .groupBy('events.id')
     .orderBy('events.startAt')
+    .orderBy('childName')
     .execute();
-  return events.map(event => {
-    const entry = buildCalendarEntry(event, now);
-    const isTentative = event.isWaiting && !event.cancelledAt;
+  return [...groupBy(links, link => link.id).values()].map(eventLinks => {
+    const [event] = eventLinks;
+    const entry = buildCalendarEntry(event);
+    const isTentative =
+      !event.cancelledAt &&
+      eventLinks.every(
+        ({ relation }) => relation === 'pending' || relation === 'waitlisted',
+      );
     return {
       ...entry,
       status: isTentative ? 'TENTATIVE' : entry.status,
@@ -62,7 +65,7 @@ async function listEventEntries(
       summary: joinTitleParts(
         event.cancelledAt && t('sharing.event.cancelled'),
         isTentative && t('sharing.feed.unconfirmed'),
-        event.childNames,
+        eventLinks.flatMap(link => link.childName ?? []).join(', '),
         event.title,
       ),
     };
@@ -76,15 +79,23 @@ async function listGameEntries(
   const games = await context.db
     .selectFrom('games')
     .innerJoin('users', 'users.id', 'games.ownerId')
-    .selectAll('games')
-    .select('users.displayName')
+    .select([
+      'games.id',
+      'ownerId',
+      'opponent',
+      'startAt',
+      'hasTime',
+      'timeZone',
+      'placeName',
+      'homeAway',
+      'users.displayName',
+    ])
     .where('ownerId', '=', sql<string>`any(${selectFamilyIds(userId)})`)
     .where('dayEndAt', '>', addDuration(now, -HISTORY_MS))
     .orderBy('startAt')
     .execute();
   return games.map(game => ({
     id: game.id,
-    stamp: now,
     start: game.hasTime ? game.startAt : new Date(describeGameStart(game).date),
     end: game.hasTime ? addDuration(game.startAt, GAME_DURATION_MS) : null,
     location: game.placeName,
@@ -122,5 +133,9 @@ export async function renderCalendarFeed(
     listEventEntries(context, scope),
     listGameEntries(context, scope),
   ]);
-  return formatCalendarFile(entries.flat(), scope.t('pages.appName'));
+  return formatCalendarFile(
+    entries.flat(),
+    scope.now,
+    scope.t('pages.appName'),
+  );
 }

@@ -60,9 +60,9 @@ export const eventLinkRoutes: Route[] = [
     params: idParamsSchema,
     async handle({ context, params, reply }) {
       const event = await getPublicEvent(context, params.id);
-      const entry = buildCalendarEntry(event, context.clock.now());
+      const entry = { ...buildCalendarEntry(event), url: event.url };
       reply.type('text/calendar; charset=utf-8');
-      return formatCalendarFile([{ ...entry, url: event.url }]);
+      return formatCalendarFile([entry], context.clock.now());
     },
   }),
 ];

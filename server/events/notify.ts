@@ -46,8 +46,8 @@ function groupAttendances(
       targetId: event.id,
       eventTitle: event.title,
       details: {
-        ...attendance.details,
         dateCount: group.length > 1 ? group.length : undefined,
+        ...attendance.details,
       },
     };
   });
@@ -61,11 +61,13 @@ export async function notifyAttendees(
   attendances: NotifiedAttendance[],
 ): Promise<void> {
   const rows = groupAttendances(events, attendances).map(
-    ({ attendeeId, hostId, ...row }) => ({
-      ...row,
+    ({ attendeeId, hostId, targetId, eventTitle, details }) => ({
       kind,
       userId: attendeeId,
       actorId: hostId,
+      targetId,
+      eventTitle,
+      details,
     }),
   );
   await createNotifications(transaction, context, rows);
@@ -79,11 +81,13 @@ export async function notifyHost(
   attendances: NotifiedAttendance[],
 ): Promise<void> {
   const rows = groupAttendances(events, attendances).map(
-    ({ attendeeId, hostId, ...row }) => ({
-      ...row,
+    ({ attendeeId, hostId, targetId, eventTitle, details }) => ({
       kind,
       userId: hostId,
       actorId: attendeeId,
+      targetId,
+      eventTitle,
+      details,
     }),
   );
   await createNotifications(transaction, context, rows);

@@ -1,4 +1,9 @@
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type Selectable,
+  type SelectQueryBuilder,
+} from 'kysely';
 
 import type { Page, PageQuery } from '@contract/common';
 import type { Highlight, HighlightQuery } from '@contract/highlights';
@@ -44,20 +49,26 @@ function toHighlight(
   };
 }
 
+/** `isVisible` is a condition on the owner's row of `users`. It is tested after the sort, until the page is full. */
 async function fetchPage(
   context: Context,
-  select: HighlightSelect,
+  ownerIds: Expression<unknown> | string[],
+  isVisible: Expression<boolean>,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Highlight>> {
   const sortKey = decodeCursor(cursor, timeSortKeySchema);
-  const remainingRows = sortKey
-    ? select.where(
-        sql<boolean>`(highlights.created_at, highlights.id) < (${sql.join(sortKey)})`,
-      )
-    : select;
-  const rows = await remainingRows
-    .orderBy('highlights.createdAt', 'desc')
-    .orderBy('highlights.id', 'desc')
+  const isAfterCursor = sortKey
+    ? sql`(created_at, id) < (${sql.join(sortKey)})`
+    : sql`true`;
+  const sortedKeys = sql<{ createdAt: Date; id: string }>`(
+    select created_at, id from highlights
+    where owner_id = any(${ownerIds}) and ${isAfterCursor}
+    order by created_at desc, id desc)`;
+  const rows = await selectHighlights(context)
+    .innerJoin(sortedKeys.as('sorted'), 'sorted.id', 'highlights.id')
+    .where(isVisible)
+    .orderBy('sorted.createdAt', 'desc')
+    .orderBy('sorted.id', 'desc')
     .limit(limit + 1)
     .execute();
   return buildPage(
@@ -86,12 +97,7 @@ export async function listHighlights(
   { ownerId = actor.userId, ...pageQuery }: HighlightQuery,
 ): Promise<Page<Highlight>> {
   await requireProfileAccess(context, actor, ownerId);
-  const select = selectHighlights(context).where(
-    'highlights.ownerId',
-    '=',
-    ownerId,
-  );
-  return fetchPage(context, select, pageQuery);
+  return fetchPage(context, [ownerId], sql.lit(true), pageQuery);
 }
 
 export function listFollowingHighlights(
@@ -99,12 +105,10 @@ export function listFollowingHighlights(
   actor: Actor,
   pageQuery: PageQuery,
 ): Promise<Page<Highlight>> {
-  const followeeIds = context.db
-    .selectFrom('follows')
-    .select('followeeId')
-    .where('followerId', '=', actor.userId);
-  const select = selectHighlights(context)
-    .where('highlights.ownerId', 'in', followeeIds)
-    .where(canListUser(actor, 'users', context.clock.now()));
-  return fetchPage(context, select, pageQuery);
+  return fetchPage(
+    context,
+    sql`array(select followee_id from follows where follower_id = ${actor.userId})`,
+    canListUser(actor, 'users', context.clock.now()),
+    pageQuery,
+  );
 }

@@ -81,7 +81,7 @@ export function createAnnouncement(
       context,
       'announcement',
       dates,
-      recipients.map(key => ({ ...key, details: { text } })),
+      recipients.map(key => ({ details: { text }, ...key })),
     );
     await flagPublicText(transaction, context, {
       targetKind: 'event',

@@ -20,14 +20,14 @@ function selectAvailablePlayers(
 ): RawBuilder<unknown> {
   return sql`
     select distinct on (player.id)
-      player.id as user_id, true as is_available,
+      player.id as user_id, ${buildRowDistanceKm('listing', event)} as distance_km, true as is_available,
       coalesce(post.child_id <> player.id, false) as is_for_child,
       case when post.age_min = post.age_max then post.age_min end as age,
       coalesce(nullif(post.class_level, 'Open'), player.class_level) as class_level,
       array_remove(listing.position || array_remove(player.positions, listing.position), null) as positions,
       coalesce(post.level, player.level) as level,
       coalesce(post.pitch_style, player.pitch_style) as pitch_style,
-      post.place_name, ${buildRowDistanceKm('listing', event)} as distance_km
+      post.place_name
     from event_listings as listing
     join events as post on post.id = listing.event_id
     join users as player on player.id = coalesce(
@@ -53,8 +53,8 @@ function selectOpenPlayers(
     lng: sql.ref<number>('townLng'),
   });
   return sql`
-    select id, false, false, ${now.getUTCFullYear()} - birth_year, class_level, positions,
-      level, pitch_style, home_place, ${distanceKm}
+    select id, ${distanceKm}, false, false, ${now.getUTCFullYear()} - birth_year, class_level, positions,
+      level, pitch_style, home_place
     from users
     where open_to_sub and get_grid_cell(town_lat, town_lng) = any(${cells})
       and birth_year between ${getBirthYear(event.ageMax + AGE_TOLERANCE_YEARS, now)}
@@ -65,6 +65,7 @@ function selectOpenPlayers(
 /**
  * Subquery with a row for each player who offered to sub near `event`. It reads
  * only town centers and public posts, never a home or a schedule.
+ * The sort keys lead the row, where a comparison finds them at fixed offsets.
  */
 export function selectCandidatePool(
   event: EventRow,

@@ -1,7 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
 import * as v from 'valibot';
 
-import { idSchema, type Page, type PageQuery } from '@contract/common';
+import {
+  createIntegerSchema,
+  type Page,
+  type PageQuery,
+} from '@contract/common';
 import type { Position } from '@contract/enums';
 import { getAgeWarning, isSeekingPlayer } from '@contract/eventRules';
 import {
@@ -15,17 +19,18 @@ import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { requireHostedEvent, requireMutableEvent } from '../events/permissions';
 import type { EventRow } from '../events/tables';
-import { buildPage, decodeCursor } from '../http/cursor';
+import { buildPage, decodeCursor, numberSortKeySchema } from '../http/cursor';
 import { ApiError } from '../http/errors';
 import { USER_SUMMARY_COLUMNS } from '../users/summary';
 import { selectCandidatePool } from './candidatePool';
 import { selectInvitationStatus } from './invitations';
 import { toListedUser } from './listedUser';
 
-const sortKeySchema = v.tupleWithRest(
-  [idSchema],
-  v.pipe(v.number(), v.finite()),
-);
+const SORT_COLUMNS = sql`rank, distance_km, user_id`;
+const sortKeySchema = v.tuple([
+  createIntegerSchema(0, 99_999),
+  ...numberSortKeySchema.items,
+]);
 
 type RankedCandidate = Pick<
   Candidate,
@@ -39,7 +44,7 @@ type RankedCandidate = Pick<
 > &
   Pick<EventRow, 'level' | 'pitchStyle'> & {
     isAvailable: boolean;
-    rank: number[];
+    rank: number;
   };
 
 /** A utility player covers any position but pitcher and catcher. */
@@ -51,7 +56,7 @@ function listRelatedPositions(position: Position | null): Position[] {
 }
 
 /**
- * `rank` compares element by element, lowest first: availability, position, age, kind of play, distance.
+ * `rank` has a decimal digit for each of availability, position, age, pitch style and level. Lower is better.
  * Availability does not count above `ageMax`, since leagues do not let a player play down.
  */
 function selectRankedCandidates(
@@ -60,20 +65,18 @@ function selectRankedCandidates(
 ): RawBuilder<RankedCandidate> {
   const neededPosition = findPosition(event.position);
   return sql`(
-    select pool.*, array[
-      ((not is_available or age > ${event.ageMax}) is true)::integer,
-      case
+    select 10000 * ((not is_available or age > ${event.ageMax}) is true)::integer
+      + 1000 * case
         when ${neededPosition} = any(positions) then 0
         when positions && ${listRelatedPositions(neededPosition)} then 1
         else 2
-      end,
-      greatest(0, ${event.ageMin} - age, age - ${event.ageMax}),
-      ((pitch_style = ${event.pitchStyle}) is not true)::integer,
-      ((level = ${event.level}) is not true)::integer,
-      distance_km
-    ] as rank
+      end
+      + 100 * greatest(0, ${event.ageMin} - age, age - ${event.ageMax})
+      + 10 * ((pitch_style = ${event.pitchStyle}) is not true)::integer
+      + ((level = ${event.level}) is not true)::integer as rank,
+      pool.*
     from ${selectCandidatePool(event, now)} as pool
-    order by rank, user_id)`;
+    order by ${SORT_COLUMNS})`;
 }
 
 function listReasons(
@@ -127,20 +130,16 @@ export async function listCandidates(
     ])
     .where('users.id', '<>', event.hostId)
     .where(canViewProfile({ userId: event.hostId }, 'users', now))
-    .orderBy('candidate.rank')
-    .orderBy('candidate.userId')
+    .orderBy(SORT_COLUMNS)
     .limit(limit + 1);
   const after = decodeCursor(cursor, sortKeySchema);
   if (after) {
-    const [userId, ...rank] = after;
-    query = query.where(
-      sql<boolean>`(candidate.rank, candidate.user_id) > (${rank}, ${userId})`,
-    );
+    query = query.where(sql<boolean>`(${SORT_COLUMNS}) > (${sql.join(after)})`);
   }
   return buildPage(
     await query.execute(),
     limit,
-    row => [row.userId, ...row.rank],
+    row => [row.rank, row.distanceKm, row.userId],
     row => ({
       ...toListedUser(context, row),
       isForChild: row.isForChild,

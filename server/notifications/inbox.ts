@@ -13,7 +13,7 @@ import type { Viewer } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { buildPage, decodeCursor } from '../http/cursor';
-import { IS_READ, isListedNotification, loadRecords } from './records';
+import { isListedNotification, loadRecords, selectReadMark } from './records';
 import { renderNotification } from './text';
 
 /** The unread count covers each profile's newest rows, which needs no index on `is_read`. */
@@ -58,9 +58,10 @@ export function selectUnreadCount(
   return sql<number>`(
     select count(*)::integer from (
       select from unnest(${selectInboxUserIds(actor)}) as member (id), lateral (
-        select * from notifications where user_id = member.id
+        select * from notifications
+        where user_id = member.id and notifications.id > ${selectReadMark('member.id')}
         order by notifications.id desc limit ${sql.lit(MAX_COUNTED_ROWS)}) as notifications
-      where not ${IS_READ} and ${isListedNotification(now)}
+      where not is_read and ${isListedNotification(now)}
       limit ${sql.lit(MAX_UNREAD_COUNT)}) as unread)`;
 }
 

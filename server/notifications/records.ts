@@ -57,9 +57,14 @@ export interface NotificationRecord extends Selectable<
   event: EventFacts | null;
 }
 
+/** The id up to which every notification of the user in `userIdColumn` was read. */
+export function selectReadMark(userIdColumn: string): RawBuilder<string> {
+  return sql`coalesce(
+    (select through_id from notification_read_marks as mark where mark.user_id = ${sql.ref(userIdColumn)}), 0)`;
+}
+
 /** Whether a row of `notifications` was read, by itself or along with all earlier ones. */
-export const IS_READ = sql<boolean>`(notifications.is_read or notifications.id <= coalesce(
-  (select through_id from notification_read_marks as mark where mark.user_id = notifications.user_id), 0))`;
+export const IS_READ = sql<boolean>`(notifications.is_read or notifications.id <= ${selectReadMark('notifications.userId')})`;
 
 /** Condition on `notifications` that hides expired rows, those of an ended guardian link, and those from blocked people. */
 export function isListedNotification(now: Date): RawBuilder<boolean> {

@@ -1,15 +1,12 @@
-// Only these variables can reach the bundle.
-const PUBLIC_SETTINGS = [
-  'API_URL',
-  'SENTRY_DSN',
-  'GOOGLE_MAPS_IOS_KEY',
-  'GOOGLE_MAPS_ANDROID_KEY',
-];
+const publicSettings = require('./publicSettings');
 
 module.exports = {
   presets: ['babel-preset-expo'],
   plugins: [
     ['module-resolver', { alias: { '@': './src', '@contract': './contract' } }],
-    ['module:react-native-dotenv', { allowlist: PUBLIC_SETTINGS, quiet: true }],
+    [
+      'module:react-native-dotenv',
+      { allowlist: Object.keys(publicSettings), quiet: true },
+    ],
   ],
 };

@@ -23,19 +23,23 @@ export async function buildReleaseBundle(
   outputDirectory: string,
 ): Promise<string> {
   const bundlePath = join(outputDirectory, 'index.bundle');
-  await execFileAsync('npx', [
-    '--no-install',
-    'react-native',
-    'bundle',
-    `--platform=${platform}`,
-    '--dev=false',
-    // Xcode and Gradle also leave minification to Hermes.
-    '--minify=false',
-    '--entry-file=index.js',
-    '--max-workers=2',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-  ]);
+  await execFileAsync(
+    'npx',
+    [
+      '--no-install',
+      'react-native',
+      'bundle',
+      `--platform=${platform}`,
+      '--dev=false',
+      // Xcode and Gradle also leave minification to Hermes.
+      '--minify=false',
+      '--entry-file=index.js',
+      '--max-workers=2',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+    ],
+    { env: { ...process.env, API_URL: 'https://fullnine.example' } },
+  );
   return bundlePath;
 }
 

@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 
 if (!API_URL) {
   throw new Error(
-    'API_URL is not set. Copy .env.example to .env, then restart Metro with --reset-cache.',
+    'API_URL is not set. Copy .env.example to .env, then restart Metro.',
   );
 }
 

@@ -1,3 +1,6 @@
+import { sql } from 'kysely';
+
+import { selectHouseholdIds } from '../access';
 import type { Database } from '../db/database';
 
 /** The account's own profile and those that it runs. Empty before onboarding. */
@@ -5,14 +8,12 @@ export async function listAccountProfileIds(
   db: Database,
   accountId: string,
 ): Promise<string[]> {
-  const ownProfile = db
+  const household = await db
     .selectFrom('users')
-    .select('id')
-    .where('accountId', '=', accountId);
-  const managedProfiles = db
-    .selectFrom('users')
-    .select('id')
-    .where('managerId', '=', ownProfile);
-  const profiles = await ownProfile.unionAll(managedProfiles).execute();
-  return profiles.map(profile => profile.id);
+    .select(
+      sql<string[]>`array${selectHouseholdIds(sql.ref('users.id'))}`.as('ids'),
+    )
+    .where('accountId', '=', accountId)
+    .executeTakeFirst();
+  return household?.ids ?? [];
 }

@@ -19,7 +19,7 @@ import {
 } from './permissions';
 import type { EventRow } from './tables';
 
-export interface LockedUser {
+interface LockedUser {
   id: string;
   role: Role;
   managerId: string | null;

@@ -6,12 +6,12 @@ import FieldRow from '@/components/FieldRow';
 import ItemFormPage, {
   type ItemFormProps,
 } from '@/components/resume/ItemFormPage';
+import NotesField from '@/components/resume/NotesField';
 import TextField from '@/components/TextField';
 import TilePicker from '@/components/TilePicker';
 import { useOwnUser } from '@/hooks/users';
 import { formatNumberText, parseNumberText } from '@/utils/formValues';
 import type { Role } from '@contract/enums';
-import { LIMITS } from '@contract/limits';
 import {
   EXPERIENCE_KINDS,
   experienceInputSchema,
@@ -94,11 +94,8 @@ function ExperienceForm({ itemId }: ItemFormProps): ReactElement {
               {...form.getTextProps('endYear')}
             />
           </FieldRow>
-          <TextField
-            label={t('resume.item.notes')}
+          <NotesField
             placeholder={t('resume.experience.notesPlaceholder')}
-            multiline
-            characterLimit={LIMITS.notesLength}
             {...form.getTextProps('notes')}
           />
         </>

@@ -5,10 +5,10 @@ import type { IconName } from '@/assets/svg';
 import ItemFormPage, {
   type ItemFormProps,
 } from '@/components/resume/ItemFormPage';
+import NotesField from '@/components/resume/NotesField';
 import TextField from '@/components/TextField';
 import TilePicker from '@/components/TilePicker';
 import { formatNumberText, parseNumberText } from '@/utils/formValues';
-import { LIMITS } from '@contract/limits';
 import {
   TRAINING_KINDS,
   trainingInputSchema,
@@ -61,11 +61,8 @@ function TrainingForm({ itemId }: ItemFormProps): ReactElement {
             maxLength={4}
             {...form.getTextProps('year')}
           />
-          <TextField
-            label={t('resume.item.notes')}
+          <NotesField
             placeholder={t('resume.training.notesPlaceholder')}
-            multiline
-            characterLimit={LIMITS.notesLength}
             {...form.getTextProps('notes')}
           />
         </>

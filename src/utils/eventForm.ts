@@ -64,11 +64,15 @@ function getDefaultStart(type: EventType): string {
 function getTypeDefaults(
   type: EventType,
   user: OwnUser,
-): Pick<EventFormValues, 'capacity' | 'classLevel' | 'place' | 'startAt'> {
+): Pick<
+  EventFormValues,
+  'capacity' | 'classLevel' | 'place' | 'position' | 'startAt'
+> {
   return {
     startAt: getDefaultStart(type),
     capacity: type === 'sub_needed' ? '1' : '',
     classLevel: (hasPosition(type) && user.classLevel) || 'Open',
+    position: (type === 'sub_available' && user.positions[0]) || null,
     // The server moves an availability post to its town's center.
     place:
       type === 'sub_available'
@@ -96,7 +100,6 @@ export function getNewEventValues(
     endAt: addToLocal(typeDefaults.startAt, DEFAULT_DURATION_MINUTES, 'minute'),
     level: null,
     pitchStyle: null,
-    position: null,
     feeNote: '',
     requiresApproval: false,
     repeatWeeks: null,
@@ -219,6 +222,10 @@ export function changeType(
       values.capacity === previousDefaults.capacity
         ? defaults.capacity
         : values.capacity,
+    position:
+      values.position === previousDefaults.position
+        ? defaults.position
+        : values.position,
     place: keepsPlace ? values.place : defaults.place,
   };
 }

@@ -15,6 +15,7 @@ const user = {
   role: 'player',
   sports: ['softball'],
   classLevel: '16U',
+  positions: ['catcher'],
   homePlace: 'Plano, TX',
   homeLat: 33.0512,
   homeLng: -96.7431,
@@ -40,6 +41,10 @@ test('a sub request defaults to one spot in the user’s class', () => {
     ageMin: 15,
     ageMax: 17,
   });
+});
+
+test('an availability post defaults to the player’s first position', () => {
+  expect(changeType(tryout, 'sub_available', user).position).toBe('catcher');
 });
 
 describe('the start of a sub request', () => {

@@ -113,10 +113,7 @@ function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
     const participants = getParticipantsForAction(event, action);
     if (action === 'decline' && participants.length === 1) {
       submitChange({ action, scope: 'date', participants });
-    } else if (
-      hasFamily ||
-      (action !== 'waitlist' && countRemainingDates(event) > 1)
-    ) {
+    } else if (hasFamily || countRemainingDates(event) > 1) {
       setSheet({ action, isOpen: true });
     } else if (await confirmAction(action, participants[0])) {
       submitChange({ action, scope: 'date', participants });

@@ -78,7 +78,7 @@ function AttendanceForm({
           ))}
         </View>
       )}
-      {(action === 'join' || action === 'leave') && (
+      {action !== 'decline' && (
         <ScopeField event={event} value={scope} onChange={setScope} />
       )}
       {warnings.map(warning => (

@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 
 import type { Context, ServerDependencies } from './context';
-import { createDatabase, createPreparedDatabase } from './db/database';
+import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
+import { createPreparedDatabase } from './db/preparedDatabase';
 import { JOBS, ROUTES } from './domains';
 import { createHttpServer } from './http/httpServer';
 import {

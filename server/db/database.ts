@@ -1,10 +1,7 @@
-import { createHash } from 'node:crypto';
 import {
   CamelCasePlugin,
   Kysely,
   PostgresDialect,
-  type PostgresPool,
-  type PostgresPoolClient,
   type Transaction as KyselyTransaction,
 } from 'kysely';
 import { Pool } from 'pg';
@@ -54,29 +51,13 @@ export function createPool(
   return pool;
 }
 
-export function createDatabase(pool: PostgresPool): Database {
+export const camelCasePlugin = new CamelCasePlugin({
+  maintainNestedObjectKeys: true,
+});
+
+export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-}
-
-/** Names each statement by a hash of its SQL, so that a connection parses it once. */
-export function createPreparedDatabase(pool: Pool): Database {
-  return createDatabase({
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const runPreparedQuery = (text: string, values: unknown[]) =>
-        client.query({
-          name: createHash('sha1').update(text).digest('hex'),
-          text,
-          values,
-        });
-      return {
-        query: runPreparedQuery as unknown as PostgresPoolClient['query'],
-        release: () => client.release(),
-      };
-    },
+    plugins: [camelCasePlugin],
   });
 }

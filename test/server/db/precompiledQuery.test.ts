@@ -3,8 +3,8 @@ import { Pool } from 'pg';
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { getDatabaseUrl } from '../../../dev/server/databaseAdmin';
-import { createPreparedDatabase } from '../../../server/db/database';
 import { precompileQuery } from '../../../server/db/precompiledQuery';
+import { createPreparedDatabase } from '../../../server/db/preparedDatabase';
 
 const preparedDb = createPreparedDatabase(
   new Pool({ connectionString: getDatabaseUrl('postgres'), max: 1 }),

@@ -15,7 +15,41 @@ import { IS_ACTIVE_ATTENDANCE } from './attendances';
 import { isHostOf } from './permissions';
 import type { EventRow } from './tables';
 
-export type VisibleEventRow = EventRow &
+const VISIBLE_COLUMNS = [
+  'id',
+  'hostId',
+  'childId',
+  'type',
+  'sport',
+  'title',
+  'description',
+  'startAt',
+  'endAt',
+  'timeZone',
+  'placeName',
+  'address',
+  'lat',
+  'lng',
+  'ageMin',
+  'ageMax',
+  'classLevel',
+  'level',
+  'pitchStyle',
+  'position',
+  'feeNote',
+  'capacity',
+  'requiresApproval',
+  'isFilled',
+  'attendeeCount',
+  'waitlistCount',
+  'seriesId',
+  'seriesIndex',
+  'seriesDateCount',
+  'cancelledAt',
+  'createdAt',
+] as const;
+
+export type VisibleEventRow = Pick<EventRow, (typeof VISIBLE_COLUMNS)[number]> &
   Omit<UserSummaryRow, 'id'> & { familyAttendances: FamilyAttendance[] | null };
 
 /** Selects the events that `userId` may see, with their host and the family's attendances. */
@@ -37,7 +71,7 @@ export function selectVisibleEvents(
   return db
     .selectFrom('events')
     .innerJoin('users', 'users.id', 'events.hostId')
-    .selectAll('events')
+    .select(VISIBLE_COLUMNS.map(column => `events.${column}` as const))
     .select([
       'users.displayName',
       'users.role',

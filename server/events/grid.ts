@@ -67,9 +67,12 @@ export function listCoveringCells(center: Point, radiusKm: number): GridCell[] {
     .filter(cell => cell.minDistanceKm <= radiusKm);
 }
 
+/** The nearest cell comes first. */
 export function listCoveringCellNumbers(
   center: Point,
   radiusKm: number,
 ): number[] {
-  return listCoveringCells(center, radiusKm).map(cell => cell.number);
+  return listCoveringCells(center, radiusKm)
+    .sort((first, second) => first.minDistanceKm - second.minDistanceKm)
+    .map(cell => cell.number);
 }

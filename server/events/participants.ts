@@ -14,7 +14,7 @@ import type { EventRow } from './tables';
 export async function listParticipants(
   context: Context,
   actor: Actor,
-  event: EventRow,
+  event: Pick<EventRow, 'id' | 'startAt' | 'endAt'>,
 ): Promise<Participant[]> {
   const members = await context.preparedDb
     .selectFrom('users')

@@ -31,12 +31,17 @@ export async function runSearchQuery(
       : { lat, lng };
   const [afterStartAt, afterId] =
     decodeCursor(search.cursor, timeSortKeySchema) ?? FIRST_SORT_KEY;
+  const [nearestCell, ...otherCells] = listCoveringCellNumbers(
+    origin,
+    search.radiusKm,
+  );
   const rows = await query(context.preparedDb, {
     ...search,
     ...origin,
     userId: actor.userId,
     now: context.clock.now(),
-    cells: listCoveringCellNumbers(origin, search.radiusKm),
+    nearestCell,
+    otherCells,
     ageMin: search.age ?? search.ageMin ?? MIN_AGE,
     ageMax: search.age ?? search.ageMax ?? MAX_AGE,
     afterStartAt,

@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { EventFilters } from '@contract/eventRequests';
 import type { Point } from '@contract/geo';
-import { isAvailableTo, isBlockedBetween } from '../access';
+import { isAvailableTo, selectBlockedIds } from '../access';
 import { buildDistanceKm } from '../db/distance';
 import {
   precompileQuery,
@@ -11,22 +11,24 @@ import {
 } from '../db/precompiledQuery';
 import { selectVisibleEvents, type VisibleEventRow } from './eventQuery';
 
-const FILTER_COLUMNS = [
-  ['sport', 'listing.sport'],
-  ['type', 'listing.type'],
-  ['class', 'listing.classLevel'],
-  ['level', 'listing.level'],
-  ['pitchStyle', 'listing.pitchStyle'],
-  ['position', 'listing.position'],
-] as const;
+const FILTER_COLUMNS = {
+  sport: 'listing.sport',
+  type: 'listing.type',
+  class: 'listing.classLevel',
+  level: 'listing.level',
+  pitchStyle: 'listing.pitchStyle',
+  position: 'listing.position',
+};
 
-type FilterName = (typeof FILTER_COLUMNS)[number][0];
+type FilterName = keyof typeof FILTER_COLUMNS;
+const FILTER_NAMES = Object.keys(FILTER_COLUMNS) as FilterName[];
 
 interface SearchValues extends Point, Pick<EventFilters, FilterName> {
   userId: string;
   now: Date;
   radiusKm: number;
-  cells: number[];
+  nearestCell: number;
+  otherCells: number[];
   ageMin: number;
   ageMax: number;
   afterStartAt: Date | '-infinity';
@@ -48,59 +50,99 @@ export function isWithinSearchRadius(
   return sql`${distanceKm} <= ${bind('radiusKm')}`;
 }
 
-/** Condition on a table named `listing`. An absent filter is bound as null, so that every search shares one statement. */
-export function matchesSearch(bind: BindSearchValue): RawBuilder<boolean> {
-  const filters = FILTER_COLUMNS.map(
-    ([name, column]) =>
-      sql`(${bind(name)}::text is null or ${sql.ref(column)} = ${bind(name)})`,
-  );
-  return sql`(listing.start_at, listing.event_id) > (${bind('afterStartAt')}, ${bind('afterId')})
-    and listing.end_at > ${bind('now')}
-    and listing.age_max >= ${bind('ageMin')} and listing.age_min <= ${bind('ageMax')}
-    and ${sql.join(filters, sql` and `)}`;
-}
-
-/** `selectPageIds` builds a query for the ids of one page. */
-export function defineSearchQuery(
-  selectPageIds: (bind: BindSearchValue) => RawBuilder<unknown>,
-): SearchQuery {
-  return precompileQuery((db, bind) =>
-    selectVisibleEvents(db, bind('userId'), isAvailableTo)
-      .where(sql<boolean>`events.id = any(array(${selectPageIds(bind)}))`)
-      .orderBy('events.startAt')
-      .orderBy('events.id'),
-  );
-}
-
-/** Takes one page in index order for each row of `partitions`, then merges the pages. */
-function selectMergedPageIds(
+function buildMatchCondition(
   bind: BindSearchValue,
-  partitions: RawBuilder<unknown>,
-  isInPartition: RawBuilder<boolean>,
-): RawBuilder<unknown> {
-  return sql`
-    select page.event_id from ${partitions} as partition, lateral (
-      select listing.event_id, listing.start_at from event_listings as listing
-      where ${isInPartition} and ${matchesSearch(bind)}
-        and (listing.listed_from is null or listing.listed_from <= ${bind('now')})
-        and not ${isBlockedBetween(bind('userId'), sql.ref('listing.hostId'))}
-      order by listing.start_at, listing.event_id limit ${bind('rowCount')}
-    ) as page
-    order by page.start_at, page.event_id limit ${bind('rowCount')}`;
+  filterNames: FilterName[],
+): RawBuilder<boolean> {
+  const conditions = [
+    sql`(listing.start_at, listing.event_id) > (${bind('afterStartAt')}, ${bind('afterId')})`,
+    sql`listing.end_at > ${bind('now')}`,
+    sql`listing.age_max >= ${bind('ageMin')} and listing.age_min <= ${bind('ageMax')}`,
+    ...filterNames.map(
+      name => sql`${sql.ref(FILTER_COLUMNS[name])} = ${bind(name)}`,
+    ),
+  ];
+  return sql`${sql.join(conditions, sql` and `)}`;
 }
 
-export const searchNearbyEvents = defineSearchQuery(bind =>
-  selectMergedPageIds(
-    bind,
-    sql`(select unnest(${bind('cells')}::integer[]) as cell)`,
-    sql`listing.cell = partition.cell and ${isWithinSearchRadius(bind)}`,
-  ),
-);
+/**
+ * `selectPageIds` builds a query for the ids of one page. Its `isMatch` is a condition on a table named `listing`.
+ * Each combination of filters has its own statement, so that its plan can use the best index.
+ */
+export function defineSearchQuery(
+  selectPageIds: (
+    bind: BindSearchValue,
+    isMatch: RawBuilder<boolean>,
+  ) => RawBuilder<unknown>,
+): SearchQuery {
+  const queriesByFilterNames: Record<string, SearchQuery> = {};
+  const compileSearch = (filterNames: FilterName[]): SearchQuery =>
+    precompileQuery((db, bind) => {
+      const pageIds = selectPageIds(
+        bind,
+        buildMatchCondition(bind, filterNames),
+      );
+      return selectVisibleEvents(db, bind('userId'), isAvailableTo)
+        .where(sql<boolean>`events.id = any(array(${pageIds}))`)
+        .orderBy('events.startAt')
+        .orderBy('events.id');
+    });
+  return (db, values) => {
+    const filterNames = FILTER_NAMES.filter(name => values[name] !== undefined);
+    const key = filterNames.join();
+    queriesByFilterNames[key] ??= compileSearch(filterNames);
+    return queriesByFilterNames[key](db, values);
+  };
+}
 
-export const searchFollowedEvents = defineSearchQuery(bind =>
-  selectMergedPageIds(
+/** Condition on a table named `listing`. */
+export function hasUnblockedHost(bind: BindSearchValue): RawBuilder<boolean> {
+  return sql`listing.host_id not in ${selectBlockedIds(bind('userId'))}`;
+}
+
+/** Reads one page of listings in index order. */
+function selectListingPage(
+  bind: BindSearchValue,
+  condition: RawBuilder<boolean>,
+): RawBuilder<unknown> {
+  return sql`(
+    select listing.event_id, listing.start_at from event_listings as listing
+    where ${condition} and ${hasUnblockedHost(bind)}
+      and (listing.listed_from is null or listing.listed_from <= ${bind('now')})
+    order by listing.start_at, listing.event_id limit ${bind('rowCount')})`;
+}
+
+/** Merges one page from each cell. If the nearest cell fills a page, the others are read only up to its last start. */
+export const searchNearbyEvents = defineSearchQuery((bind, isMatch) => {
+  const isNearbyMatch = sql`${isMatch} and ${isWithinSearchRadius(bind)}`;
+  const nearestPage = selectListingPage(
     bind,
-    sql`(select followee_id from follows where follower_id = ${bind('userId')})`,
-    sql`listing.host_id = partition.followee_id`,
-  ),
-);
+    sql`listing.cell = ${bind('nearestCell')} and ${isNearbyMatch}`,
+  );
+  const latestStartAt = sql`coalesce(
+    (select max(start_at) from nearest_page having count(*) = ${bind('rowCount')}), 'infinity')`;
+  const otherPage = selectListingPage(
+    bind,
+    sql`listing.cell = other.cell and listing.start_at <= ${latestStartAt} and ${isNearbyMatch}`,
+  );
+  return sql`
+    with nearest_page as materialized ${nearestPage}
+    select event_id from (
+      select * from nearest_page
+      union all
+      select page.* from (select unnest(${bind('otherCells')}::integer[]) as cell) as other,
+        lateral ${otherPage} as page) as pages
+    order by start_at, event_id limit ${bind('rowCount')}`;
+});
+
+/** Merges one page from each followed host. */
+export const searchFollowedEvents = defineSearchQuery((bind, isMatch) => {
+  const hostPage = selectListingPage(
+    bind,
+    sql`listing.host_id = follows.followee_id and ${isMatch}`,
+  );
+  return sql`
+    select page.event_id from follows, lateral ${hostPage} as page
+    where follows.follower_id = ${bind('userId')}
+    order by page.start_at, page.event_id limit ${bind('rowCount')}`;
+});

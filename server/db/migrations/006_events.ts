@@ -82,6 +82,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index event_listings_search on event_listings (cell, start_at, event_id, age_min, age_max)
       include (host_id, end_at, listed_from, lat, lng,
         type, sport, class_level, level, pitch_style, position);
+    create index event_listings_type_search on event_listings (cell, type, start_at, event_id, age_min, age_max)
+      include (host_id, end_at, listed_from, lat, lng,
+        sport, class_level, level, pitch_style, position);
     create index on event_listings (host_id, start_at, event_id);
 
     create index users_alert_grid

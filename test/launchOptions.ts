@@ -5,6 +5,11 @@ const DISABLED_CHROMIUM_FEATURES = [
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   'PreloadTopChromeWebUI',
+  // Streaming parses a script again, even if the renderer has it compiled.
+  'ScriptStreaming',
+  // These create a frame host for each navigation, and a process that no page uses.
+  'RenderDocument',
+  'SpareRendererForSitePerProcess',
   // The flag replaces Playwright's own list, so the entries that apply are repeated.
   'AvoidUnnecessaryBeforeUnloadCheckSync',
   'DestroyProfileOnBrowserClose',

@@ -1,16 +1,15 @@
 import {
   test as base,
   expect,
-  type BrowserContext,
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
 
 import type { TestServer } from '../../server/support/testServer';
-import { createPhonePage } from './phone';
+import { createPhonePool, type PhonePool } from './phonePool';
 import { startSite, type Site } from './site';
 
-/** Opens `path` on a new phone that is signed in as `user`, or signed out if `user` is null. */
+/** Opens `path` on a phone with empty storage, signed in as `user`, or signed out if `user` is null. */
 type OpenApp = (
   user: { token: string; id?: string } | null,
   path?: string,
@@ -19,7 +18,7 @@ type OpenApp = (
 
 export const test = base.extend<
   { server: TestServer; openApp: OpenApp },
-  { site: Site }
+  { site: Site; phonePool: PhonePool }
 >({
   site: [
     async ({}, provide) => {
@@ -27,6 +26,11 @@ export const test = base.extend<
       await provide(site);
       await site.stop();
     },
+    { scope: 'worker' },
+  ],
+
+  phonePool: [
+    ({ browser, site }, provide) => provide(createPhonePool(browser, site.url)),
     { scope: 'worker' },
   ],
 
@@ -38,19 +42,22 @@ export const test = base.extend<
     { auto: true },
   ],
 
-  openApp: async ({ browser, site }, provide) => {
-    const contexts: BrowserContext[] = [];
+  openApp: async ({ phonePool }, provide) => {
+    const pages: Page[] = [];
     const pageErrors: string[] = [];
-    await provide(async (user, path = '/', options = {}) => {
-      const page = await createPhonePage(browser, site.url, user, options);
-      contexts.push(page.context());
-      page.on('pageerror', error =>
-        pageErrors.push(error.stack ?? error.message),
-      );
+    const recordError = (error: Error) =>
+      pageErrors.push(error.stack ?? error.message);
+    await provide(async (user, path = '/', options) => {
+      const page = await phonePool.acquirePage(user, options);
+      pages.push(page);
+      page.on('pageerror', recordError);
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map(context => context.close()));
+    for (const page of pages.reverse()) {
+      await phonePool.releasePage(page);
+      page.off('pageerror', recordError);
+    }
     expect(pageErrors).toEqual([]);
   },
 });

@@ -10,7 +10,8 @@ function buildApp() {
       build: {
         outDir: BUILD_DIRECTORY,
         emptyOutDir: true,
-        minify: false,
+        // A smaller bundle loads faster. Stack traces keep their function names.
+        rolldownOptions: { output: { minify: { mangle: false } } },
         reportCompressedSize: false,
       },
     }),

@@ -44,7 +44,11 @@ export async function startSite() {
       logLevel: 'silent',
       plugins: [NO_COMPRESSION_PLUGIN],
       build: { outDir: BUILD_DIRECTORY },
-      preview: { host: '127.0.0.1', port: 0 },
+      preview: {
+        host: '127.0.0.1',
+        port: 0,
+        headers: { 'Cache-Control': 'max-age=3600' },
+      },
     }),
   );
   const { port } = webServer.httpServer.address() as AddressInfo;

@@ -1,0 +1,7 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <title>Blank</title>
+    <link rel="icon" href="data:," />
+  </head>
+</html>

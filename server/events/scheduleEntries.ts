@@ -22,7 +22,13 @@ interface EventLink {
 export type ScheduleEntry = EventLink &
   Pick<
     EventRow,
-    'type' | 'title' | 'startAt' | 'endAt' | 'timeZone' | 'cancelledAt'
+    | 'type'
+    | 'title'
+    | 'startAt'
+    | 'endAt'
+    | 'timeZone'
+    | 'cancelledAt'
+    | 'isFilled'
   > & {
     eventId: string;
     color: PersonalColor;
@@ -65,6 +71,7 @@ export function listScheduleEntries(
       'events.endAt',
       'events.timeZone',
       'events.cancelledAt',
+      'events.isFilled',
       'member.color',
     ])
     .where('events.startAt', '<', range.endAt)
@@ -74,11 +81,11 @@ export function listScheduleEntries(
     .execute();
 }
 
-/** Whether the member has to be there. Offering to sub commits nobody. */
+/** Whether the member has to be there. Offering to sub commits nobody until the post is filled. */
 export function isCommitment(entry: ScheduleEntry): boolean {
   const isExpected =
     entry.relation === 'host'
-      ? entry.type !== 'sub_available'
+      ? entry.type !== 'sub_available' || entry.isFilled
       : entry.relation === 'joined';
   const durationMs = entry.endAt.getTime() - entry.startAt.getTime();
   return isExpected && !entry.cancelledAt && durationMs <= MAX_COMMITMENT_MS;

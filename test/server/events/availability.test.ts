@@ -155,6 +155,16 @@ describe('a response', () => {
     );
   });
 
+  test('that is accepted warns the sub of another event at that time', async () => {
+    const { player, other, acceptChosen } = await createAnsweredPost();
+    await acceptChosen();
+    const { participants } = await getEvent(
+      player,
+      await createEvent(server, other),
+    );
+    expect(participants[0].overlappingTitle).toBe(AVAILABILITY.title);
+  });
+
   test('cannot be accepted once withdrawn', async () => {
     const { chosen, post, acceptChosen } = await createAnsweredPost();
     await chosen.post(`/events/${post.id}/leave`);

@@ -49,12 +49,12 @@ function matchesCriteria(event: AlertCriteria, now: Date): RawBuilder<boolean> {
     and ${distanceKm} <= users.alert_radius_km)`;
 }
 
-/** Condition on `users`. */
+/** Condition on `users`. Its first term lets the planner use a partial index. */
 export function isAlertRecipient(
   event: EventRow,
   now: Date,
 ): RawBuilder<boolean> {
-  return sql`${matchesCriteria(event, now)}
+  return sql`users.alert_types <> '{}' and ${matchesCriteria(event, now)}
     and coalesce(users.manager_id, users.id) <> ${event.hostId}
     and ${isAvailableTo({ userId: event.hostId }, 'users')}`;
 }

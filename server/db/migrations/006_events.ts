@@ -91,7 +91,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       on users (get_grid_cell(home_lat, home_lng), alert_radius_km)
       include (home_lat, home_lng, id, manager_id, birth_year, alert_age_min,
         alert_age_max, role, alert_class, sports, alert_types)
-      where suspended_at is null;
+      where suspended_at is null and alert_types <> '{}';
 
     create sequence attendance_queue_numbers;
     create table attendances (

@@ -16,7 +16,7 @@ interface AttendanceGroup {
   hostId: string;
   targetId: string;
   eventTitle: string;
-  details: NotificationDetails;
+  details?: NotificationDetails;
 }
 
 /** Merges one person's dates of one series into a group that targets the earliest. */
@@ -33,22 +33,24 @@ function groupAttendances(
         attendance,
       })),
     );
-  const groups = groupBy(
+  const entriesBySeries = groupBy(
     entries,
-    ({ event, attendance }) =>
-      `${attendance.userId} ${event.seriesId ?? event.id}`,
+    ({ event }) => event.seriesId ?? event.id,
   );
-  return [...groups.values()].map(group => {
+  const groups = [...entriesBySeries.values()].flatMap(seriesEntries => [
+    ...groupBy(seriesEntries, ({ attendance }) => attendance.userId).values(),
+  ]);
+  return groups.map(group => {
     const { event, attendance } = group[0];
     return {
       attendeeId: attendance.userId,
       hostId: event.hostId,
       targetId: event.id,
       eventTitle: event.title,
-      details: {
-        dateCount: group.length > 1 ? group.length : undefined,
-        ...attendance.details,
-      },
+      details:
+        group.length > 1
+          ? { dateCount: group.length, ...attendance.details }
+          : attendance.details,
     };
   });
 }

@@ -75,7 +75,12 @@ async function updateAttendees(
     'waitlisted',
     context.clock.now(),
   );
-  await promoteWaitlist(transaction, context, dates);
+  const datesWithQueue = dates.filter(date =>
+    getAttendances(date).some(
+      ({ status }) => status === 'waitlisted' || status === 'pending',
+    ),
+  );
+  await promoteWaitlist(transaction, context, datesWithQueue);
 }
 
 export async function updateEvent(

@@ -76,12 +76,13 @@ export function createAnnouncement(
       from attendances join events on events.id = event_id
       where event_id = any(${dateIds}) and status = 'joined'
       order by user_id, series_index`.execute(transaction);
+    const details = { text };
     await notifyAttendees(
       transaction,
       context,
       'announcement',
       dates,
-      recipients.map(key => ({ details: { text }, ...key })),
+      recipients.map(key => ({ details, ...key })),
     );
     await flagPublicText(transaction, context, {
       targetKind: 'event',

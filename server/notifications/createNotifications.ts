@@ -1,5 +1,6 @@
 import { sql, type Expression } from 'kysely';
 
+import { groupBy } from '@contract/groupBy';
 import type { NotificationKind } from '@contract/notifications';
 import type { Context } from '../context';
 import type { Transaction } from '../db/database';
@@ -27,6 +28,21 @@ export interface NewNotification {
   details?: NotificationDetails;
 }
 
+/** Merges the rows that share one `details` object and differ only in `userId`, so that their content is sent and parsed once. */
+function mergeRecipients(
+  rows: NewNotification[],
+): (NewNotification & { userIds: string[] })[] {
+  const getContentKey = ({
+    kind,
+    targetId,
+    actorId,
+    eventTitle,
+  }: NewNotification) => [kind, targetId, actorId, eventTitle].join();
+  return [...groupBy(rows, row => row.details).values()]
+    .flatMap(group => [...groupBy(group, getContentKey).values()])
+    .map(group => ({ userIds: group.map(row => row.userId), ...group[0] }));
+}
+
 /**
  * Stores `rows`, and delivers them to their users and guardians once
  * `transaction` commits.
@@ -43,9 +59,9 @@ export async function createNotifications(
     insert into notifications (user_id, minor_id, kind, target_id, actor_id, event_title, details, created_at)
     select recipient.user_id, recipient.minor_id, input.kind, input."targetId", input."actorId",
       input."eventTitle", input.details, ${context.clock.now()}
-    from jsonb_to_recordset(${JSON.stringify(rows)}) as input (
-        "userId" uuid, kind text, "targetId" uuid, "actorId" uuid, "eventTitle" text, details jsonb)
-      join users on users.id = input."userId",
+    from jsonb_to_recordset(${JSON.stringify(mergeRecipients(rows))}) as input (
+        "userIds" uuid[], kind text, "targetId" uuid, "actorId" uuid, "eventTitle" text, details jsonb)
+      join users on users.id = any(input."userIds"),
       lateral (
         select users.id as user_id, null::uuid as minor_id
         union all

@@ -92,7 +92,7 @@ export async function blockUser(
       .values({ ...block, createdAt: context.clock.now() })
       .onConflict(conflict => conflict.doNothing())
       .execute();
-    await expandBlocks(transaction, actor.userId);
+    await expandBlocks(transaction, actor.userId, blockedId);
     await endRelationships(transaction, context, block);
   });
   await publishConversationChange(context, actor.userId, blockedId);

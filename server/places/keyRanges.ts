@@ -21,7 +21,7 @@ function selectTypoVariants(
       sql`starts_with((select min(search_key) from ${sql.table(table)} where search_key >= head), head)`,
   );
   return sql`
-    select distinct variant
+    select variant
     from (
         select left(${key}, length) as head, substr(${key}, length + 1) as tail
         from generate_series(0, char_length(${key})) as length offset 0) as split,
@@ -51,7 +51,14 @@ export function selectKeyRanges(
   if (key.length < TYPO_KEY_LENGTHS.min || key.length > TYPO_KEY_LENGTHS.max) {
     return sql`(${prefixRanges})`;
   }
+  const keyQueries = tables.map(
+    table => sql`select search_key from ${sql.table(table)}`,
+  );
   return sql`(${prefixRanges}
-    union all
-    select variant, variant, true from (${selectTypoVariants(key, tables)}) as variants)`;
+    union
+    select search_key, search_key, true
+    from (select array(${selectTypoVariants(key, tables)}) as variants offset 0) as typos,
+      lateral (
+        select * from (${sql.join(keyQueries, sql` union all `)}) as keys
+        where search_key = any(variants) offset 0) as matches)`;
 }

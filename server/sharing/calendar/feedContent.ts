@@ -34,7 +34,7 @@ async function listEventEntries(
   context: Context,
   { userId, now, t }: FeedScope,
 ): Promise<CalendarEntry[]> {
-  const links = await context.db
+  const links = await context.preparedDb
     .selectFrom(selectFamilyEvents(userId))
     .innerJoin('users as host', 'host.id', 'events.hostId')
     .select(CALENDAR_COLUMNS.map(column => `events.${column}` as const))
@@ -76,7 +76,7 @@ async function listGameEntries(
   context: Context,
   { userId, now, t }: FeedScope,
 ): Promise<CalendarEntry[]> {
-  const games = await context.db
+  const games = await context.preparedDb
     .selectFrom('games')
     .innerJoin('users', 'users.id', 'games.ownerId')
     .select([

@@ -1,4 +1,4 @@
-import { toDataURL as renderQrCode } from 'qrcode';
+import { toString as renderQrCode } from 'qrcode';
 import * as v from 'valibot';
 
 import { idSchema } from '@contract/common';
@@ -26,6 +26,11 @@ import {
 } from './resumeLinks';
 import ResumePage from './ResumePage';
 import { isBrowserUserAgent } from './userAgent';
+
+async function buildQrCodeUrl(text: string): Promise<string> {
+  const svg = await renderQrCode(text, { type: 'svg', margin: 2 });
+  return `data:image/svg+xml;base64,${Buffer.from(svg).toString('base64')}`;
+}
 
 export const resumeLinkRoutes: Route[] = [
   defineRoute({
@@ -88,7 +93,7 @@ export const resumeLinkRoutes: Route[] = [
       return (
         <ResumePage
           resume={resume}
-          qrCodeUrl={await renderQrCode(resume.url, { margin: 2 })}
+          qrCodeUrl={await buildQrCodeUrl(resume.url)}
         />
       );
     },

@@ -28,6 +28,11 @@ export function formatHeight(heightInches: number): string {
   return `${Math.floor(heightInches / INCHES_PER_FOOT)}′ ${heightInches % INCHES_PER_FOOT}″`;
 }
 
+/** "3.85", "3.8" or "4.0". */
+export function formatGpa(gpa: number): string {
+  return gpa.toFixed(2).replace(/0$/, '');
+}
+
 /** "1:48" */
 export function formatClipTime(timeSec: number): string {
   const wholeSeconds = Math.round(timeSec);

@@ -18,7 +18,7 @@ import { useSchedule } from '@/hooks/events';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useOwnUser } from '@/hooks/users';
 import { spacing } from '@/style/theme';
-import { formatDate } from '@/utils/dates';
+import { formatLongDate } from '@/utils/dates';
 import type { Role } from '@contract/enums';
 import { SCHEDULE_ROLES, type ScheduleRole } from '@contract/eventRequests';
 import type { CalendarDay, ScheduledEvent } from '@contract/events';
@@ -97,7 +97,7 @@ function MyEvents(): ReactElement {
             />
             {selectedDate !== null && (
               <SectionHeader
-                title={formatDate(selectedDate)}
+                title={formatLongDate(selectedDate)}
                 trailing={
                   <Button
                     isCompact

@@ -1,7 +1,9 @@
 import dayjs, { type Dayjs, type ManipulateType } from 'dayjs';
-import 'dayjs/locale/es-us';
 import utc from 'dayjs/plugin/utc';
 import i18next, { t } from 'i18next';
+
+import { type DateStyle, formatLocal, formatZonedTime } from '@contract/dates';
+import type { Language } from '@contract/enums';
 
 dayjs.extend(utc);
 
@@ -21,12 +23,20 @@ interface VenueTimes {
 }
 
 function parseLocal(local: string): Dayjs {
-  return dayjs
-    .utc(local)
-    .locale(i18next.resolvedLanguage === 'es' ? 'es-us' : 'en');
+  return dayjs.utc(local);
 }
 
-function capitalizeFirstLetter(text: string): string {
+function getLanguage(): Language {
+  return i18next.resolvedLanguage === 'es' ? 'es' : 'en';
+}
+
+function getDateStyle(local: string): DateStyle {
+  return parseLocal(local).year() === dayjs().year() ? 'date' : 'dateWithYear';
+}
+
+/** For a heading, since Spanish names its days and months in lowercase. */
+function formatCapitalized(local: string, style: DateStyle): string {
+  const text = formatLocal(local, style, getLanguage());
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -73,18 +83,16 @@ export function getWeekdayIndex(local: string): number {
 export function getWeekdayNames(): string[] {
   const today = parseLocal(getToday());
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
-    capitalizeFirstLetter(today.day(index).format('ddd')),
+    formatCapitalized(
+      today.day(index).format(LOCAL_DATE_PATTERN),
+      'shortWeekday',
+    ),
   );
 }
 
 /** "Sat, Apr 10", with the year when it is not the current one. */
 export function formatDate(local: string): string {
-  const date = parseLocal(local);
-  const pattern =
-    date.year() === dayjs().year()
-      ? t('common.datePattern.short')
-      : t('common.datePattern.shortWithYear');
-  return capitalizeFirstLetter(date.format(pattern));
+  return formatLocal(local, getDateStyle(local), getLanguage());
 }
 
 /** "Saturday, April 10" */
@@ -94,29 +102,27 @@ export function formatLongDate(local: string): string {
 
 /** "Saturday" */
 export function formatWeekday(local: string): string {
-  return capitalizeFirstLetter(parseLocal(local).format('dddd'));
+  return formatCapitalized(local, 'weekday');
 }
 
 /** "April 10" */
 export function formatMonthAndDay(local: string): string {
-  return parseLocal(local).format(t('common.datePattern.monthAndDay'));
+  return formatLocal(local, 'monthAndDay', getLanguage());
 }
 
 /** "April 2027" */
 export function formatMonth(local: string): string {
-  return capitalizeFirstLetter(
-    parseLocal(local).format(t('common.datePattern.month')),
-  );
+  return formatCapitalized(local, 'monthAndYear');
 }
 
 /** "9:00 AM" */
 export function formatTime(local: string): string {
-  return parseLocal(local).format('h:mm A');
+  return formatLocal(local, 'time', getLanguage());
 }
 
 /** "9 AM" */
 export function formatHour(local: string): string {
-  return parseLocal(local).format('h A');
+  return formatLocal(local, 'hour', getLanguage());
 }
 
 /** "Yesterday", "Today" or "Tomorrow"; otherwise as `formatDate`. */
@@ -135,7 +141,11 @@ export function formatRelativeDay(local: string): string {
 
 /** "Sat, Apr 10 · 9:00 AM CDT" */
 export function formatVenueTime(local: string, zoneLabel: string): string {
-  return `${formatDate(local)} · ${formatTime(local)} ${zoneLabel}`;
+  return formatZonedTime(
+    { local, zoneLabel },
+    getDateStyle(local),
+    getLanguage(),
+  );
 }
 
 /** "Sat, Apr 10 · 9:00 AM – 11:30 AM CDT". `zoneLabel` is the start's, so it follows the start when the days differ. */
@@ -158,7 +168,7 @@ export function formatTimestamp(instant: string | number | Date): string {
     return formatTime(local);
   }
   if (daysAgo > 1 && daysAgo < DAYS_PER_WEEK) {
-    return capitalizeFirstLetter(parseLocal(local).format('ddd'));
+    return formatCapitalized(local, 'shortWeekday');
   }
   return formatRelativeDay(local);
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { formatHeight, joinDetails } from '@contract/formatting';
+import { formatGpa, formatHeight, joinDetails } from '@contract/formatting';
 import type { Person, Profile } from '@contract/people';
 
 function describeSports(t: TFunction, { sports }: Person): string {
@@ -78,9 +78,6 @@ export function describeSchooling(
     graduationYear !== null &&
       t('people.facts.graduation', { year: graduationYear }),
     school,
-    gpa !== null &&
-      t('people.facts.gpa', {
-        gpa: Number.isInteger(gpa) ? gpa.toFixed(1) : gpa,
-      }),
+    gpa !== null && t('people.facts.gpa', { gpa: formatGpa(gpa) }),
   ]);
 }

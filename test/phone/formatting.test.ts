@@ -22,7 +22,7 @@ afterEach(() => jest.useRealTimers());
 
 test.each([
   ['en', 'Sat, Jul 10 · 9:00 AM EDT'],
-  ['es', 'Sáb. 10 jul · 9:00 AM EDT'],
+  ['es', 'sáb 10 jul · 9:00 a.m. EDT'],
 ])('a venue time in %s reads %s', async (language, expected) => {
   await i18next.changeLanguage(language);
   expect(formatVenueTime('2027-07-10T09:00', 'EDT')).toBe(expected);

@@ -1,11 +1,10 @@
+import { formatLocal } from '@contract/dates';
 import type { Language } from '@contract/enums';
-import { formatHeight, joinDetails } from '@contract/formatting';
+import { formatGpa, formatHeight, joinDetails } from '@contract/formatting';
 import type { Experience, Game, Training } from '@contract/resume';
-import { createFormats, formatVenueTime } from '../../notifications/formatting';
+import { formatVenueTime } from '../../notifications/formatting';
 import type { PageEnvironment } from '../../pages/pageContext';
 import type { PublicProfile } from './publicResume';
-
-const DATE_FORMATS = createFormats({ dateStyle: 'medium' });
 
 export interface ResumeRow {
   id: string;
@@ -16,7 +15,7 @@ export interface ResumeRow {
 
 /** `date` is a calendar date, such as 2027-04-10. */
 export function formatCalendarDate(date: string, language: Language): string {
-  return DATE_FORMATS[language].format(new Date(date));
+  return formatLocal(date, 'dateWithoutWeekday', language);
 }
 
 /** "Player · Softball · 16U · Plano, TX" */
@@ -52,7 +51,7 @@ export function describeSchooling(
     graduationYear !== null &&
       t('sharing.resume.classOf', { year: graduationYear }),
     school,
-    gpa !== null && t('sharing.resume.gpa', { gpa: gpa.toFixed(2) }),
+    gpa !== null && t('sharing.resume.gpa', { gpa: formatGpa(gpa) }),
   ]);
 }
 

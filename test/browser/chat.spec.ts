@@ -15,6 +15,7 @@ import {
   proxySocket,
   typeAndSend,
 } from './support/chat';
+import { getDialogButton, pressButton } from './support/controls';
 import { getBanners } from './support/notifications';
 
 /** Scrolls to the start of the thread, and returns the text of every bubble, oldest first. */
@@ -197,6 +198,25 @@ test('an adult can write only after the teen accepts the request', async ({
   await expect(
     getThread(teenPage).getByText('Tryouts are Saturday'),
   ).toBeVisible();
+});
+
+test('a message request is declined only after a confirmation', async ({
+  server,
+  openApp,
+}) => {
+  const coach = await createUser(server);
+  const teen = await createUser(server, { age: 15 });
+  const conversationId = await openConversation(coach, teen);
+  const page = await openApp(teen, `/conversations/${conversationId}`);
+  const listConversations = async () =>
+    (await teen.get('/conversations')).body.items;
+
+  await pressButton(page, 'Decline');
+  await expect(page.getByText('Decline this request?')).toBeVisible();
+  expect(await listConversations()).toHaveLength(1);
+
+  await getDialogButton(page, 'Decline').click();
+  await expect.poll(listConversations).toEqual([]);
 });
 
 test('a parent reads a child’s message, then switches to reply', async ({

@@ -9,6 +9,7 @@ import {
 } from '../server/support/media';
 import { createUser } from '../server/support/users';
 import { expect, test } from './support';
+import { getDialogButton } from './support/controls';
 import {
   expectVideoToPlay,
   pickFromLibrary,
@@ -49,6 +50,7 @@ test('removing the picked video deletes its upload', async ({
   await pickFromLibrary(page, await createClip());
   await expect(page.getByText('Uploaded')).toBeVisible();
   await page.getByRole('button', { name: 'Remove video' }).click();
+  await getDialogButton(page, 'Remove').click();
   await expect.poll(() => listUserMediaKeys(server, user.id)).toEqual([]);
 });
 

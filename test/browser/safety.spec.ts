@@ -104,6 +104,27 @@ test('a moderator removes a reported message from the open thread', async ({
   ).toBeVisible();
 });
 
+test('a report is dismissed after a confirmation', async ({
+  server,
+  openApp,
+}) => {
+  await createReport(
+    await createUser(server),
+    'profile',
+    await createUser(server),
+    'spam',
+  );
+  const page = await openApp(
+    await createModerator(server),
+    '/settings/reports',
+  );
+
+  await pressButton(page, 'Dismiss');
+  await confirmAction(page, 'Dismiss');
+
+  await expect(page.getByText('No reports are waiting.')).toBeVisible();
+});
+
 test('a corrected birth year signs out a child and is recorded', async ({
   server,
   openApp,

@@ -9,6 +9,7 @@ import Composer from '@/components/chat/Composer';
 import Notice from '@/components/Notice';
 import { useAnswerMessageRequest, useOpenConversation } from '@/hooks/chat';
 import { useSwitchProfile } from '@/hooks/family';
+import { useConfirm } from '@/hooks/useConfirm';
 import { colors, spacing } from '@/style/theme';
 import type { Conversation } from '@contract/chat';
 
@@ -70,6 +71,7 @@ function FooterContent({ conversation }: ThreadFooterProps): ReactElement {
 
 function ReceivedRequest({ conversation }: ThreadFooterProps): ReactElement {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const {
     mutate: answerRequest,
     isPending,
@@ -79,6 +81,18 @@ function ReceivedRequest({ conversation }: ThreadFooterProps): ReactElement {
   const names = {
     name: conversation.other.displayName,
     minorName: conversation.owner.displayName,
+  };
+
+  const onPressDecline = async () => {
+    const isConfirmed = await confirm({
+      title: t('chat.request.declineTitle'),
+      message: t('chat.request.declineMessage', names),
+      confirmLabel: t('chat.request.decline'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      answerRequest('decline');
+    }
   };
 
   return (
@@ -94,7 +108,7 @@ function ReceivedRequest({ conversation }: ThreadFooterProps): ReactElement {
           label={t('chat.request.decline')}
           variant="secondary"
           isLoading={isPending && answer === 'decline'}
-          onPress={() => answerRequest('decline')}
+          onPress={onPressDecline}
           style={styles.answer}
         />
         <Button

@@ -6,6 +6,7 @@ import { CircularProgress } from 'react-native-circular-progress';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import IconButton from '@/components/IconButton';
+import { useConfirm } from '@/hooks/useConfirm';
 import type { VideoUpload } from '@/hooks/useVideoUpload';
 import { colors, spacing } from '@/style/theme';
 import type { PickedVideo } from '@/type/device';
@@ -20,9 +21,22 @@ interface UploadProgressProps {
 
 function UploadProgress({ upload, video }: UploadProgressProps): ReactElement {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const { status, error } = upload;
   const sentBytes = status === 'success' ? video.sizeBytes : upload.sentBytes;
   const percent = sentBytes && Math.floor((100 * sentBytes) / video.sizeBytes);
+
+  const onPressRemove = async () => {
+    const isConfirmed = await confirm({
+      title: t('highlights.upload.cancelTitle'),
+      message: t('highlights.upload.cancelMessage'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      upload.cancel();
+    }
+  };
 
   return (
     <View style={styles.row}>
@@ -94,7 +108,7 @@ function UploadProgress({ upload, video }: UploadProgressProps): ReactElement {
         icon="circle-x"
         color="muted"
         label={t('highlights.upload.cancel')}
-        onPress={upload.cancel}
+        onPress={onPressRemove}
         style={styles.cancel}
       />
     </View>

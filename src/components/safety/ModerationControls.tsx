@@ -46,6 +46,18 @@ function ModerationControls({ report }: { report: Report }): ReactElement {
     }
   };
 
+  const onPressDismiss = async () => {
+    const isConfirmed = await confirm({
+      title: t('safety.moderation.question.dismiss'),
+      message: t('safety.moderation.effect.dismiss'),
+      confirmLabel: t('common.dismiss'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      moderateReport({ action: 'dismiss' });
+    }
+  };
+
   return (
     <View style={styles.buttons}>
       {report.actions.length === 0 && (
@@ -54,7 +66,7 @@ function ModerationControls({ report }: { report: Report }): ReactElement {
           variant="secondary"
           isCompact
           isDisabled={isPending}
-          onPress={() => moderateReport({ action: 'dismiss' })}
+          onPress={onPressDismiss}
           style={styles.button}
         />
       )}

@@ -13,7 +13,7 @@ import { createChild, createUser } from '../support/users';
 
 const GAME_DETAILS = /4:15 PM CST|4:15 PM CDT|Heritage Yards/;
 const TEXTS_BY_OPTION = {
-  showSchool: ['Plano East', '3.85 GPA'],
+  showSchool: ['Plano East', 'GPA 3.85'],
   showSchedule: ['Allen Storm'],
   showContact: ['maya@example.com', '555-0142'],
 };

@@ -1,6 +1,8 @@
 import type { DistanceUnit } from './enums';
 import { KM_PER_MILE } from './geo';
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 const INCHES_PER_FOOT = 12;
 const MIN_WHOLE_DISTANCE = 10;
 
@@ -25,7 +27,7 @@ export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
 
 /** "5′ 7″" */
 export function formatHeight(heightInches: number): string {
-  return `${Math.floor(heightInches / INCHES_PER_FOOT)}′ ${heightInches % INCHES_PER_FOOT}″`;
+  return `${Math.floor(heightInches / INCHES_PER_FOOT)}′${NO_BREAK_SPACE}${heightInches % INCHES_PER_FOOT}″`;
 }
 
 /** "3.85", "3.8" or "4.0". */

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import FontScaleLimit from '@/components/FontScaleLimit';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { colors, radii, shadows, spacing } from '@/style/theme';
 
@@ -25,7 +26,7 @@ function ActionBar({
 
   return (
     <View style={[styles.bar, isRaised && styles.raised, { paddingBottom }]}>
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { MaxFontScaleContext } from '@/components/FontScaleLimit';
 import {
   type ColorName,
   colors,
@@ -24,10 +25,11 @@ function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
       maxFontSizeMultiplier={
-        TITLE_VARIANTS.includes(variant) ? LIMITED_FONT_SCALE : undefined
+        TITLE_VARIANTS.includes(variant) ? LIMITED_FONT_SCALE : maxFontScale
       }
       {...textProps}
       style={[

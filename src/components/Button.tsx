@@ -5,6 +5,7 @@ import type { IconName } from '@/assets/svg';
 import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
 import Touchable, { type TouchableProps } from '@/components/Touchable';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { type ColorName, colors, radii, sizes, spacing } from '@/style/theme';
 
 const LABEL_COLORS = {
@@ -42,6 +43,7 @@ function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const isLink = variant === 'link' || variant === 'dangerLink';
   const labelColor = isDisabled ? 'muted' : LABEL_COLORS[variant];
 
@@ -62,7 +64,7 @@ function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[labelColor]} />
       )}
-      {icon && !isLoading && (
+      {icon && !isLoading && !isTextLarge && (
         <Icon name={icon} size={isCompact ? 16 : 18} color={labelColor} />
       )}
       <AppText

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: colors.rule,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     backgroundColor: colors.white,
   },
   withChevron: { gap: 2, paddingRight: spacing.sm },

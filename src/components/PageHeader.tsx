@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import BackButton from '@/components/BackButton';
-import { colors, sizes, spacing, LIMITED_FONT_SCALE } from '@/style/theme';
+import FontScaleLimit from '@/components/FontScaleLimit';
+import { colors, sizes, spacing } from '@/style/theme';
 
 interface PageHeaderProps {
   title: string;
@@ -19,21 +20,23 @@ function PageHeader({
   onPressBack,
   trailing,
 }: PageHeaderProps): ReactElement {
+  const sideStyle = (hasBackButton || Boolean(trailing)) && styles.side;
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
-        {hasBackButton && <BackButton onPress={onPressBack} />}
-      </View>
-      <AppText
-        role="heading"
-        variant="heading"
-        isCentered
-        numberOfLines={2}
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        style={styles.title}>
-        {title}
-      </AppText>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <FontScaleLimit>
+        <View style={sideStyle}>
+          {hasBackButton && <BackButton onPress={onPressBack} />}
+        </View>
+        <AppText
+          role="heading"
+          variant="heading"
+          isCentered
+          numberOfLines={2}
+          style={styles.title}>
+          {title}
+        </AppText>
+        <View style={[sideStyle, styles.trailing]}>{trailing}</View>
+      </FontScaleLimit>
     </View>
   );
 }

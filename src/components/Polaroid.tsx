@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ClipArt } from '@/assets/svg';
 import AppText from '@/components/AppText';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, shadows, spacing } from '@/style/theme';
 
 interface PolaroidProps {
@@ -14,7 +15,7 @@ interface PolaroidProps {
   /** Rotation in degrees. */
   tilt?: number;
   hasClip?: boolean;
-  /** A thin border and a one-line caption, for grids. */
+  /** A thin border and a short caption, for grids. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -28,6 +29,7 @@ function Polaroid({
   isCompact = false,
   style,
 }: PolaroidProps): ReactElement {
+  const compactLineCount = useIsTextLarge() ? 2 : 1;
   return (
     <View
       style={[
@@ -40,7 +42,7 @@ function Polaroid({
       {typeof caption === 'string' ? (
         <AppText
           variant={isCompact ? 'handSmall' : 'hand'}
-          numberOfLines={isCompact ? 1 : undefined}
+          numberOfLines={isCompact ? compactLineCount : undefined}
           isCentered>
           {caption}
         </AppText>

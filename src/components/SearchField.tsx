@@ -1,11 +1,17 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, TextInput, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  type TextInput,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
+import AppTextInput from '@/components/AppTextInput';
+import FontScaleLimit from '@/components/FontScaleLimit';
 import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
 import { inputStyles } from '@/style/input';
-import { colors } from '@/style/theme';
 
 interface SearchFieldProps {
   /** The accessible name, and the placeholder unless one is given. */
@@ -39,22 +45,21 @@ function SearchField({
         style,
       ]}>
       <Icon name="search" color={isFocused ? 'ink' : 'muted'} />
-      <TextInput
-        {...inputProps}
-        role="searchbox"
-        aria-label={label}
-        value={value}
-        onChangeText={onChangeText}
-        placeholder={placeholder}
-        placeholderTextColor={colors.muted}
-        cursorColor={colors.deepGreen}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={inputStyles.text}
-      />
+      <FontScaleLimit>
+        <AppTextInput
+          {...inputProps}
+          role="searchbox"
+          aria-label={label}
+          value={value}
+          onChangeText={onChangeText}
+          placeholder={placeholder}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+      </FontScaleLimit>
       {value !== '' && (
         <IconButton
           icon="circle-x"

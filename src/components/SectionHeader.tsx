@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import AppText from '@/components/AppText';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { spacing } from '@/style/theme';
 
 interface SectionHeaderProps {
@@ -18,8 +19,9 @@ function SectionHeader({
   trailing,
   style,
 }: SectionHeaderProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, isTextLarge && styles.padded, style]}>
       <View style={styles.titles}>
         <AppText role="heading" variant="heading" style={styles.text}>
           {title}
@@ -45,6 +47,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  padded: { paddingVertical: spacing.sm },
   titles: {
     flexShrink: 1,
     flexDirection: 'row',

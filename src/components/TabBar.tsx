@@ -4,7 +4,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -30,6 +30,8 @@ const TAB_ICONS: Record<TabName, IconName> = {
 };
 /** How far the disc rises above the bar. */
 const DISC_OVERHANG = 22;
+/** The longest label fills its tab on a window this wide, at a font scale of 1. */
+const LABEL_FIT_WIDTH = 320;
 const DISC_PRESSED_SCALE = 0.86;
 const DISC_SPRING = { damping: 9, stiffness: 320, mass: 0.6 };
 
@@ -91,6 +93,7 @@ function TabButton({
   onPress,
 }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const label = t(`app.tabs.${name}`);
   const color = isSelected ? 'deepGreen' : 'muted';
   return (
@@ -112,7 +115,7 @@ function TabButton({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}>
+        maxFontSizeMultiplier={Math.max(1, width / LABEL_FIT_WIDTH)}>
         {label}
       </AppText>
       <Badge count={unreadCount} style={styles.badge} />

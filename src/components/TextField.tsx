@@ -5,13 +5,18 @@ import {
   type Ref,
   useState,
 } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  StyleSheet,
+  type TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
 import type { IconName } from '@/assets/svg';
+import AppTextInput from '@/components/AppTextInput';
 import FieldFrame, { type FieldProps } from '@/components/FieldFrame';
 import Icon from '@/components/Icon';
 import { inputStyles } from '@/style/input';
-import { colors } from '@/style/theme';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** Shows a count of code points. Longer text is kept, and refused by the form's schema. */
@@ -54,10 +59,8 @@ function TextField({
           Boolean(error) && inputStyles.invalid,
         ]}>
         {icon && <Icon name={icon} color="muted" />}
-        <TextInput
+        <AppTextInput
           aria-label={label}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.deepGreen}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
@@ -67,7 +70,7 @@ function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[inputStyles.text, inputProps.multiline && styles.multiline]}
+          style={inputProps.multiline && styles.multiline}
         />
         {trailing}
       </View>

@@ -45,20 +45,21 @@ function Toggle({
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={[
-        styles.row,
-        hasDivider && styles.divider,
-        isDisabled && styles.disabled,
-      ]}>
+      style={[styles.row, hasDivider && styles.divider]}>
       <View style={styles.text}>
-        <AppText>{label}</AppText>
+        <AppText color={isDisabled ? 'muted' : 'ink'}>{label}</AppText>
         {hint ? (
           <AppText variant="caption" color="muted">
             {hint}
           </AppText>
         ) : null}
       </View>
-      <View style={[styles.track, value && styles.activeTrack]}>
+      <View
+        style={[
+          styles.track,
+          value && styles.activeTrack,
+          isDisabled && styles.disabled,
+        ]}>
         <Animated.View style={[styles.thumb, thumbStyle]}>
           {value && <Icon name="check" size={14} color="deepGreen" />}
         </Animated.View>

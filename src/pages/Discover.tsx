@@ -16,6 +16,7 @@ import Page from '@/components/Page';
 import PagedList from '@/components/PagedList';
 import TabHeader from '@/components/TabHeader';
 import { useEventSearch } from '@/hooks/events';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import {
   clearEventFilters,
@@ -33,6 +34,7 @@ function Discover(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const filters = useEventFilters();
+  const isTextLarge = useIsTextLarge();
   const searchParams = toSearchParams(filters);
   const query = useEventSearch(searchParams);
   const { items } = query;
@@ -56,9 +58,11 @@ function Discover(): ReactElement {
       <TabHeader
         title={t('app.tabs.Discover')}
         leading={
-          <View aria-hidden>
-            <LogoArt width={32} height={32} />
-          </View>
+          !isTextLarge && (
+            <View aria-hidden>
+              <LogoArt width={32} height={32} />
+            </View>
+          )
         }
         trailing={
           <>

@@ -7,6 +7,7 @@ import AppText from '@/components/AppText';
 import Avatar from '@/components/Avatar';
 import BackButton from '@/components/BackButton';
 import EmptyState from '@/components/EmptyState';
+import FontScaleLimit from '@/components/FontScaleLimit';
 import VideoPlayer from '@/components/highlights/VideoPlayer';
 import Page from '@/components/Page';
 import PageHeader from '@/components/PageHeader';
@@ -62,15 +63,17 @@ function HighlightPlayer({
           style={styles.owner}>
           <Avatar user={owner} size={36} />
           <View style={styles.names}>
-            <AppText variant="bodyStrong" color="white" numberOfLines={1}>
-              {owner.displayName}
-            </AppText>
-            <AppText variant="caption" color="rule">
-              {t('highlights.position', {
-                number: index + 1,
-                total: highlights.length,
-              })}
-            </AppText>
+            <FontScaleLimit>
+              <AppText variant="bodyStrong" color="white" numberOfLines={1}>
+                {owner.displayName}
+              </AppText>
+              <AppText variant="caption" color="rule">
+                {t('highlights.position', {
+                  number: index + 1,
+                  total: highlights.length,
+                })}
+              </AppText>
+            </FontScaleLimit>
           </View>
         </Touchable>
         {!isOwn && (

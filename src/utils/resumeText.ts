@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatDate, formatTime } from '@/utils/dates';
-import { formatRange, joinDetails } from '@contract/formatting';
+import { formatRange, joinDetails, NO_BREAK_SPACE } from '@contract/formatting';
 import {
   MEASUREMENT_SCALES,
   type Experience,
@@ -87,7 +87,7 @@ function describeMeasurement(
   return {
     title: joinDetails([
       t(`labels.measurement.${kind}`),
-      `${value} ${getUnitLabel(t, kind)}`,
+      `${value}${NO_BREAK_SPACE}${getUnitLabel(t, kind)}`,
     ]),
     subtitle: formatDate(measuredOn),
     caption: t('resume.measurements.measuredByName', { name: measuredBy }),

@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
+import AppTextInput from '@/components/AppTextInput';
 import IconButton from '@/components/IconButton';
 import { useSendDraft } from '@/hooks/thread';
 import { setDraft, useChatStore } from '@/stores/chat';
 import { inputStyles } from '@/style/input';
-import { colors, spacing } from '@/style/theme';
+import { spacing } from '@/style/theme';
 import { LIMITS } from '@contract/limits';
 
 function Composer({
@@ -40,17 +41,15 @@ function Composer({
             isFocused && inputStyles.focused,
             isTooLong && inputStyles.invalid,
           ]}>
-          <TextInput
+          <AppTextInput
             multiline
             aria-label={t('chat.composer.label')}
             placeholder={t('chat.composer.placeholder')}
-            placeholderTextColor={colors.muted}
-            cursorColor={colors.deepGreen}
             value={draft}
             onChangeText={text => setDraft(conversationId, text)}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[inputStyles.text, styles.input]}
+            style={styles.input}
           />
         </View>
         <IconButton

@@ -9,6 +9,7 @@ import EventCardStub from '@/components/events/EventCardStub';
 import FamilyTags from '@/components/events/FamilyTags';
 import Icon from '@/components/Icon';
 import Touchable from '@/components/Touchable';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useOwnUser } from '@/hooks/users';
 import { type ColorName, colors, radii, spacing } from '@/style/theme';
 import { formatVenueTime } from '@/utils/dates';
@@ -36,6 +37,7 @@ function EventCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: user } = useOwnUser();
+  const isTextLarge = useIsTextLarge();
   const status = getCurrentStatus(event, new Date());
   const urgencyLabel = getUrgencyLabel(event, status);
   const isGreyed = isFrozen(status);
@@ -52,11 +54,12 @@ function EventCard({
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
       style={[
         styles.card,
+        !isTextLarge && styles.row,
         { backgroundColor: CARD_COLORS_BY_PAGE_COLOR[pageColor] },
         urgencyLabel !== null && styles.urgent,
         isGreyed && styles.greyed,
       ]}>
-      <View style={styles.body}>
+      <View style={[styles.body, !isTextLarge && styles.rowBody]}>
         <View style={styles.line}>
           <Icon
             name={EVENT_TYPE_ICONS[event.type]}
@@ -111,6 +114,7 @@ function EventCard({
         status={status}
         isUrgent={urgencyLabel !== null}
         notchColor={pageColor}
+        isBelowBody={isTextLarge}
       />
     </Touchable>
   );
@@ -142,21 +146,21 @@ function CaptionLine({
 const styles = StyleSheet.create({
   card: {
     minHeight: 98,
-    flexDirection: 'row',
     marginBottom: spacing.sm,
     overflow: 'hidden',
     borderRadius: radii.card,
   },
+  row: { flexDirection: 'row' },
   urgent: { backgroundColor: colors.urgent },
   greyed: { backgroundColor: colors.cancelled },
   body: {
-    flex: 1,
     justifyContent: 'center',
     gap: 1,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     paddingVertical: 10,
   },
+  rowBody: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   lineText: { flex: 1 },
 });

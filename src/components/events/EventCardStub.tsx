@@ -12,6 +12,7 @@ import { getSpotsLeft } from '@contract/eventRules';
 import type { EventStatus, SportEvent } from '@contract/events';
 
 const NOTCH_SIZE = 14;
+const NOTCH_OFFSET = -NOTCH_SIZE / 2;
 const NOTE_WIDTH = 72;
 const MAX_FONT_SCALE = 1.3;
 
@@ -20,36 +21,40 @@ interface EventCardStubProps {
   status: EventStatus;
   isUrgent: boolean;
   notchColor: ColorName;
+  /** Spans the ticket's width, instead of standing at its right. */
+  isBelowBody: boolean;
 }
 
-/** The right part of a ticket: a stamp, or the number of spots left. */
+/** The tear-off part of a ticket: a stamp, or the number of spots left. */
 function EventCardStub({
   event,
   status,
   isUrgent,
   notchColor,
+  isBelowBody,
 }: EventCardStubProps): ReactElement {
   const stampKind = getStampKind(event, status);
   const isTinted = stampKind === null && !isUrgent;
+  const layout = isBelowBody ? bottomStyles : rightStyles;
   const notchStyle = [styles.notch, { backgroundColor: colors[notchColor] }];
 
   return (
-    <View style={[styles.stub, isTinted && styles.tinted]}>
-      <View style={styles.perforation}>
-        <Svg width={2} height="100%">
+    <View style={[styles.stub, layout.stub, isTinted && styles.tinted]}>
+      <View style={layout.perforation}>
+        <Svg width="100%" height="100%">
           <Line
             x1={1}
-            y1={0}
-            x2={1}
-            y2="100%"
+            y1={1}
+            x2={isBelowBody ? '100%' : 1}
+            y2={isBelowBody ? 1 : '100%'}
             stroke={isTinted ? colors.grass : colors.rule}
             strokeWidth={1.5}
             strokeDasharray="4 4"
           />
         </Svg>
       </View>
-      <View style={[notchStyle, styles.topNotch]} />
-      <View style={[notchStyle, styles.bottomNotch]} />
+      <View style={[notchStyle, styles.firstNotch]} />
+      <View style={[notchStyle, layout.lastNotch]} />
       {stampKind ? (
         <EventStamp kind={stampKind} />
       ) : (
@@ -114,23 +119,31 @@ function SpotCount({
 
 const styles = StyleSheet.create({
   stub: {
-    width: 98,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.xs,
   },
   tinted: { backgroundColor: colors.tint },
-  perforation: { position: 'absolute', top: 0, bottom: 0, left: -1 },
   notch: {
     position: 'absolute',
-    left: -NOTCH_SIZE / 2,
     width: NOTCH_SIZE,
     height: NOTCH_SIZE,
     borderRadius: radii.pill,
   },
-  topNotch: { top: -NOTCH_SIZE / 2 },
-  bottomNotch: { bottom: -NOTCH_SIZE / 2 },
+  firstNotch: { top: NOTCH_OFFSET, left: NOTCH_OFFSET },
   note: { maxWidth: '100%', paddingHorizontal: spacing.xs },
+});
+
+const rightStyles = StyleSheet.create({
+  stub: { width: 98 },
+  perforation: { position: 'absolute', top: 0, bottom: 0, left: -1, width: 2 },
+  lastNotch: { bottom: NOTCH_OFFSET, left: NOTCH_OFFSET },
+});
+
+const bottomStyles = StyleSheet.create({
+  stub: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  perforation: { position: 'absolute', left: 0, right: 0, top: -1, height: 2 },
+  lastNotch: { top: NOTCH_OFFSET, right: NOTCH_OFFSET },
 });
 
 export default EventCardStub;

@@ -8,6 +8,7 @@ import ChipRow from '@/components/ChipRow';
 import AgeFilterChip from '@/components/events/AgeFilterChip';
 import FilterSheet from '@/components/events/FilterSheet';
 import FilterChip from '@/components/FilterChip';
+import FontScaleLimit from '@/components/FontScaleLimit';
 import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
 import PlacePicker from '@/components/places/PlacePicker';
@@ -31,7 +32,7 @@ function FilterBar(): ReactElement {
   const criteriaCount = countCriteria(filters);
 
   return (
-    <View>
+    <FontScaleLimit>
       <View style={styles.placeRow}>
         <PlaceButton />
         {filters.isFollowing ? (
@@ -70,7 +71,7 @@ function FilterBar(): ReactElement {
         <FilterChip {...fields.position} />
       </ChipRow>
       <FilterSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
-    </View>
+    </FontScaleLimit>
   );
 }
 

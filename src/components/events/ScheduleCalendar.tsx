@@ -153,7 +153,7 @@ function LegendItem({
 }): ReactElement {
   return (
     <View style={styles.legendItem}>
-      {children}
+      <View>{children}</View>
       <AppText
         variant="caption"
         color="muted"

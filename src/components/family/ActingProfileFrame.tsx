@@ -18,6 +18,7 @@ import Icon from '@/components/Icon';
 import Sheet from '@/components/Sheet';
 import Touchable from '@/components/Touchable';
 import { useFamilyProfiles } from '@/hooks/family';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import {
   selectActiveProfileId,
   subscribeToProfileChange,
@@ -79,6 +80,7 @@ function ActingProfileBar({
   canSwitch,
 }: ActingProfileBarProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useEffect(() => subscribeToProfileChange(() => setIsSheetOpen(false)), []);
 
@@ -107,13 +109,19 @@ function ActingProfileBar({
           onPress={() => setIsSheetOpen(true)}
           style={styles.switchButton}>
           <View style={styles.line}>
-            <Icon name="arrow-left-right" size={14} color="white" />
-            <AppText
-              variant="label"
+            <Icon
+              name="arrow-left-right"
+              size={isTextLarge ? 22 : 14}
               color="white"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {t('family.switch')}
-            </AppText>
+            />
+            {!isTextLarge && (
+              <AppText
+                variant="label"
+                color="white"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {t('family.switch')}
+              </AppText>
+            )}
           </View>
         </Touchable>
       )}
@@ -145,7 +153,12 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   name: { flex: 1 },
-  switchButton: { height: sizes.touchTarget, justifyContent: 'flex-end' },
+  switchButton: {
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+  },
 });
 
 export default ActingProfileFrame;

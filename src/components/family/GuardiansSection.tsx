@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Avatar from '@/components/Avatar';
 import Button from '@/components/Button';
+import EmptyState from '@/components/EmptyState';
 import InvitationSheet from '@/components/family/InvitationSheet';
 import UnlinkButton from '@/components/family/UnlinkButton';
 import ListRow from '@/components/ListRow';
@@ -21,10 +22,19 @@ function GuardiansSection({ family }: { family: Family }): ReactElement {
 
   return (
     <View style={styles.section}>
-      <View>
-        <SectionHeader title={t('family.guardians.title')} />
-        <AppText color="muted">{t('family.guardians.explanation')}</AppText>
-      </View>
+      {hasGuardian ? (
+        <View>
+          <SectionHeader title={t('family.guardians.title')} />
+          <AppText color="muted">{t('family.guardians.explanation')}</AppText>
+        </View>
+      ) : (
+        <EmptyState
+          icon="shield"
+          message={t('family.guardians.explanation')}
+          actionLabel={t('family.guardians.invite')}
+          onPressAction={() => setIsInviting(true)}
+        />
+      )}
       {family.guardians.map(guardian => (
         <ListRow
           key={guardian.id}
@@ -40,9 +50,9 @@ function GuardiansSection({ family }: { family: Family }): ReactElement {
           }
         />
       ))}
-      {family.canInviteGuardian && (
+      {hasGuardian && family.canInviteGuardian && (
         <Button
-          variant={hasGuardian ? 'tint' : 'primary'}
+          variant="tint"
           icon="user-plus"
           label={t('family.guardians.invite')}
           onPress={() => setIsInviting(true)}
@@ -65,7 +75,7 @@ function GuardiansSection({ family }: { family: Family }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md },
+  section: { flexGrow: 1, gap: spacing.md },
 });
 
 export default GuardiansSection;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
   StyleSheet,
+  useWindowDimensions,
   View,
   type StyleProp,
   type ViewStyle,
@@ -22,6 +23,8 @@ import {
 import { selectActiveProfileId, useSessionStore } from '@/stores/session';
 import { colors, personalColors, radii, spacing } from '@/style/theme';
 import type { UserSummary } from '@contract/common';
+
+const MIN_TILE_WIDTH = 80;
 
 /** Renders nothing for an account that manages no child. */
 function ProfileSwitcher({
@@ -62,6 +65,7 @@ function ProfileTile({ profile, unreadCount }: ProfileTileProps): ReactElement {
   const { t } = useTranslation();
   const isActive = useSessionStore(selectActiveProfileId) === profile.id;
   const switchProfile = useSwitchProfile();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const name = profile.displayName;
   const color = personalColors[profile.color];
 
@@ -77,7 +81,7 @@ function ProfileTile({ profile, unreadCount }: ProfileTileProps): ReactElement {
       onPress={() => switchProfile.mutate(profile.id)}
       style={[
         styles.tile,
-        { borderColor: color },
+        { flexBasis, borderColor: color },
         isActive && { backgroundColor: color },
       ]}>
       <Avatar user={profile} size={40} isOnHero={isActive} />
@@ -103,7 +107,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: 80,
     alignItems: 'center',
     gap: spacing.xs,
     padding: spacing.sm,

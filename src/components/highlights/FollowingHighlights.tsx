@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import AppText from '@/components/AppText';
+import FontScaleLimit from '@/components/FontScaleLimit';
 import HighlightPolaroid from '@/components/highlights/HighlightPolaroid';
 import QueryContent from '@/components/QueryContent';
 import SectionHeader from '@/components/SectionHeader';
@@ -55,9 +56,11 @@ function renderHighlight({
   return (
     <View style={styles.item}>
       <HighlightPolaroid highlight={item} index={index} />
-      <AppText variant="caption" color="muted" numberOfLines={1} isCentered>
-        {item.owner.displayName}
-      </AppText>
+      <FontScaleLimit>
+        <AppText variant="caption" color="muted" numberOfLines={1} isCentered>
+          {item.owner.displayName}
+        </AppText>
+      </FontScaleLimit>
     </View>
   );
 }

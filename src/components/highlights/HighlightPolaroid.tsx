@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import AppText from '@/components/AppText';
+import FontScaleLimit from '@/components/FontScaleLimit';
 import HighlightThumbnail from '@/components/highlights/HighlightThumbnail';
 import Icon from '@/components/Icon';
 import Polaroid from '@/components/Polaroid';
@@ -42,26 +43,28 @@ function HighlightPolaroid({
           : t('highlights.playNamed', { title, duration })
       }
       onPress={onPressEdit ?? onPressPlay}>
-      <Polaroid
-        isCompact
-        caption={title}
-        aspectRatio={6 / 5}
-        tilt={TILTS[index % TILTS.length]}>
-        <HighlightThumbnail highlight={highlight} />
-        {onPressEdit && (
-          <View style={styles.editOverlay}>
-            <Icon name="pencil" size={24} color="white" />
+      <FontScaleLimit>
+        <Polaroid
+          isCompact
+          caption={title}
+          aspectRatio={6 / 5}
+          tilt={TILTS[index % TILTS.length]}>
+          <HighlightThumbnail highlight={highlight} />
+          {onPressEdit && (
+            <View style={styles.editOverlay}>
+              <Icon name="pencil" size={24} color="white" />
+            </View>
+          )}
+        </Polaroid>
+        {!onPressEdit && (
+          <View style={styles.duration}>
+            <Icon name="play" size={10} color="white" />
+            <AppText variant="captionStrong" color="white">
+              {duration}
+            </AppText>
           </View>
         )}
-      </Polaroid>
-      {!onPressEdit && (
-        <View style={styles.duration}>
-          <Icon name="play" size={10} color="white" />
-          <AppText variant="captionStrong" color="white">
-            {duration}
-          </AppText>
-        </View>
-      )}
+      </FontScaleLimit>
     </Touchable>
   );
 }

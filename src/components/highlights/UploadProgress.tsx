@@ -7,6 +7,7 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import IconButton from '@/components/IconButton';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { VideoUpload } from '@/hooks/useVideoUpload';
 import { colors, spacing } from '@/style/theme';
 import type { PickedVideo } from '@/type/device';
@@ -22,6 +23,7 @@ interface UploadProgressProps {
 function UploadProgress({ upload, video }: UploadProgressProps): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const isTextLarge = useIsTextLarge();
   const { status, error } = upload;
   const sentBytes = status === 'success' ? video.sizeBytes : upload.sentBytes;
   const percent = sentBytes && Math.floor((100 * sentBytes) / video.sizeBytes);
@@ -39,7 +41,7 @@ function UploadProgress({ upload, video }: UploadProgressProps): ReactElement {
   };
 
   return (
-    <View style={styles.row}>
+    <View style={isTextLarge ? styles.column : styles.row}>
       <View
         accessible
         role="progressbar"
@@ -63,7 +65,7 @@ function UploadProgress({ upload, video }: UploadProgressProps): ReactElement {
         </CircularProgress>
       </View>
       {error ? (
-        <View style={styles.details}>
+        <View style={!isTextLarge && styles.details}>
           <AppText role="alert" variant="bodyStrong" color="red">
             {t('highlights.upload.failed')}
           </AppText>
@@ -81,7 +83,7 @@ function UploadProgress({ upload, video }: UploadProgressProps): ReactElement {
           />
         </View>
       ) : (
-        <View style={styles.details}>
+        <View style={!isTextLarge && styles.details}>
           <AppText variant="bodyStrong" aria-live="polite">
             {t(
               status === 'success'
@@ -109,7 +111,7 @@ function UploadProgress({ upload, video }: UploadProgressProps): ReactElement {
         color="muted"
         label={t('highlights.upload.cancel')}
         onPress={onPressRemove}
-        style={styles.cancel}
+        style={isTextLarge ? styles.cornerCancel : styles.cancel}
       />
     </View>
   );
@@ -125,9 +127,11 @@ function formatMegabytes(sizeBytes: number): string {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { gap: spacing.sm },
   details: { flex: 1 },
   retry: { alignSelf: 'flex-start', marginTop: spacing.sm },
   cancel: { marginHorizontal: -spacing.md },
+  cornerCancel: { position: 'absolute', top: spacing.md, right: 0 },
 });
 
 export default UploadProgress;

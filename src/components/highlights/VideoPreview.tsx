@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Video, { ViewType } from 'react-native-video';
 
 import AppText from '@/components/AppText';
+import FontScaleLimit from '@/components/FontScaleLimit';
 import Icon from '@/components/Icon';
 import Polaroid from '@/components/Polaroid';
 import Touchable from '@/components/Touchable';
@@ -40,46 +41,50 @@ function VideoPreview({ video, title }: VideoPreviewProps): ReactElement {
   );
 
   return (
-    <Polaroid hasClip caption={caption} style={styles.polaroid}>
-      {isPlayable ? (
-        <>
-          <Video
-            source={{ uri: video.uri }}
-            paused={!isPlaying}
-            repeat
-            resizeMode="cover"
-            // Android's default SurfaceView cannot follow the polaroid's rotation.
-            viewType={ViewType.TEXTURE}
-            onLoad={({ naturalSize }) => setIsPlayable(naturalSize.width !== 0)}
-            onError={() => setIsPlayable(false)}
-            style={StyleSheet.absoluteFill}
-          />
-          <Touchable
-            aria-label={t(
-              isPlaying
-                ? 'highlights.upload.pausePreview'
-                : 'highlights.upload.playPreview',
-            )}
-            onPress={() => setIsPlaying(!isPlaying)}
-            style={styles.overlay}>
-            <View style={styles.playIcon}>
-              <Icon
-                name={isPlaying ? 'pause' : 'play'}
-                size={18}
-                color="white"
-              />
-            </View>
-          </Touchable>
-        </>
-      ) : (
-        <View style={styles.unplayable}>
-          <Icon name="video" size={32} color="deepGreen" />
-          <AppText variant="small" isCentered>
-            {t('highlights.upload.noPreview')}
-          </AppText>
-        </View>
-      )}
-    </Polaroid>
+    <FontScaleLimit>
+      <Polaroid hasClip caption={caption} style={styles.polaroid}>
+        {isPlayable ? (
+          <>
+            <Video
+              source={{ uri: video.uri }}
+              paused={!isPlaying}
+              repeat
+              resizeMode="cover"
+              // Android's default SurfaceView cannot follow the polaroid's rotation.
+              viewType={ViewType.TEXTURE}
+              onLoad={({ naturalSize }) =>
+                setIsPlayable(naturalSize.width !== 0)
+              }
+              onError={() => setIsPlayable(false)}
+              style={StyleSheet.absoluteFill}
+            />
+            <Touchable
+              aria-label={t(
+                isPlaying
+                  ? 'highlights.upload.pausePreview'
+                  : 'highlights.upload.playPreview',
+              )}
+              onPress={() => setIsPlaying(!isPlaying)}
+              style={styles.overlay}>
+              <View style={styles.playIcon}>
+                <Icon
+                  name={isPlaying ? 'pause' : 'play'}
+                  size={18}
+                  color="white"
+                />
+              </View>
+            </Touchable>
+          </>
+        ) : (
+          <View style={styles.unplayable}>
+            <Icon name="video" size={32} color="deepGreen" />
+            <AppText variant="small" isCentered>
+              {t('highlights.upload.noPreview')}
+            </AppText>
+          </View>
+        )}
+      </Polaroid>
+    </FontScaleLimit>
   );
 }
 

@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
     backgroundColor: colors.tint,
   },
   warning: { backgroundColor: colors.note },

@@ -31,7 +31,7 @@ function EventBanner({ event, note }: EventBannerProps): ReactElement {
             event.position && formatPosition(event.position, t),
           ])}
         </AppText>
-        <AppText variant="heading" numberOfLines={2}>
+        <AppText variant="heading" numberOfLines={isTextLarge ? 3 : 2}>
           {event.title}
         </AppText>
         <AppText variant="small">

@@ -14,11 +14,11 @@ import { spacing } from '@/style/theme';
 import { formatRelativeDay, formatTime } from '@/utils/dates';
 import { describePositions, describeSides } from '@/utils/profileText';
 import { describeOpponent } from '@/utils/resumeText';
+import { NO_BREAK_SPACE } from '@contract/formatting';
 import type { Profile } from '@contract/people';
 import type { Game, Resume } from '@contract/resume';
 
 const MAX_NOTE_LINES = 5;
-const NO_BREAK_SPACE = '\u00a0';
 
 interface FactsCardProps {
   resume: Resume;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Chip from '@/components/Chip';
 import ChipRow from '@/components/ChipRow';
 import FilterChip from '@/components/FilterChip';
+import FontScaleLimit from '@/components/FontScaleLimit';
 import AreaChip, { type SearchArea } from '@/components/people/AreaChip';
 import type { Option } from '@/type/option';
 import {
@@ -53,27 +54,29 @@ function PeopleFilterBar({
   });
 
   return (
-    <ChipRow isScrollable>
-      <FilterChip {...getChipProps('role', getRoleOptions(t))} />
-      <FilterChip {...getChipProps('sport', getSportOptions(t))} />
-      <AreaChip area={area} onChange={onChangeArea} />
-      <FilterChip {...getChipProps('position', getPositionOptions(t))} />
-      <FilterChip {...getChipProps('class', getClassLevelOptions(t))} />
-      <Chip
-        label={t('people.fields.openToSub')}
-        isSelected={filters.openToSub}
-        onPress={() =>
-          onChangeFilters({
-            ...filters,
-            openToSub: filters.openToSub ? undefined : true,
-          })
-        }
-      />
-      <FilterChip {...getChipProps('bats', getBattingSideOptions(t))} />
-      <FilterChip {...getChipProps('throws', getThrowingSideOptions(t))} />
-      <FilterChip {...getChipProps('level', getLevelOptions(t, null))} />
-      <FilterChip {...getChipProps('pitchStyle', getPitchStyleOptions(t))} />
-    </ChipRow>
+    <FontScaleLimit>
+      <ChipRow isScrollable>
+        <FilterChip {...getChipProps('role', getRoleOptions(t))} />
+        <FilterChip {...getChipProps('sport', getSportOptions(t))} />
+        <AreaChip area={area} onChange={onChangeArea} />
+        <FilterChip {...getChipProps('position', getPositionOptions(t))} />
+        <FilterChip {...getChipProps('class', getClassLevelOptions(t))} />
+        <Chip
+          label={t('people.fields.openToSub')}
+          isSelected={filters.openToSub}
+          onPress={() =>
+            onChangeFilters({
+              ...filters,
+              openToSub: filters.openToSub ? undefined : true,
+            })
+          }
+        />
+        <FilterChip {...getChipProps('bats', getBattingSideOptions(t))} />
+        <FilterChip {...getChipProps('throws', getThrowingSideOptions(t))} />
+        <FilterChip {...getChipProps('level', getLevelOptions(t, null))} />
+        <FilterChip {...getChipProps('pitchStyle', getPitchStyleOptions(t))} />
+      </ChipRow>
+    </FontScaleLimit>
   );
 }
 

@@ -8,6 +8,7 @@ import AppText from '@/components/AppText';
 import Avatar from '@/components/Avatar';
 import Hero from '@/components/Hero';
 import Touchable from '@/components/Touchable';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { sizes, spacing, LIMITED_FONT_SCALE } from '@/style/theme';
 import type { StackParams } from '@/type/navigation';
 import { describeProfile } from '@/utils/profileText';
@@ -32,14 +33,15 @@ function ProfileHero({
   trailing,
 }: ProfileHeroProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const isLongName = profile.displayName.length > MAX_LARGE_NAME_LENGTH;
 
   return (
     <Hero color={profile.color} overlap={CARD_OVERLAP}>
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      <View style={styles.identity}>
+      <View style={[styles.identity, !isTextLarge && styles.identityRow]}>
         <Avatar user={profile} size={AVATAR_SIZE} isOnHero />
-        <View style={styles.details}>
+        <View style={!isTextLarge && styles.details}>
           <View style={styles.nameRow}>
             <AppText
               role="heading"
@@ -112,12 +114,11 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
   },
   identity: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
     gap: spacing.md,
     marginTop: spacing.sm,
     marginBottom: -spacing.xs,
   },
+  identityRow: { flexDirection: 'row', alignItems: 'flex-start' },
   details: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'flex-start' },
   name: { flex: 1 },

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
     backgroundColor: colors.white,
   },
   pillText: { flexShrink: 1 },

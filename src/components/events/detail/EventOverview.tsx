@@ -9,6 +9,7 @@ import Note from '@/components/Note';
 import Polaroid from '@/components/Polaroid';
 import Touchable from '@/components/Touchable';
 import { useDevice } from '@/hooks/useDevice';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useOwnUser } from '@/hooks/users';
 import { colors, radii, sizes, spacing } from '@/style/theme';
 import { getDestination } from '@/utils/directions';
@@ -19,8 +20,11 @@ import { getSpotsLeft } from '@contract/eventRules';
 import type { SportEvent } from '@contract/events';
 import { formatDistance, joinDetails } from '@contract/formatting';
 
+const NOTE_WIDTH = 92;
+
 /** The title, the time, and the map with its notes. It spans the edge between the colored header and the white body. */
 function EventOverview({ event }: { event: SportEvent }): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.overview}>
       <View style={styles.bodyBackground} />
@@ -28,14 +32,16 @@ function EventOverview({ event }: { event: SportEvent }): ReactElement {
         {event.title}
       </AppText>
       <View style={styles.timeRow}>
-        <Icon name="calendar-days" size={18} />
+        {!isTextLarge && <Icon name="calendar-days" size={18} />}
         <AppText variant="bodyStrong" style={styles.time}>
           {formatVenueTimeRange(event)}
         </AppText>
       </View>
-      <View style={styles.mapRow}>
-        <VenuePolaroid event={event} />
-        <View style={styles.notes}>
+      <View style={isTextLarge ? styles.mapColumn : styles.mapRow}>
+        <View style={!isTextLarge && styles.venue}>
+          <VenuePolaroid event={event} />
+        </View>
+        <View style={isTextLarge ? styles.noteRow : styles.noteColumn}>
           <SpotsOrStamp event={event} />
           {event.feeNote !== null && isShortFeeNote(event.feeNote) && (
             <Note text={event.feeNote} tilt={-3} style={styles.note} />
@@ -160,7 +166,9 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     marginTop: spacing.lg,
   },
-  polaroid: { flex: 1, gap: 2, paddingBottom: spacing.xs },
+  mapColumn: { gap: spacing.md, marginTop: spacing.lg },
+  venue: { flex: 1 },
+  polaroid: { gap: 2, paddingBottom: spacing.xs },
   map: { width: '100%', height: '100%' },
   caption: {
     minHeight: sizes.touchTarget,
@@ -168,13 +176,25 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: spacing.xs,
   },
-  notes: {
-    width: 92,
+  noteRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    gap: spacing.md,
+  },
+  noteColumn: {
+    width: NOTE_WIDTH,
     alignItems: 'center',
     gap: spacing.md,
     paddingTop: spacing.xs,
   },
-  note: { minHeight: 80, alignSelf: 'stretch', paddingHorizontal: 6 },
+  note: {
+    flexShrink: 1,
+    minWidth: NOTE_WIDTH,
+    minHeight: 80,
+    alignSelf: 'stretch',
+    paddingHorizontal: 6,
+  },
   stampDisc: {
     marginLeft: spacing.md,
     padding: 5,

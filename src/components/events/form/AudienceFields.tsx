@@ -63,18 +63,20 @@ function AudienceFields({
   return (
     <>
       <View style={styles.ageGroup}>
-        <FieldRow minColumnWidth={88}>
+        <FieldRow minColumnWidth={160}>
           {classField}
-          <Select
-            label={t('events.fields.ageMin')}
-            options={AGE_OPTIONS}
-            {...form.getFieldProps('ageMin')}
-          />
-          <Select
-            label={t('events.fields.ageMax')}
-            options={AGE_OPTIONS}
-            {...form.getFieldProps('ageMax')}
-          />
+          <FieldRow minColumnWidth={70}>
+            <Select
+              label={t('events.fields.ageMin')}
+              options={AGE_OPTIONS}
+              {...form.getFieldProps('ageMin')}
+            />
+            <Select
+              label={t('events.fields.ageMax')}
+              options={AGE_OPTIONS}
+              {...form.getFieldProps('ageMax')}
+            />
+          </FieldRow>
         </FieldRow>
         {values.ageMin <= values.ageMax && (
           <AppText variant="caption" color="muted">

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import AppText from '@/components/AppText';
 import { MaxFontScaleContext } from '@/components/FontScaleLimit';
 import { inputStyles } from '@/style/input';
-import { colors, spacing } from '@/style/theme';
+import { colors, LIMITED_FONT_SCALE, spacing } from '@/style/theme';
 
 interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -22,7 +22,7 @@ function AppTextInput({
     <View style={styles.container}>
       {placeholder && !value && !multiline ? (
         <View aria-hidden style={styles.placeholder}>
-          <AppText color="muted">{placeholder}</AppText>
+          <AppText color="muted" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>{placeholder}</AppText>
         </View>
       ) : null}
       <TextInput

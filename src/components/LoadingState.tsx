@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { BallArt } from '@/assets/svg';
+import AppText from '@/components/AppText';
 import { spacing } from '@/style/theme';
 
 const ROTATION_ANIMATION = { duration: 1100, easing: Easing.linear };
@@ -40,7 +41,7 @@ function LoadingState({ isCompact = false }: LoadingStateProps): ReactElement {
       style={[styles.container, !isCompact && styles.full]}>
       <Animated.View style={rotationStyle}>
         <BallArt width={size} height={size} />
-      </Animated.View>
+      </Animated.View>{!isCompact && (<AppText variant="hand" color="muted">{t('common.loading')}…</AppText>)}
     </View>
   );
 }
@@ -51,7 +52,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.lg,
   },
-  full: { flexGrow: 1, paddingVertical: 48 },
+  full: { flexGrow: 1, gap: spacing.sm, paddingVertical: 48 },
 });
 
 export default LoadingState;

@@ -9,6 +9,7 @@ import BackButton from '@/components/BackButton';
 import EmptyState from '@/components/EmptyState';
 import FontScaleLimit from '@/components/FontScaleLimit';
 import VideoPlayer from '@/components/highlights/VideoPlayer';
+import OfflineBanner from '@/components/OfflineBanner';
 import Page from '@/components/Page';
 import PageHeader from '@/components/PageHeader';
 import QueryFallback from '@/components/QueryFallback';
@@ -36,7 +37,7 @@ function HighlightPlayer({
   if (index < 0 || isUnavailableError(query.error)) {
     return (
       <Page>
-        <PageHeader title={t('highlights.title')} />
+        <PageHeader title={t('highlights.title')} /><OfflineBanner />
         {query.isSuccess && query.fetchStatus === 'idle' ? (
           <EmptyState icon="video" message={t('highlights.player.removed')} />
         ) : (

@@ -1,5 +1,5 @@
 import type { Language } from './enums';
-import { joinDetails } from './formatting';
+import { joinDetails, NO_BREAK_SPACE } from './formatting';
 
 /*
  * A `local` parameter is wall-clock time without an offset: `YYYY-MM-DDTHH:mm` or `YYYY-MM-DD`.
@@ -32,7 +32,7 @@ const ABBREVIATION_LENGTH = 3;
 const COMMON_PATTERNS = {
   weekday: '{weekday}',
   shortWeekday: '{shortWeekday}',
-  time: '{hour}:{minute} {meridiem}',
+  time: `{hour}:{minute}${NO_BREAK_SPACE}{meridiem}`,
   hour: '{hour} {meridiem}',
 };
 

@@ -29,7 +29,12 @@ function EmptyState({
 }: EmptyStateProps): ReactElement {
   const isTextLarge = useIsTextLarge();
   return (
-    <View style={[styles.container, isCompact ? styles.compact : styles.full]}>
+    <View
+      style={[
+        styles.container,
+        isCompact ? styles.compact : styles.full,
+        isTextLarge && styles.wide,
+      ]}>
       {!isCompact && !isTextLarge && (
         <Polaroid tilt={-4} hasClip style={styles.polaroid}>
           <View aria-hidden style={styles.picture}>
@@ -72,6 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.white,
   },
+  wide: { paddingHorizontal: spacing.sm },
   polaroid: { width: 136, paddingBottom: spacing.xl, marginBottom: spacing.sm },
   picture: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   action: { maxWidth: '100%', paddingHorizontal: spacing.xl },

@@ -40,7 +40,7 @@ function SearchField({
     <View
       style={[
         inputStyles.box,
-        inputStyles.withTrailingButton,
+        value !== '' && inputStyles.withTrailingButton,
         isFocused && inputStyles.focused,
         style,
       ]}>

@@ -21,8 +21,9 @@ import SafetyRows from '@/components/settings/SafetyRows';
 import SettingsSection from '@/components/settings/SettingsSection';
 import { openPolicyPage, POLICY_PAGES } from '@/hooks/account';
 import { useEditableSettings } from '@/hooks/settings';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useOwnUser } from '@/hooks/users';
-import { personalColors, spacing, LIMITED_FONT_SCALE } from '@/style/theme';
+import { personalColors, spacing } from '@/style/theme';
 import type { OwnUser } from '@contract/users';
 
 const HERO_OVERLAP = 68;
@@ -46,6 +47,7 @@ function SettingsContent({ savedUser }: { savedUser: OwnUser }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const settings = useEditableSettings(savedUser);
   const { user, saveSettings } = settings;
 
@@ -60,14 +62,17 @@ function SettingsContent({ savedUser }: { savedUser: OwnUser }): ReactElement {
             <AppText role="heading" variant="title" color="white">
               {t('settings.title')}
             </AppText>
-            <AppText
-              variant="small"
-              color="white"
-              numberOfLines={2}
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-              style={styles.name}>
-              {user.displayName}
-            </AppText>
+            <View style={styles.nameBox}>
+              {!isTextLarge && (
+                <AppText
+                  variant="small"
+                  color="white"
+                  numberOfLines={2}
+                  style={styles.name}>
+                  {user.displayName}
+                </AppText>
+              )}
+            </View>
             <Avatar user={user} size={36} isOnHero />
           </View>
           <OfflineBanner style={styles.banner} />
@@ -114,7 +119,8 @@ function SettingsContent({ savedUser }: { savedUser: OwnUser }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1, marginHorizontal: spacing.sm, textAlign: 'right' },
+  nameBox: { flex: 1, marginHorizontal: spacing.sm },
+  name: { textAlign: 'right' },
   banner: { marginHorizontal: 0, marginBottom: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0 },

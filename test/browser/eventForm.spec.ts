@@ -21,7 +21,7 @@ test('a New York tryout posted on a Denver phone keeps New York time', async ({
   await selectHour(page, 'Starts', '9 AM');
   await getButton(page, 'Save').click();
 
-  await expect(page.getByText(/9:00 AM – 11:00 AM E[SD]T/)).toBeVisible();
+  await expect(page.getByText(/9:00\sAM – 11:00\sAM E[SD]T/)).toBeVisible();
 });
 
 test('a save pressed offline is not sent when the network returns', async ({

@@ -36,10 +36,10 @@ test('weekdays and months agree with Intl', () => {
 });
 
 test.each([
-  ['00:05', 'en', '12:05 AM'],
-  ['12:00', 'en', '12:00 PM'],
-  ['11:59', 'es', '11:59 a.m.'],
-  ['18:30', 'es', '6:30 p.m.'],
+  ['00:05', 'en', '12:05\u00a0AM'],
+  ['12:00', 'en', '12:00\u00a0PM'],
+  ['11:59', 'es', '11:59\u00a0a.m.'],
+  ['18:30', 'es', '6:30\u00a0p.m.'],
 ])('%s in %s reads %s', (time, language, expected) => {
   expect(formatLocal(`2027-04-10T${time}`, 'time', language)).toBe(expected);
 });

@@ -21,15 +21,15 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  ['en', 'Sat, Jul 10 · 9:00 AM EDT'],
-  ['es', 'sáb 10 jul · 9:00 a.m. EDT'],
+  ['en', 'Sat, Jul 10 · 9:00\u00a0AM EDT'],
+  ['es', 'sáb 10 jul · 9:00\u00a0a.m. EDT'],
 ])('a venue time in %s reads %s', async (language, expected) => {
   await i18next.changeLanguage(language);
   expect(formatVenueTime('2027-07-10T09:00', 'EDT')).toBe(expected);
 });
 
 test('a venue time is unchanged in an hour that US clocks skip', () => {
-  expect(formatTime('2027-03-14T02:30')).toBe('2:30 AM');
+  expect(formatTime('2027-03-14T02:30')).toBe('2:30\u00a0AM');
 });
 
 test('a range that ends next year names both days and that year', () => {
@@ -39,7 +39,7 @@ test('a range that ends next year names both days and that year', () => {
       endLocal: '2028-01-02T15:00',
       zoneLabel: 'CST',
     }),
-  ).toBe('Fri, Dec 31 · 9:00 AM CST – Sun, Jan 2, 2028 · 3:00 PM');
+  ).toBe('Fri, Dec 31 · 9:00\u00a0AM CST – Sun, Jan 2, 2028 · 3:00\u00a0PM');
 });
 
 test('ages come with their birth years', () => {

@@ -14,6 +14,7 @@ import { colors, fonts, personalColors, spacing } from '@/style/theme';
 import { formatTimestamp } from '@/utils/dates';
 import { getMessageStatus } from '@/utils/threadRows';
 import type { Conversation } from '@contract/chat';
+import { joinDetails } from '@contract/formatting';
 
 const AVATAR_SIZE = 52;
 const EN_SPACE = '\u2002';
@@ -52,14 +53,16 @@ function ConversationRow({
               isHighlighted && styles.unreadName,
             ]}>
             {other.displayName}
-            <AppText variant="caption" color="muted">
-              {EN_SPACE + role}
-            </AppText>
+            {!isTextLarge && (
+              <AppText variant="caption" color="muted">
+                {EN_SPACE + role}
+              </AppText>
+            )}
           </AppText>
           <AppText
             variant={isHighlighted ? 'captionStrong' : 'caption'}
             color={isHighlighted ? 'deepGreen' : 'muted'}>
-            {time}
+            {joinDetails([isTextLarge && role, time])}
           </AppText>
         </View>
         {ownerLabel && (

@@ -141,7 +141,7 @@ const rightStyles = StyleSheet.create({
 });
 
 const bottomStyles = StyleSheet.create({
-  stub: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  stub: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
   perforation: { position: 'absolute', left: 0, right: 0, top: -1, height: 2 },
   lastNotch: { top: NOTCH_OFFSET, right: NOTCH_OFFSET },
 });

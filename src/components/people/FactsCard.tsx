@@ -14,7 +14,6 @@ import { spacing } from '@/style/theme';
 import { formatRelativeDay, formatTime } from '@/utils/dates';
 import { describePositions, describeSides } from '@/utils/profileText';
 import { describeOpponent } from '@/utils/resumeText';
-import { NO_BREAK_SPACE } from '@contract/formatting';
 import type { Profile } from '@contract/people';
 import type { Game, Resume } from '@contract/resume';
 
@@ -113,7 +112,7 @@ function NextGameNote({ game }: { game: Game }): ReactElement {
   const { t } = useTranslation();
   const day = formatRelativeDay(game.date);
   const start = game.startLocal
-    ? `${day}, ${formatTime(game.startLocal).replace(':00', '').replace(' ', NO_BREAK_SPACE)}`
+    ? `${day}, ${formatTime(game.startLocal).replace(':00', '')}`
     : day;
   const lines = [t('people.facts.nextGame'), start, describeOpponent(t, game)];
   return (

@@ -12,7 +12,11 @@
     <div id="app"></div>
     <script type="module">
       import { mountApp } from '../../../dev/browser/mountApp';
+      import { emulateFontScale } from './fontScale';
 
+      if (localStorage.fontScale) {
+        emulateFontScale(Number(localStorage.fontScale));
+      }
       mountApp();
     </script>
   </body>

@@ -6,6 +6,7 @@ import Button from '@/components/Button';
 import ScopeField from '@/components/events/ScopeField';
 import Notice from '@/components/Notice';
 import Tile from '@/components/Tile';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { spacing } from '@/style/theme';
 import type { AttendanceAction, AttendanceChange } from '@/type/attendance';
 import {
@@ -33,6 +34,7 @@ function AttendanceForm({
   submitLabel,
   onSubmit,
 }: AttendanceFormProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const candidates = getParticipantsForAction(event, action);
   const isJoining = action === 'join' || action === 'waitlist';
   const [selectedIds, setSelectedIds] = useState(
@@ -72,7 +74,7 @@ function AttendanceForm({
               label={displayName}
               isSelected={selectedIds.includes(userId)}
               onPress={() => onPressCandidate(userId)}
-              style={styles.tile}>
+              style={[styles.tile, isTextLarge && styles.wideTile]}>
               <Avatar user={{ displayName, color, avatarUrl: null }} />
             </Tile>
           ))}
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.md,
   },
+  wideTile: { flexBasis: '100%' },
 });
 
 export default AttendanceForm;

@@ -41,7 +41,7 @@ async function createPeople(server: TestServer) {
         email: `${repeatText('maya', 60)}@example.com`,
         age: 16,
         classLevel: '16U',
-        displayName: repeatText('Maya Torres ', 60),
+        displayName: repeatText('Maya Montgomery ', 60),
       }),
       createUser(server, { age: 15, displayName: repeatText('Marisol', 60) }),
       createUser(server, { age: 15, displayName: repeatText('Jordan', 60) }),
@@ -118,7 +118,7 @@ export async function seedAuditState(server: TestServer) {
 
   const series = await createEvent(server, team, {
     type: 'class',
-    title: repeatText('Hitting lab ', 80),
+    title: repeatText('Hitting lab fundamentals ', 80),
     placeName: repeatText('Heritage Yards ', 200),
     description: repeatText('Bring a bat. ', 200),
     feeNote: repeatText('$30 a week ', 200),

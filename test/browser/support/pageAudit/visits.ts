@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { createSessionEntry } from '../../../../dev/browser/storedSession';
-import { requestCode } from '../signUp';
+import type english from '../../../../src/locales/en';
 import { LONG_EMAIL, type AuditState } from './state';
 
 export interface PageVisit {
@@ -12,7 +12,7 @@ export interface PageVisit {
   text: string;
   /** Runs after `path` has opened. */
   prepare?: (page: Page) => Promise<void>;
-  /** Names of buttons that open a sheet or a dialog. */
+  /** English names of buttons that open a sheet or a dialog. */
   dialogButtons?: RegExp[];
 }
 
@@ -21,16 +21,21 @@ export interface SessionVisits {
   visits: PageVisit[];
 }
 
+async function submitEmail(page: Page, buttonName: string) {
+  await page.getByRole('textbox').fill(LONG_EMAIL);
+  await page.getByRole('button', { name: buttonName }).click();
+}
+
 // prettier-ignore
-export function listSessionVisits(state: AuditState): SessionVisits[] {
+export function listSessionVisits(state: AuditState, catalog: typeof english): SessionVisits[] {
   const { coach, teen, team, child, newcomer, highlight, series, subRequest, conversationId } = state;
   return [
     { user: null, visits: [
-      { pageName: 'Welcome', path: '/', text: 'Create account' },
-      { pageName: 'SignInCode', path: '/', text: 'guadalupe', prepare: page => requestCode(page, LONG_EMAIL) },
+      { pageName: 'Welcome', path: '/', text: catalog.auth.welcome.signUp },
+      { pageName: 'SignInCode', path: '/', text: 'guadalupe', prepare: page => submitEmail(page, catalog.auth.welcome.signUp) },
     ] },
     { user: newcomer, visits: [
-      { pageName: 'Onboarding', path: '/', text: 'Who’s signing up?' },
+      { pageName: 'Onboarding', path: '/', text: catalog.onboarding.role },
     ] },
     { user: teen, visits: [
       { pageName: 'Discover', path: '/', text: 'Doubleheader', dialogButtons: [/^Filters/] },
@@ -43,31 +48,31 @@ export function listSessionVisits(state: AuditState): SessionVisits[] {
       { pageName: 'SearchPeople', path: '/people', text: 'Thunder' },
       { pageName: 'UserProfile', path: `/people/${team.id}`, text: 'Select fastpitch', dialogButtons: [/^Report or block/] },
       { pageName: 'FollowList', path: `/people/${teen.id}/followers`, text: 'Marisol' },
-      { pageName: 'ResumeSectionList', path: `/people/${teen.id}/resume/measurements`, text: 'Exit velocity' },
-      { pageName: 'ResumeItemForm', path: '/profile/resume/games', text: 'Opponent' },
-      { pageName: 'EditProfile', path: '/profile/edit', text: 'Display name' },
-      { pageName: 'EditPlayerFacts', path: '/profile/facts', text: 'Recruiting' },
-      { pageName: 'ScheduleImport', path: '/profile/import', text: 'From a spreadsheet' },
-      { pageName: 'HighlightUpload', path: '/highlights/new', text: 'Choose a video' },
+      { pageName: 'ResumeSectionList', path: `/people/${teen.id}/resume/measurements`, text: catalog.labels.measurement.exit_velocity },
+      { pageName: 'ResumeItemForm', path: '/profile/resume/games', text: catalog.resume.games.opponent },
+      { pageName: 'EditProfile', path: '/profile/edit', text: catalog.people.fields.displayName },
+      { pageName: 'EditPlayerFacts', path: '/profile/facts', text: catalog.people.edit.recruiting },
+      { pageName: 'ScheduleImport', path: '/profile/import', text: catalog.resume.import.spreadsheetTitle },
+      { pageName: 'HighlightUpload', path: '/highlights/new', text: catalog.highlights.upload.choose },
       { pageName: 'HighlightPlayer', path: `/people/${teen.id}/highlights/${highlight.id}`, text: 'Walk-off double' },
-      { pageName: 'ShareResume', path: '/share-resume', text: 'The link is on' },
-      { pageName: 'CalendarFeed', path: '/calendar-feed', text: 'Your calendar link' },
-      { pageName: 'Settings', path: '/settings', text: 'Alert me about', dialogButtons: [/^Language/] },
-      { pageName: 'Credits', path: '/settings/credits', text: 'ISC license' },
+      { pageName: 'ShareResume', path: '/share-resume', text: catalog.sharing.link.activeTitle },
+      { pageName: 'CalendarFeed', path: '/calendar-feed', text: catalog.sharing.feed.activeTitle },
+      { pageName: 'Settings', path: '/settings', text: catalog.settings.alerts.title, dialogButtons: [/^Language/] },
+      { pageName: 'Credits', path: '/settings/credits', text: catalog.settings.credits.sources.icons },
       { pageName: 'Circle', path: '/settings/circle', text: 'Thunder' },
       { pageName: 'Family', path: '/family', text: 'guadalupe' },
     ] },
     { user: coach, visits: [
       { pageName: 'EventDetail', path: `/events/${subRequest.id}`, text: 'north lot' },
-      { pageName: 'EventForm', path: '/event-form', text: 'Description', dialogButtons: [/^Starts:/, /^Place:/] },
+      { pageName: 'EventForm', path: '/event-form', text: catalog.events.fields.description, dialogButtons: [/^Starts:/, /^Place:/] },
       { pageName: 'Attendees', path: `/events/${subRequest.id}/attendees`, text: 'Marisol' },
       { pageName: 'Candidates', path: `/events/${subRequest.id}/candidates`, text: 'Jordan' },
-      { pageName: 'AnnouncementForm', path: `/events/${subRequest.id}/announcement`, text: 'New announcement' },
-      { pageName: 'AddChild', path: '/family/new', text: 'Child’s name' },
-      { pageName: 'FamilyMember', path: `/family/${child.id}`, text: 'Delete this profile' },
+      { pageName: 'AnnouncementForm', path: `/events/${subRequest.id}/announcement`, text: catalog.hosting.announcements.new },
+      { pageName: 'AddChild', path: '/family/new', text: catalog.family.addChild.notice },
+      { pageName: 'FamilyMember', path: `/family/${child.id}`, text: catalog.family.member.delete },
       { pageName: 'TeenConversations', path: `/family/${teen.id}/conversations`, text: 'Navy' },
       { pageName: 'BlockedPeople', path: '/settings/blocked', text: 'Bollinger' },
-      { pageName: 'Reports', path: '/settings/reports', text: 'A child may be at risk' },
+      { pageName: 'Reports', path: '/settings/reports', text: catalog.safety.reason.child_safety },
       { pageName: 'DeleteAccount', path: '/settings/delete-account', text: 'Anika' },
     ] },
   ];

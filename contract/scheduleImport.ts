@@ -35,6 +35,11 @@ const IMPORT_PROBLEM_CODES = [
 ] as const;
 export type ImportProblemCode = (typeof IMPORT_PROBLEM_CODES)[number];
 
+/** True for an entry that was read correctly and is left out on purpose. */
+export function isSkipped({ code }: { code: ImportProblemCode }): boolean {
+  return code === 'not_a_game' || code === 'cancelled';
+}
+
 /** The user's answers to `ambiguous_date` and `missing_year`. */
 export const importOptionsSchema = v.object({
   dateOrder: v.optional(v.picklist(DATE_ORDERS)),
@@ -55,6 +60,10 @@ const gameDraftSchema = v.object({
 });
 export type GameDraft = v.InferOutput<typeof gameDraftSchema>;
 
+/** A stored game against the same opponent that the file does not list. */
+const missingGameSchema = v.object({ id: idSchema, startLocal: v.string() });
+export type MissingGame = v.InferOutput<typeof missingGameSchema>;
+
 const importItemSchema = v.object({
   ...gameDraftSchema.entries,
   /** Line of a CSV file, or position of the event in a calendar. */
@@ -65,9 +74,11 @@ const importItemSchema = v.object({
   timeZone: v.string(),
   zoneLabel: v.string(),
   /** `saved` is on the schedule already; `repeated` came earlier in the file. */
-  status: v.picklist(['new', 'changed', 'saved', 'repeated']),
+  status: v.picklist(['new', 'changed', 'ambiguous', 'saved', 'repeated']),
   /** The stored game of which a `changed` item is the newer version. */
   replacesId: v.nullable(idSchema),
+  /** The game that a `changed` item moves, or those that an `ambiguous` one may move. */
+  movedFrom: v.array(missingGameSchema),
 });
 export type ImportItem = v.InferOutput<typeof importItemSchema>;
 
@@ -80,6 +91,8 @@ const importProblemSchema = v.object({
   text: v.string(),
   /** Its `startAt` is wall-clock time. */
   draft: gameDraftSchema,
+  /** The games that the row may move, once it is corrected. */
+  movedFrom: v.array(missingGameSchema),
 });
 export type ImportProblem = v.InferOutput<typeof importProblemSchema>;
 

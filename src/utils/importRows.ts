@@ -1,9 +1,11 @@
-import type {
-  GameDraft,
-  ImportedGame,
-  ImportItem,
-  ImportPreview,
-  ImportProblem,
+import {
+  isSkipped,
+  type GameDraft,
+  type ImportedGame,
+  type ImportItem,
+  type ImportPreview,
+  type ImportProblem,
+  type MissingGame,
 } from '@contract/scheduleImport';
 
 /** A line of the import preview, with the user's corrections. */
@@ -13,6 +15,7 @@ export interface ImportRow {
   game: GameDraft & Pick<ImportedGame, 'importKey' | 'replacesId'>;
   zoneLabel: string | null;
   status: ImportItem['status'];
+  movedFrom: MissingGame[];
   /** Null once corrected. */
   problem: ImportProblem | null;
   isSelected: boolean;
@@ -22,17 +25,13 @@ export function isImportable({ status }: Pick<ImportRow, 'status'>): boolean {
   return status === 'new' || status === 'changed';
 }
 
-/** True for an entry that was read correctly and is left out on purpose. */
-export function isSkipped({ code }: ImportProblem): boolean {
-  return code === 'not_a_game' || code === 'cancelled';
-}
-
 function convertProblem(problem: ImportProblem): ImportRow {
   return {
     key: `${problem.row}:${problem.importKey}`,
     game: { ...problem.draft, importKey: problem.importKey },
     zoneLabel: null,
-    status: 'new',
+    status: problem.movedFrom.length > 0 ? 'ambiguous' : 'new',
+    movedFrom: problem.movedFrom,
     problem,
     isSelected: false,
   };
@@ -55,6 +54,7 @@ function convertItem(item: ImportItem): ImportRow {
     },
     zoneLabel: item.zoneLabel,
     status: item.status,
+    movedFrom: item.movedFrom,
     problem: null,
     isSelected: isImportable(item),
   };
@@ -70,7 +70,8 @@ export function buildImportRows(
 ): ImportRow[] {
   return [
     ...problems.filter(problem => !isSkipped(problem)).map(convertProblem),
-    ...items.map(convertItem),
+    ...items.filter(item => item.status === 'ambiguous').map(convertItem),
+    ...items.filter(item => item.status !== 'ambiguous').map(convertItem),
     ...problems.filter(isSkipped).map(convertProblem),
   ].map(
     row =>
@@ -83,12 +84,44 @@ export function correctRow(
   row: ImportRow,
   correction: Partial<GameDraft> = {},
 ): ImportRow {
+  const status = row.status === 'repeated' ? 'new' : row.status;
   return {
     ...row,
     game: { ...row.game, ...correction },
     zoneLabel: null,
-    status: row.status === 'changed' ? 'changed' : 'new',
+    status,
     problem: null,
+    isSelected: isImportable({ status }),
+  };
+}
+
+/** Whether the row asks if it moves a stored game. A row with a problem asks once that is corrected. */
+export function isAmbiguous({ status, problem }: ImportRow): boolean {
+  return status === 'ambiguous' && problem === null;
+}
+
+/** Makes an ambiguous row the newer version of `movedGame`, or without it a new game. */
+export function resolveRow(row: ImportRow, movedGame?: MissingGame): ImportRow {
+  return {
+    ...row,
+    game: { ...row.game, replacesId: movedGame?.id },
+    status: movedGame ? 'changed' : 'new',
+    movedFrom: movedGame ? [movedGame] : [],
     isSelected: true,
   };
+}
+
+/** Stores `nextRow`, and stops offering the game that it moves to the other rows. */
+export function updateRow(rows: ImportRow[], nextRow: ImportRow): ImportRow[] {
+  return rows.map(row => {
+    if (row.key === nextRow.key) {
+      return nextRow;
+    }
+    const movedFrom = row.movedFrom.filter(
+      game => game.id !== nextRow.game.replacesId,
+    );
+    return movedFrom.length < row.movedFrom.length
+      ? { ...row, movedFrom }
+      : row;
+  });
 }

@@ -1,6 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
 import { createEvent } from '../server/support/events';
+import { addSectionItem } from '../server/support/people';
 import { buildCalendar } from '../server/support/scheduleFiles';
 import { createUser } from '../server/support/users';
 import { expect, expectAccessible, test } from './support';
@@ -59,6 +60,10 @@ test('ambiguous and incomplete rows are corrected in the preview', async ({
   openApp,
 }) => {
   const team = await createUser(server, { role: 'team' });
+  await addSectionItem(team, 'games', {
+    opponent: 'Wave',
+    startAt: `${NEXT_YEAR}-04-03T16:00`,
+  });
   const page = await openApp(team, '/profile/import');
   const rows = [
     'Spring schedule',
@@ -72,6 +77,7 @@ test('ambiguous and incomplete rows are corrected in the preview', async ({
   await page.getByRole('button', { name: 'April 5' }).click();
   await page.getByRole('button', { name: 'Include as “Time TBA”' }).click();
   await page.getByRole('button', { name: 'Include as PM' }).click();
+  await page.getByRole('button', { name: /^Moved from .*Apr 3/ }).click();
   await expect(page.getByText('Row 3: No opponent is named.')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Fix: Row 3' }).click();

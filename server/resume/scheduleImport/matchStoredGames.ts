@@ -1,25 +1,27 @@
 import { groupBy } from '@contract/groupBy';
-import type { ImportItem } from '@contract/scheduleImport';
-import { DAY_MS } from '@contract/time';
+import type { ImportItem, MissingGame } from '@contract/scheduleImport';
 import { describeGameStart, type GameColumns, type GameRow } from '../gameRows';
 import { getEntryHash, isSameEntry } from './importKey';
 import type { CheckedEntry } from './readSchedule';
+import { getDayKey, isSameSeason } from './reschedules';
 
-/** Beyond this, an entry with a known UID is taken to be a game of another season. */
-const MAX_POSTPONEMENT_MS = 90 * DAY_MS;
-
-type ReadableEntry = CheckedEntry & { columns: GameColumns };
+export type ReadableEntry = CheckedEntry & { columns: GameColumns };
 
 /** Mirrors the unique index `games_identity`. */
 function getIdentity({ startAt, hasTime, opponent }: GameColumns): string {
   return `${startAt.getTime()} ${hasTime} ${opponent.toLowerCase()}`;
 }
 
+export function toMissingGame(game: GameRow): MissingGame {
+  const { date, startLocal } = describeGameStart(game);
+  return { id: game.id, startLocal: startLocal ?? date };
+}
+
 export function toImportItem(
   { row, importKey }: CheckedEntry,
   columns: GameColumns,
   status: ImportItem['status'],
-  replacesId: string | null = null,
+  movedFrom: GameRow[] = [],
 ): ImportItem {
   const { opponent, placeName, homeAway, lat, lng } = columns;
   const { date, startAt, startLocal, timeZone, zoneLabel } =
@@ -28,7 +30,8 @@ export function toImportItem(
     row,
     importKey,
     status,
-    replacesId,
+    replacesId: status === 'changed' ? movedFrom[0].id : null,
+    movedFrom: movedFrom.map(toMissingGame),
     opponent,
     startAt: startAt ?? date,
     startLocal: startLocal ?? date,
@@ -46,21 +49,14 @@ function isEarlierVersion(
   game: GameRow,
   { importKey, columns }: ReadableEntry,
 ): boolean {
-  const isSameDayAndOpponent =
-    game.dayEndAt.getTime() === columns.dayEndAt.getTime() &&
-    game.opponent.toLowerCase() === columns.opponent.toLowerCase();
-  const isRescheduled =
-    isSameEntry(importKey, game.importKey) &&
-    Math.abs(game.startAt.getTime() - columns.startAt.getTime()) <=
-      MAX_POSTPONEMENT_MS;
   return (
     game.importKey === importKey ||
-    isRescheduled ||
-    (!game.hasTime && isSameDayAndOpponent)
+    (isSameEntry(importKey, game.importKey) && isSameSeason(game, columns)) ||
+    (!game.hasTime && getDayKey(game) === getDayKey(columns))
   );
 }
 
-function compareWithStoredGame(
+export function compareWithStoredGame(
   entry: ReadableEntry,
   game: GameRow | undefined,
 ): ImportItem {
@@ -81,14 +77,14 @@ function compareWithStoredGame(
       columns.placeName === game.placeName);
   return isUnchanged
     ? toImportItem(entry, game, 'saved')
-    : toImportItem(entry, columns, 'changed', game.id);
+    : toImportItem(entry, columns, 'changed', [game]);
 }
 
 /** Pairs each entry with at most one stored game, and each stored game with at most one entry. */
 export function matchStoredGames(
   entries: ReadableEntry[],
   storedGames: GameRow[],
-): ImportItem[] {
+): { items: ImportItem[]; unmatchedGames: Set<GameRow> } {
   const gamesByIdentity = new Map(
     storedGames.map(game => [getIdentity(game), game]),
   );
@@ -106,7 +102,7 @@ export function matchStoredGames(
   }
   const seenIdentities = new Set<string>();
 
-  return entries.map((entry, index) => {
+  const items = entries.map((entry, index) => {
     if (seenIdentities.has(identities[index])) {
       return toImportItem(entry, entry.columns, 'repeated');
     }
@@ -125,4 +121,5 @@ export function matchStoredGames(
     }
     return compareWithStoredGame(entry, game);
   });
+  return { items, unmatchedGames };
 }

@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import AppText from '@/components/AppText';
-import Button from '@/components/Button';
-import Card from '@/components/Card';
-import FieldRow from '@/components/FieldRow';
-import { spacing } from '@/style/theme';
+import QuestionCard from '@/components/scheduleImport/QuestionCard';
 import {
   DATE_ORDERS,
   type ImportOptions,
@@ -14,7 +9,6 @@ import {
   type ImportProblemCode,
 } from '@contract/scheduleImport';
 
-const MIN_ANSWER_WIDTH = 70;
 const TIME_PROBLEM_CODES = ['missing_time', 'ambiguous_time'] as const;
 
 interface ImportQuestionProps {
@@ -79,32 +73,5 @@ function ImportQuestion({
     />
   );
 }
-
-interface QuestionCardProps {
-  question: string;
-  answers: { label: string; onPress: () => void }[];
-}
-
-function QuestionCard({ question, answers }: QuestionCardProps): ReactElement {
-  return (
-    <Card variant="tint" style={styles.card}>
-      <AppText variant="bodyStrong">{question}</AppText>
-      <FieldRow minColumnWidth={MIN_ANSWER_WIDTH}>
-        {answers.map(answer => (
-          <Button
-            key={answer.label}
-            variant="secondary"
-            isCompact
-            {...answer}
-          />
-        ))}
-      </FieldRow>
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-});
 
 export default ImportQuestion;

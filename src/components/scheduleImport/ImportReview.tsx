@@ -8,17 +8,25 @@ import ListRow from '@/components/ListRow';
 import CorrectionForm from '@/components/scheduleImport/CorrectionForm';
 import ImportQuestion from '@/components/scheduleImport/ImportQuestion';
 import ImportRowView from '@/components/scheduleImport/ImportRowView';
+import QuestionCard from '@/components/scheduleImport/QuestionCard';
 import Sheet from '@/components/Sheet';
 import { useSaveImportedGames } from '@/hooks/scheduleImport';
 import { useClosePage } from '@/hooks/useClosePage';
 import { useConfirm, useDiscardGuard } from '@/hooks/useConfirm';
 import { spacing } from '@/style/theme';
-import { correctRow, isSkipped, type ImportRow } from '@/utils/importRows';
+import {
+  correctRow,
+  isAmbiguous,
+  resolveRow,
+  updateRow,
+  type ImportRow,
+} from '@/utils/importRows';
 import { showToast } from '@/utils/toast';
 import { joinDetails } from '@contract/formatting';
-import type {
-  ImportOptions,
-  ImportProblemCode,
+import {
+  isSkipped,
+  type ImportOptions,
+  type ImportProblemCode,
 } from '@contract/scheduleImport';
 
 interface ImportReviewProps {
@@ -46,16 +54,14 @@ function ImportReview({
   const [editedRow, setEditedRow] = useState<ImportRow | null>(null);
   const gamesToImport = rows.filter(row => row.isSelected).map(row => row.game);
   const problems = rows.flatMap(row => row.problem ?? []);
-  const unresolvedCount = problems.filter(
-    problem => !isSkipped(problem),
-  ).length;
+  const ambiguousCount = rows.filter(isAmbiguous).length;
+  const unresolvedCount =
+    ambiguousCount + problems.filter(problem => !isSkipped(problem)).length;
   const allowLeaving = useDiscardGuard(gamesToImport.length > 0);
 
   const replaceRow = useCallback(
     (nextRow: ImportRow) =>
-      onChangeRows(currentRows =>
-        currentRows.map(row => (row.key === nextRow.key ? nextRow : row)),
-      ),
+      onChangeRows(currentRows => updateRow(currentRows, nextRow)),
     [onChangeRows],
   );
 
@@ -69,6 +75,11 @@ function ImportReview({
       currentRows.map(row =>
         row.problem?.code === code ? correctRow(row) : row,
       ),
+    );
+
+  const onPressAllNew = () =>
+    onChangeRows(currentRows =>
+      currentRows.map(row => (isAmbiguous(row) ? resolveRow(row) : row)),
     );
 
   const confirmLeavingOut = () =>
@@ -119,6 +130,17 @@ function ImportReview({
         onAnswer={onAnswer}
         onAcceptDrafts={onAcceptDrafts}
       />
+      {ambiguousCount > 1 && (
+        <QuestionCard
+          question={t('resume.import.move.many', { total: ambiguousCount })}
+          answers={[
+            {
+              label: t('resume.import.move.new', { count: ambiguousCount }),
+              onPress: onPressAllNew,
+            },
+          ]}
+        />
+      )}
     </>
   );
 

@@ -6,15 +6,17 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
+import QuestionCard from '@/components/scheduleImport/QuestionCard';
 import Touchable from '@/components/Touchable';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { colors, radii, spacing } from '@/style/theme';
-import { getLocalDate } from '@/utils/dates';
-import { isImportable, isSkipped, type ImportRow } from '@/utils/importRows';
+import { formatDate, formatTime, getLocalDate } from '@/utils/dates';
+import { isImportable, resolveRow, type ImportRow } from '@/utils/importRows';
 import { describeGame } from '@/utils/resumeText';
-import type { ImportProblem } from '@contract/scheduleImport';
+import { isSkipped, type ImportProblem } from '@contract/scheduleImport';
 
 const CHECKBOX_SIZE = 22;
+const MIN_MOVE_ANSWER_WIDTH = 200;
 
 interface ImportRowViewProps {
   row: ImportRow;
@@ -24,10 +26,47 @@ interface ImportRowViewProps {
 
 function ImportRowView(props: ImportRowViewProps): ReactElement {
   const { row, onPressEdit } = props;
-  return row.problem ? (
-    <ProblemRow problem={row.problem} onPressFix={() => onPressEdit(row)} />
+  if (row.problem) {
+    return (
+      <ProblemRow problem={row.problem} onPressFix={() => onPressEdit(row)} />
+    );
+  }
+  return row.status === 'ambiguous' ? (
+    <AmbiguousRow {...props} />
   ) : (
     <GameRow {...props} />
+  );
+}
+
+/** `local` is a date alone while the time is to be announced. */
+function formatStart(local: string): string {
+  return local === getLocalDate(local)
+    ? formatDate(local)
+    : `${formatDate(local)} · ${formatTime(local)}`;
+}
+
+function AmbiguousRow({ row, onChange }: ImportRowViewProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QuestionCard
+      question={t('resume.import.move.question', {
+        opponent: row.game.opponent,
+        start: formatStart(row.game.startAt),
+      })}
+      answers={[
+        ...row.movedFrom.map(game => ({
+          label: t('resume.import.move.from', {
+            start: formatStart(game.startLocal),
+          }),
+          onPress: () => onChange(resolveRow(row, game)),
+        })),
+        {
+          label: t('resume.import.move.new', { count: 1 }),
+          onPress: () => onChange(resolveRow(row)),
+        },
+      ]}
+      minAnswerWidth={MIN_MOVE_ANSWER_WIDTH}
+    />
   );
 }
 
@@ -38,6 +77,7 @@ function GameRow({
 }: ImportRowViewProps): ReactElement {
   const { t } = useTranslation();
   const { game, zoneLabel, status, isSelected } = row;
+  const previousStart = row.movedFrom[0]?.startLocal ?? game.startAt;
   const date = getLocalDate(game.startAt);
   const startLocal = game.startAt === date ? null : game.startAt;
   const { title, subtitle, caption } = describeGame(t, {
@@ -74,11 +114,15 @@ function GameRow({
               {caption}
             </AppText>
           ) : null}
-          {status !== 'new' && (
+          {status !== 'new' && status !== 'ambiguous' && (
             <AppText
               variant="captionStrong"
               color={status === 'changed' ? 'blue' : 'deepGreen'}>
-              {t(`resume.import.status.${status}`)}
+              {previousStart === game.startAt
+                ? t(`resume.import.status.${status}`)
+                : t('resume.import.move.from', {
+                    start: formatStart(previousStart),
+                  })}
             </AppText>
           )}
         </View>

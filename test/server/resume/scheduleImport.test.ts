@@ -132,6 +132,79 @@ describe('a second import', () => {
   });
 });
 
+describe('a rescheduled CSV row', () => {
+  const HAWKS = '4/10/2027,4pm,Hawks';
+  const STORM = '4/17/2027,4pm,Storm';
+
+  async function previewSecondFile(firstRows: string[], secondRows: string[]) {
+    const user = await createUser(server);
+    await importFile(user, HEADER + firstRows.join('\n'));
+    return requireSuccess(previewFile(user, HEADER + secondRows.join('\n')));
+  }
+
+  test('moves its game', async () => {
+    const user = await createUser(server);
+    await importFile(user, `${HEADER}${HAWKS}\n${STORM}`);
+    await importFile(user, `${HEADER}${HAWKS}\n4/24/2027,6pm,Storm`);
+    expect(await listGames(user)).toMatchObject([
+      { opponent: 'Hawks' },
+      { opponent: 'Storm', startLocal: '2027-04-24T18:00' },
+    ]);
+  });
+
+  test('is paired with the game of its own day first', async () => {
+    const { items } = await previewSecondFile(
+      [STORM, '4/24/2027,4pm,Storm', HAWKS],
+      ['4/17/2027,5pm,Storm', '4/18/2027,4pm,Storm', HAWKS],
+    );
+    expect(items.slice(0, 2)).toMatchObject([
+      { status: 'changed', movedFrom: [{ startLocal: '2027-04-17T16:00' }] },
+      { status: 'changed', movedFrom: [{ startLocal: '2027-04-24T16:00' }] },
+    ]);
+  });
+
+  test.each([
+    [
+      'either of two games may have moved',
+      [STORM, '4/18/2027,4pm,Storm', HAWKS],
+      [HAWKS],
+    ],
+    [
+      'either of two rows may be the moved game',
+      [STORM, HAWKS],
+      ['4/25/2027,4pm,Storm', HAWKS],
+    ],
+    ['the file may be another schedule', [STORM, HAWKS], []],
+  ])('is ambiguous if %s', async (_label, firstRows, otherRows) => {
+    const { items } = await previewSecondFile(firstRows, [
+      '4/24/2027,4pm,Storm',
+      ...otherRows,
+    ]);
+    expect(items[0]).toMatchObject({ status: 'ambiguous', replacesId: null });
+  });
+
+  test.each([
+    ['the file still lists', STORM, [STORM]],
+    ['was played before the file begins', '2027-01-02,4pm,Storm', []],
+  ])('is not paired with a game that %s', async (_label, row, otherRows) => {
+    const { items } = await previewSecondFile(
+      [row],
+      ['3/24/2027,4pm,Storm', ...otherRows],
+    );
+    expect(items[0]).toMatchObject({ status: 'new', movedFrom: [] });
+  });
+
+  test('names its game even if its time needs correcting', async () => {
+    const { problems } = await previewSecondFile(
+      [STORM],
+      ['4/24/2027,7:30,Storm'],
+    );
+    expect(problems).toMatchObject([
+      { movedFrom: [{ startLocal: '2027-04-17T16:00' }] },
+    ]);
+  });
+});
+
 describe('POST /games/batch', () => {
   test('saves nothing if one game is invalid', async () => {
     const user = await createUser(server);

@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 import { LAUNCH_OPTIONS } from './test/launchOptions';
@@ -12,7 +11,7 @@ const V8_FLAGS = '--js-flags=--no-maglev --no-turbofan --no-flush-bytecode';
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/globalSetup.ts',
-  workers: Math.min(availableParallelism(), MAX_WORKERS),
+  workers: MAX_WORKERS,
   fullyParallel: true,
   reporter: 'list',
   timeout: 120_000,

@@ -18,13 +18,14 @@ export async function createPhonePage(
   user: { token: string; id?: string } | null,
   options: BrowserContextOptions = {},
 ): Promise<Page> {
-  const localStorage = user
-    ? [createSessionEntry(user.token, user.id ?? null)]
+  const sessionEntry = user && createSessionEntry(user.token, user.id ?? null);
+  const origins = sessionEntry
+    ? [{ origin: siteUrl, localStorage: [sessionEntry] }]
     : [];
   const context = await browser.newContext({
     ...PHONE_OPTIONS,
     baseURL: siteUrl,
-    storageState: { cookies: [], origins: [{ origin: siteUrl, localStorage }] },
+    storageState: { cookies: [], origins },
     ...options,
   });
   const page = await context.newPage();

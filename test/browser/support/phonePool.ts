@@ -19,6 +19,17 @@ function readEnvironment(page: Page) {
   }));
 }
 
+/** Headless Chromium otherwise paints its tab strip and toolbar. A fullscreen window cannot be resized. */
+async function enterFullscreen(page: Page) {
+  const devTools = await page.context().newCDPSession(page);
+  const { windowId } = await devTools.send('Browser.getWindowForTarget');
+  await devTools.send('Browser.setWindowBounds', {
+    windowId,
+    bounds: { windowState: 'fullscreen' },
+  });
+  await devTools.detach();
+}
+
 /**
  * Reuses pages between tests, since a new context needs a new renderer process,
  * which compiles the app again. Each page has a context of its own.
@@ -29,6 +40,7 @@ export function createPhonePool(browser: Browser, siteUrl: string) {
 
   async function createReusablePage() {
     const page = await createPhonePage(browser, siteUrl, null);
+    await enterFullscreen(page);
     await page.goto(BLANK_PATH);
     initialEnvironments.set(page, await readEnvironment(page));
     return page;

@@ -7,7 +7,10 @@ import { pickFromLibrary, saveHighlight } from '../support/highlights';
 const CLIP_FORMATS = {
   'the app': { container: 'mp4' },
   // This file states no duration, so only the server can measure it.
-  'the server': { container: 'webm', outputOptions: '-c:v libvpx -live 1' },
+  'the server': {
+    container: 'webm',
+    outputOptions: '-c:v libvpx -deadline realtime -live 1',
+  },
 };
 
 for (const [validator, format] of Object.entries(CLIP_FORMATS)) {

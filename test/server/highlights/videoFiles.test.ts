@@ -21,7 +21,7 @@ import { createUser } from '../support/users';
 const MAX_COLOR_ERROR = 20;
 const UNTIMED_WEBM = {
   container: 'webm',
-  outputOptions: '-c:v libvpx -live 1',
+  outputOptions: '-c:v libvpx -deadline realtime -live 1',
 };
 
 const server = setUpTestServer();
@@ -164,7 +164,7 @@ test.each([
     `${H264_OPTIONS} -movflags +faststart`,
   ],
   ['an MP4 with its index last', 'mp4', H264_OPTIONS],
-  ['a WebM', 'webm', '-c:v libvpx'],
+  ['a WebM', 'webm', '-c:v libvpx -deadline realtime'],
 ])('%s is refused when truncated', async (_name, container, outputOptions) => {
   const clip = await createClip({
     durationSec: 3,

@@ -14,12 +14,22 @@ export const H264_OPTIONS = '-c:v libx264 -preset ultrafast';
 export const SKY_RGB = [120, 170, 230];
 export const GRASS_RGB = [70, 150, 50];
 
+const clipsByCommand = new Map<string, Promise<Buffer>>();
+
 function formatColor(rgb: number[]) {
   return `0x${Buffer.from(rgb).toString('hex')}`;
 }
 
+function encodeClip(options: string, container: string) {
+  return runInTempDirectory(async directory => {
+    const path = join(directory, `clip.${container}`);
+    await execFileAsync(ffmpegPath, [...options.split(' '), path]);
+    return readFile(path);
+  });
+}
+
 /** Returns a clip whose top half is `SKY_RGB` and whose bottom half is `GRASS_RGB`. */
-export function createClip({
+export async function createClip({
   durationSec = 1,
   size = '128x72',
   frameRate = 5,
@@ -30,11 +40,10 @@ export function createClip({
   const picture = `color=${formatColor(SKY_RGB)}:s=${size}:r=${frameRate},drawbox=y=ih/2:c=${formatColor(GRASS_RGB)}:t=fill`;
   const audioInput = hasAudio ? ' -f lavfi -i sine=r=48000' : '';
   const options = `-v error -f lavfi -i ${picture}${audioInput} -t ${durationSec} ${outputOptions}`;
-  return runInTempDirectory(async directory => {
-    const path = join(directory, `clip.${container}`);
-    await execFileAsync(ffmpegPath, [...options.split(' '), path]);
-    return readFile(path);
-  });
+  const command = `${options} clip.${container}`;
+  const clip = clipsByCommand.get(command) ?? encodeClip(options, container);
+  clipsByCommand.set(command, clip);
+  return Buffer.from(await clip);
 }
 
 /** Sets the first track's display matrix to a quarter turn clockwise, as a phone does in portrait. */

@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import pino from 'pino';
 
 import { createServer, type Server } from '../../server/app';
-import { createPool } from '../../server/db/database';
+import { createPool, DEFAULT_POOL_SIZE } from '../../server/db/database';
 import { DiskMediaStore } from '../../server/media/diskStore';
 import { isFfmpegAvailable } from '../../server/media/ffmpeg';
 import { getDatabaseUrl } from './databaseAdmin';
@@ -15,6 +15,7 @@ export const HOST = process.env.HOST ?? '127.0.0.1';
 const API_PORT = Number(process.env.PORT ?? 3000);
 export const API_URL = `http://${HOST}:${API_PORT}`;
 const MEDIA_DIRECTORY = resolve(process.env.MEDIA_DIR ?? '.data/media');
+const POOL_SIZE = Number(process.env.DATABASE_POOL_SIZE ?? DEFAULT_POOL_SIZE);
 const OUTBOX_POOL_SIZE = 2;
 
 interface DevApi {
@@ -42,7 +43,7 @@ export async function createDevApi(
   }
 
   const logger = pino({ level: process.env.LOG_LEVEL ?? 'warn' });
-  const pool = createPool(getDatabaseUrl(), logger);
+  const pool = createPool(getDatabaseUrl(), logger, POOL_SIZE);
   const outboxPool = createPool(getDatabaseUrl(), logger, OUTBOX_POOL_SIZE);
   const outbox = await createOutbox(outboxPool);
   const server = await createServer({

@@ -10,7 +10,7 @@ import type { Logger } from 'pino';
 import { ignoreRepeatedReleases } from './repeatedReleases';
 import type { Tables } from './tables';
 
-const DEFAULT_POOL_SIZE = 20;
+export const DEFAULT_POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** By default, each end takes two hours to detect that its peer is unreachable. */
 const KEEPALIVE_DELAY_MS = 10_000;

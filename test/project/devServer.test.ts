@@ -1,15 +1,21 @@
 import { spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import getPort from 'get-port';
-import { expect, onTestFinished, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { getDatabaseUrl } from '../../dev/server/databaseAdmin';
 import { createApiClient } from '../server/support/apiClient';
-import { createTestDatabase, dropDatabase } from '../server/support/databases';
+import {
+  createTestDatabase,
+  dropDatabase,
+  generateDatabaseName,
+} from '../server/support/databases';
+import { closeWorkerPool } from '../server/support/workerPool';
+
+beforeAll(closeWorkerPool);
 
 async function spawnDevServer(environment) {
   const port = await getPort();
@@ -17,7 +23,12 @@ async function spawnDevServer(environment) {
     process.execPath,
     ['--import', 'tsx', 'dev/server/startApi.ts'],
     {
-      env: { ...process.env, PORT: String(port), ...environment },
+      env: {
+        ...process.env,
+        PORT: String(port),
+        DATABASE_POOL_SIZE: '8',
+        ...environment,
+      },
     },
   );
   const exit = once(child, 'exit');
@@ -88,7 +99,7 @@ test('without ffmpeg, the server starts and says in one line what uploads need',
 });
 
 test('servers that start together on a new database share one mailbox', async () => {
-  const databaseName = `full_nine_test_${randomBytes(6).toString('hex')}`;
+  const databaseName = generateDatabaseName();
   onTestFinished(() => dropDatabase(databaseName));
   const databaseUrl = getDatabaseUrl(databaseName);
   const [firstServer, secondServer] = await Promise.all([

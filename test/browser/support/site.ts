@@ -1,9 +1,11 @@
 import type { AddressInfo } from 'node:net';
 import { resolve } from 'node:path';
-import type { Pool } from 'pg';
 import { mergeConfig, preview, type Plugin } from 'vite';
 
 import { createProxyConfig } from '../../../dev/vite/proxyConfig';
+import { clearDatabase, deleteJobs } from '../../server/support/clearDatabase';
+import { createTestDatabase } from '../../server/support/databases';
+import { createTestPool } from '../../server/support/dependencies';
 import { startTestServer } from '../../server/support/testServer';
 
 export const BUILD_DIRECTORY = resolve('.data/browser-tests');
@@ -19,25 +21,12 @@ const NO_COMPRESSION_PLUGIN: Plugin = {
   },
 };
 
-async function listEmptyTables(pool: Pool) {
-  const { rows } = await pool.query(
-    `select tablename from pg_tables where schemaname = 'public'`,
-  );
-  const tableNames = [];
-  for (const { tablename } of rows) {
-    const { rowCount } = await pool.query(`select from "${tablename}" limit 1`);
-    if (rowCount === 0) {
-      tableNames.push(tablename);
-    }
-  }
-  return tableNames;
-}
-
 /** Starts a real API server, and serves the built app in front of it as `npm run dev` does. */
 export async function startSite() {
-  const server = await startTestServer();
-  const { pool, config } = server.context;
-  const emptyTableNames = await listEmptyTables(pool);
+  const database = await createTestDatabase();
+  const pool = createTestPool(database.url);
+  const server = await startTestServer(pool);
+  const { config } = server.context;
   const webServer = await preview(
     mergeConfig(createProxyConfig(server.url), {
       configFile: false,
@@ -63,15 +52,10 @@ export async function startSite() {
     });
   }
 
-  /** Deleting rows is much faster than cloning the database with its places again. */
   async function resetState() {
-    await pool.query(
-      'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
-    );
+    await deleteJobs(pool);
     await server.waitForJobs();
-    for (const tableName of ['accounts', ...emptyTableNames]) {
-      await pool.query(`delete from "${tableName}"`);
-    }
+    await clearDatabase(pool);
     server.clock.setTime(new Date());
     await setApiReachable(true);
   }
@@ -79,6 +63,8 @@ export async function startSite() {
   async function stop() {
     await webServer.close();
     await server.stop();
+    await pool.end();
+    await database.drop();
   }
 
   return { url, server, setApiReachable, resetState, stop };

@@ -1,20 +1,23 @@
 import { onTestFinished } from 'vitest';
 
 import { createServer } from '../../../server/app';
-import { createTestDependencies } from '../support/dependencies';
+import {
+  createTestDependencies,
+  createTestPool,
+} from '../support/dependencies';
 import type { TestServer } from '../support/testServer';
 
 /** A second server on the database of `server`, with its own pool. It stops when the test ends. */
 export async function createPeerServer(server: TestServer) {
-  const dependencies = createTestDependencies(server.databaseUrl, server.url);
-  const peer = await createServer(dependencies);
+  const pool = createTestPool(server.databaseUrl);
+  const peer = await createServer(createTestDependencies(pool, server.url));
   onTestFinished(async () => {
     await peer.close();
-    await dependencies.pool.end();
+    await pool.end();
   });
   return {
     app: peer.app,
-    pool: dependencies.pool,
+    pool,
     realtime: peer.context.realtime,
   };
 }

@@ -30,11 +30,34 @@ export async function dropDatabase(name: string) {
   await runAdminQuery(`drop database if exists ${name} with (force)`);
 }
 
-/** Clones the migrated template, or `templateName` if given. */
-export async function createTestDatabase(templateName = getTemplateName()) {
-  const name = `full_nine_test_${randomBytes(6).toString('hex')}`;
+export async function listDatabases(prefix: string): Promise<string[]> {
+  const { rows } = await runAdminQuery(
+    'select datname from pg_database where starts_with(datname, $1)',
+    [prefix],
+  );
+  return rows.map(row => row.datname);
+}
+
+export async function dropDatabases(prefix: string) {
+  await Promise.all((await listDatabases(prefix)).map(dropDatabase));
+}
+
+export function generateDatabaseName() {
+  return `full_nine_test_${randomBytes(6).toString('hex')}`;
+}
+
+export async function cloneDatabase(
+  name: string,
+  templateName = getTemplateName(),
+) {
   await runAdminQuery(`create database ${name} template ${templateName}`);
   // No test crashes PostgreSQL itself, so commits need not wait for the disk.
   await runAdminQuery(`alter database ${name} set synchronous_commit = off`);
+}
+
+/** Clones the migrated template, or `templateName` if given. */
+export async function createTestDatabase(templateName?: string) {
+  const name = generateDatabaseName();
+  await cloneDatabase(name, templateName);
   return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }

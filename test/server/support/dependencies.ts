@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Pool } from 'pg';
 import pino from 'pino';
 
 import { createDevConfig } from '../../../dev/server/devConfig';
@@ -11,14 +12,25 @@ import { DiskMediaStore } from '../../../server/media/diskStore';
 import { TestClock } from './testClock';
 
 const TEST_POOL_SIZE = 14;
+/** Race tests queue hundreds of requests for a connection, which on a busy machine outlasts the default. */
+const CONNECTION_TIMEOUT_MS = 60_000;
 
-export function createTestDependencies(databaseUrl: string, publicUrl: string) {
-  const logger = pino({ level: process.env.LOG_LEVEL ?? 'error' });
+function createTestLogger() {
+  return pino({ level: process.env.LOG_LEVEL ?? 'error' });
+}
+
+export function createTestPool(databaseUrl: string) {
+  const pool = createPool(databaseUrl, createTestLogger(), TEST_POOL_SIZE);
+  pool.options.connectionTimeoutMillis = CONNECTION_TIMEOUT_MS;
+  return pool;
+}
+
+export function createTestDependencies(pool: Pool, publicUrl: string) {
   return {
     config: createDevConfig(publicUrl),
-    pool: createPool(databaseUrl, logger, TEST_POOL_SIZE),
+    pool,
     clock: new TestClock(),
-    logger,
+    logger: createTestLogger(),
     mailSender: new Mailbox(),
     mediaStore: new DiskMediaStore(
       join(tmpdir(), `full-nine-test-media-${randomUUID()}`),

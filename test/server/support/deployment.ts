@@ -1,19 +1,21 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { inject } from 'vitest';
 
 import { createApiClient } from './apiClient';
 import { createTestDatabase } from './databases';
 import { startSmtpServer } from './smtpServer';
+import { closeWorkerPool } from './workerPool';
 
 type Environment = Record<string, string | undefined>;
 
-function spawnServer(bundlePath: string, env: Environment) {
-  const child = spawn(process.execPath, [bundlePath], { env });
+function spawnServer(env: Environment) {
+  const child = spawn(process.execPath, [inject('serverBundlePath')], { env });
   const outputLines: string[] = [];
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
   const startEntry = new Promise<{ port?: number }>(resolve => {
@@ -38,17 +40,14 @@ function spawnServer(bundlePath: string, env: Environment) {
 }
 
 /**
- * Builds the production server and gives it a database, an SMTP server and a
+ * Gives the built production server a database, an SMTP server and a
  * media directory. Pass `template0` as `templateName` for an empty database.
  */
 export async function createDeployment(templateName?: string) {
+  await closeWorkerPool();
   const database = await createTestDatabase(templateName);
   const mailbox = await startSmtpServer();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'full-nine-media-'));
-  // Inside the project, so that the bundle resolves node_modules.
-  const bundleDirectory = join('dist', database.name);
-  const bundlePath = join(bundleDirectory, 'server.js');
-  execFileSync('npm', ['run', 'build', '--', bundlePath], { stdio: 'pipe' });
 
   const { PATH, FFMPEG_PATH, FFPROBE_PATH, PGPASSWORD, HOME } = process.env;
   const settings = {
@@ -71,10 +70,7 @@ export async function createDeployment(templateName?: string) {
   const processes: ReturnType<typeof spawnServer>[] = [];
 
   function spawnProcess(overrides: Environment = {}) {
-    const serverProcess = spawnServer(bundlePath, {
-      ...settings,
-      ...overrides,
-    });
+    const serverProcess = spawnServer({ ...settings, ...overrides });
     processes.push(serverProcess);
     return serverProcess;
   }
@@ -111,7 +107,6 @@ export async function createDeployment(templateName?: string) {
     await mailbox.close();
     await database.drop();
     await rm(mediaDirectory, { recursive: true, force: true });
-    await rm(bundleDirectory, { recursive: true });
   }
 
   return {

@@ -1,35 +1,51 @@
-import { runAdminQuery } from '../../../dev/server/databaseAdmin';
+import { Client } from 'pg';
+
+import {
+  getDatabaseUrl,
+  runAdminQuery,
+} from '../../../dev/server/databaseAdmin';
 import { createServer } from '../../../server/app';
 import {
   createTestDatabase,
-  dropDatabase,
+  dropDatabases,
   getTemplateName,
+  listDatabases,
   TEMPLATE_PREFIX,
 } from './databases';
-import { createTestDependencies } from './dependencies';
+import { createTestDependencies, createTestPool } from './dependencies';
 
-/** Builds the database that tests clone, unless an up-to-date one exists. */
-export default async function prepareTemplateDatabase() {
-  const templateName = getTemplateName();
-  const { rows } = await runAdminQuery(
-    'select datname from pg_database where starts_with(datname, $1)',
-    [TEMPLATE_PREFIX],
-  );
-  if (rows.some(row => row.datname === templateName)) {
-    return;
-  }
-  for (const { datname } of rows) {
-    await dropDatabase(datname);
-  }
+async function buildTemplateDatabase(templateName: string) {
   const database = await createTestDatabase('template0');
-  const dependencies = createTestDependencies(database.url, 'http://127.0.0.1');
+  const pool = createTestPool(database.url);
   try {
-    const server = await createServer(dependencies);
+    const server = await createServer(
+      createTestDependencies(pool, 'http://127.0.0.1'),
+    );
     await server.close();
+    // Each clone would otherwise rewrite every page of places that it reads, to set hint bits.
+    await pool.query('vacuum freeze towns, town_aliases, zip_codes');
   } finally {
-    await dependencies.pool.end();
+    await pool.end();
   }
   await runAdminQuery(
     `alter database ${database.name} rename to ${templateName}`,
   );
+}
+
+/** Builds the database that tests clone, unless an up-to-date one exists. Of suites that start together, one builds it. */
+export default async function prepareTemplateDatabase() {
+  const templateName = getTemplateName();
+  const lockClient = new Client(getDatabaseUrl('postgres'));
+  await lockClient.connect();
+  try {
+    await lockClient.query('select pg_advisory_lock(hashtext($1))', [
+      TEMPLATE_PREFIX,
+    ]);
+    if (!(await listDatabases(TEMPLATE_PREFIX)).includes(templateName)) {
+      await dropDatabases(TEMPLATE_PREFIX);
+      await buildTemplateDatabase(templateName);
+    }
+  } finally {
+    await lockClient.end();
+  }
 }

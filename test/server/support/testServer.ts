@@ -1,22 +1,26 @@
 import { rm } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Pool } from 'pg';
 
 import { createServer } from '../../../server/app';
 import { createApiClient } from './apiClient';
-import { createTestDatabase } from './databases';
+import { clearDatabase } from './clearDatabase';
 import { createTestDependencies } from './dependencies';
 
 const JOB_TIMEOUT_MS = 60_000;
 const JOB_POLL_INTERVAL_MS = 15;
 
-/** Starts the API and its jobs on a free loopback port and a throwaway database. */
-export async function startTestServer(options: { now?: string } = {}) {
-  const database = await createTestDatabase();
-  const dependencies = createTestDependencies(database.url, 'http://127.0.0.1');
-  const { pool, clock, config, mediaStore } = dependencies;
+/** Empties the throwaway database of `pool`, then starts the API and its jobs on a free loopback port. */
+export async function startTestServer(
+  pool: Pool,
+  options: { now?: string } = {},
+) {
+  const dependencies = createTestDependencies(pool, 'http://127.0.0.1');
+  const { clock, config, mediaStore } = dependencies;
   if (options.now) {
     clock.setTime(options.now);
   }
+  await clearDatabase(pool);
   const server = await createServer(dependencies);
   const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
   config.publicUrl = url;
@@ -56,14 +60,12 @@ export async function startTestServer(options: { now?: string } = {}) {
     // A response that a test left unread would hold its connection until the keep-alive timeout.
     server.app.server.closeAllConnections();
     await server.close();
-    await pool.end();
-    await database.drop();
     await rm(mediaStore.rootDirectory, { recursive: true, force: true });
   }
 
   return {
     url,
-    databaseUrl: database.url,
+    databaseUrl: pool.options.connectionString as string,
     context: server.context,
     db: server.context.db,
     clock,

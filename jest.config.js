@@ -22,10 +22,13 @@ function createProject(platform) {
       '\\.svg$': '<rootDir>/test/phone/support/svgTransformer.js',
       'node_modules/.+\\.(js|tsx?)$':
         '<rootDir>/test/phone/support/libraryTransformer.js',
+      '\\.(js|tsx?)$': '<rootDir>/test/phone/support/sourceTransformer.js',
       ...preset.transform,
     },
     transformIgnorePatterns: [
       `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      // These builds are already plain JavaScript.
+      'node_modules/.+/lib/commonjs/.+\\.js$',
     ],
     setupFiles: [
       ...preset.setupFiles,
@@ -40,6 +43,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: '<rootDir>/test/phone/support/globalSetup.js',
   globalTeardown: '<rootDir>/test/phone/support/globalTeardown.js',
-  maxWorkers: 2,
+  // In one process, the two projects share their Babel transforms.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };

@@ -1,7 +1,7 @@
-const { createTransformer } = require('babel-jest');
+const createSharedTransformer = require('./createSharedTransformer');
 
 /** Lazy imports, like Metro's inline requires, let Babel skip the library files that the app never uses. */
-module.exports = createTransformer({
+module.exports = createSharedTransformer({
   configFile: false,
   presets: [['babel-preset-expo', { lazyImports: () => true }]],
 });

@@ -10,6 +10,7 @@ async function runServer() {
   await prepareTemplateDatabase();
   const database = await createTestDatabase();
   process.env.DATABASE_URL = database.url;
+  process.env.DATABASE_POOL_SIZE = '8';
   process.env.HOST = '127.0.0.1';
   process.env.PORT = String(await getPort({ host: process.env.HOST }));
 

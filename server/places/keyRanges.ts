@@ -8,18 +8,27 @@ const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
 type KeyTable = 'regions' | 'towns' | 'townAliases';
 
+/** Whether the indexed expression `column` starts with `prefix` in any row of `tables`. */
+function hasPrefix(
+  tables: KeyTable[],
+  column: RawBuilder<unknown>,
+  prefix: RawBuilder<unknown>,
+): RawBuilder<boolean> {
+  const tests = tables.map(
+    table =>
+      sql`starts_with((select min(${column}) from ${sql.table(table)} where ${column} >= ${prefix}), ${prefix})`,
+  );
+  return sql`(${sql.join(tests, sql` or `)})`;
+}
+
 /**
- * Query for the strings that are one deletion, transposition, substitution or insertion
- * away from `key`. It skips the edits after a head that starts no key of `tables`.
+ * Query for the strings that are one deletion, transposition, substitution or insertion away from
+ * `key`. It tries an edit only if the letters before it start a key of `tables`, and those after it end one.
  */
 function selectTypoVariants(
-  key: string,
+  key: RawBuilder<unknown>,
   tables: KeyTable[],
 ): RawBuilder<unknown> {
-  const headTests = tables.map(
-    table =>
-      sql`starts_with((select min(search_key) from ${sql.table(table)} where search_key >= head), head)`,
-  );
   return sql`
     select variant
     from (
@@ -33,32 +42,28 @@ function selectTypoVariants(
         select head || letter || rest
         from unnest(array[substr(tail, 2), tail]) as rest, string_to_table(${ALPHABET}, null) as letter
       ) as edit (variant)
-    where (${sql.join(headTests, sql` or `)}) and variant <> ${key}`;
+    where variant <> ${key} and ${hasPrefix(tables, sql`search_key`, sql`head`)}
+      and ${hasPrefix(tables, sql`reverse(search_key)`, sql`reverse(substr(tail, 3))`)}`;
 }
 
-/** Subquery of the ranges of `search_key` in `tables` that `words` may mean. */
+/** Subquery of the ranges of `search_key` in `tables` that each of `phrases`, a list of words, may mean. */
 export function selectKeyRanges(
-  words: string[],
+  phrases: string[][],
   tables: KeyTable[],
 ): RawBuilder<unknown> {
-  const key = words.map(expandAbbreviation).join('');
+  const keys = phrases.map(words => words.map(expandAbbreviation).join(''));
   // The last word may be unfinished: "st" also starts "Stockton".
-  const unfinishedKey =
-    words.slice(0, -1).map(expandAbbreviation).join('') + words.at(-1);
-  const prefixRanges = sql`
-    select prefix collate "C" as low, (prefix || ${LAST_CODE_POINT}) collate "C" as high, false as is_typo
-    from unnest(${[...new Set([key, unfinishedKey])]}::text[]) as prefix`;
-  if (key.length < TYPO_KEY_LENGTHS.min || key.length > TYPO_KEY_LENGTHS.max) {
-    return sql`(${prefixRanges})`;
-  }
-  const keyQueries = tables.map(
-    table => sql`select search_key from ${sql.table(table)}`,
+  const unfinishedKeys = phrases.map(
+    words => words.slice(0, -1).map(expandAbbreviation).join('') + words.at(-1),
   );
-  return sql`(${prefixRanges}
-    union
-    select search_key, search_key, true
-    from (select array(${selectTypoVariants(key, tables)}) as variants offset 0) as typos,
+  return sql`(
+    select ordinality::integer - 1 as phrase_index, key_range.*
+    from unnest(${keys}::text[], ${unfinishedKeys}::text[]) with ordinality as phrase (key, unfinished_key),
       lateral (
-        select * from (${sql.join(keyQueries, sql` union all `)}) as keys
-        where search_key = any(variants) offset 0) as matches)`;
+        select prefix collate "C" as low, (prefix || ${LAST_CODE_POINT}) collate "C" as high, false as is_typo
+        from unnest(array[key, unfinished_key]) as prefix
+        union
+        select variant, variant, true from (${selectTypoVariants(sql`key`, tables)}) as variants
+        where char_length(key) between ${TYPO_KEY_LENGTHS.min} and ${TYPO_KEY_LENGTHS.max}
+      ) as key_range)`;
 }

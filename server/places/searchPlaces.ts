@@ -81,7 +81,12 @@ export async function searchPlaces(
   query: PlaceQuery,
 ): Promise<Place[]> {
   const origin = await findOrigin(context, session, query);
-  const towns = await searchIndex(context.db, query.q, origin, query.limit);
+  const towns = await searchIndex(
+    context.preparedDb,
+    query.q,
+    origin,
+    query.limit,
+  );
   const venues =
     query.scope === 'all' && origin && hasProfile(session)
       ? await searchVenues(context, session, query, origin)

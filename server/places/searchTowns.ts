@@ -27,22 +27,23 @@ interface TownMatch extends Place {
 }
 
 interface RegionMatch {
+  phraseIndex: number;
   code: string;
   score: number;
 }
 
 async function findRegions(
   db: Database,
-  words: string[],
+  phrases: string[][],
 ): Promise<RegionMatch[]> {
   const { rows } = await sql<RegionMatch>`
-    select code, max(case
+    select phrase_index, code, max(case
       when is_typo then 0
       when search_key = low then ${sql.lit(SCORES.exactRegion)}
       else ${sql.lit(SCORES.regionPrefix)} end) as score
-    from ${selectKeyRanges(words, ['regions'])} as ranges,
+    from ${selectKeyRanges(phrases, ['regions'])} as ranges,
       lateral (select * from regions where search_key between low and high offset 0) as region
-    group by code`.execute(db);
+    group by phrase_index, code`.execute(db);
   return rows;
 }
 
@@ -89,7 +90,7 @@ async function findTowns(
   const { rows } = await sql<TownMatch>`
     select name, lat, lng, is_typo,
       match_score + ${regionScore} + log(population + 300) + ${buildProximityScore(origin)} as score
-    from ${selectKeyRanges(words, ['towns', 'townAliases'])} as ranges,
+    from ${selectKeyRanges([words], ['towns', 'townAliases'])} as ranges,
       lateral (
         select towns.*, case
           when is_typo then ${sql.lit(SCORES.typo)}
@@ -119,16 +120,17 @@ export async function searchTowns(
     return [];
   }
   const matches = await findTowns(db, words, undefined, origin, limit);
-  for (
-    let split = Math.max(1, words.length - MAX_REGION_WORDS);
-    split < words.length;
-    split += 1
-  ) {
-    const regions = await findRegions(db, words.slice(split));
+  const suffixes = words
+    .map((_, index) => words.slice(index))
+    .slice(1)
+    .slice(-MAX_REGION_WORDS);
+  const regionMatches =
+    suffixes.length > 0 ? await findRegions(db, suffixes) : [];
+  for (const [index, suffix] of suffixes.entries()) {
+    const regions = regionMatches.filter(match => match.phraseIndex === index);
     if (regions.length > 0) {
-      matches.push(
-        ...(await findTowns(db, words.slice(0, split), regions, origin, limit)),
-      );
+      const townWords = words.slice(0, -suffix.length);
+      matches.push(...(await findTowns(db, townWords, regions, origin, limit)));
     }
   }
   return matches

@@ -7,6 +7,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       code text not null,
       primary key (search_key, code)
     );
+    create index on regions (reverse(search_key));
 
     create table towns (
       lat float8 not null,
@@ -19,6 +20,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       region_code text not null
     );
     create index on towns (search_key);
+    create index on towns (reverse(search_key));
     create index on towns (floor(lat), floor(lng));
 
     create table town_aliases (
@@ -26,6 +28,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       search_key text collate "C" not null
     );
     create index on town_aliases (search_key);
+    create index on town_aliases (reverse(search_key));
 
     create table zip_codes (
       lat float8 not null,

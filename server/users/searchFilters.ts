@@ -28,17 +28,28 @@ export function matchName(text: string): RawBuilder<boolean>[] {
     .map(matchWord);
 }
 
-/** Matches a box that contains the circle, as ranges whose row count the planner can estimate. It spans all longitudes at a pole or the 180th meridian. */
-function matchBoundingBox(
+/** Returns the corners of a box that contains the circle. It spans all longitudes at a pole or the 180th meridian. */
+function getBoundingBox(
   { lat, lng }: Point,
   radiusKm: number,
-): RawBuilder<boolean> {
+): [min: Point, max: Point] {
   const latMargin = radiusKm / KM_PER_DEGREE + BOX_PADDING_DEGREES;
   const highestLat = Math.min(90, Math.abs(lat) + latMargin);
   const lngMargin = latMargin / Math.cos(toRadians(highestLat));
   const halfWidth = Math.abs(lng) + lngMargin > 180 ? 361 : lngMargin;
-  return sql<boolean>`users.town_lat between ${lat - latMargin} and ${lat + latMargin}
-    and users.town_lng between ${lng - halfWidth} and ${lng + halfWidth}`;
+  return [
+    { lat: lat - latMargin, lng: lng - halfWidth },
+    { lat: lat + latMargin, lng: lng + halfWidth },
+  ];
+}
+
+/** Ends a nearest-first scan of the point index at the edge of the area. */
+export function matchPointBox(
+  center: Point,
+  radiusKm: number,
+): RawBuilder<boolean> {
+  const [min, max] = getBoundingBox(center, radiusKm);
+  return sql<boolean>`users.search_point <@ box(point(${min.lng}, ${min.lat}), point(${max.lng}, ${max.lat}))`;
 }
 
 /** Measures to the center of the user's town, so that repeated searches cannot locate a home. */
@@ -50,6 +61,9 @@ export function matchArea(
     lat: sql.ref<number>('users.townLat'),
     lng: sql.ref<number>('users.townLng'),
   };
-  return sql<boolean>`(${matchBoundingBox(center, radiusKm)}
+  const [min, max] = getBoundingBox(center, radiusKm);
+  // The planner can estimate the row count of these ranges.
+  return sql<boolean>`(users.town_lat between ${min.lat} and ${max.lat}
+    and users.town_lng between ${min.lng} and ${max.lng}
     and ${buildDistanceKm(center, townCenter)} <= ${radiusKm})`;
 }

@@ -11,7 +11,7 @@ import { buildPage, decodeCursor, numberSortKeySchema } from '../http/cursor';
 import { createNotFoundError } from '../http/errors';
 import { PERSON_COLUMNS } from './columns';
 import { selectIsFollowing, toPerson } from './person';
-import { matchArea, matchName } from './searchFilters';
+import { matchArea, matchName, matchPointBox } from './searchFilters';
 import { selectSearchPage } from './searchPage';
 
 function getAreaCenter({ lat, lng }: PeopleQuery): Point | undefined {
@@ -36,6 +36,10 @@ function matchFilters(actor: Actor, query: PeopleQuery): Expression<SqlBool> {
     areaCenter && matchArea(areaCenter, query.radiusKm),
     sport && eb('sports', '@>', eb.val([sport])),
     position && eb('positions', '&&', eb.val(listMatchingPositions(position))),
+    // `and` would write IS TRUE, which matches no partial index.
+    query.openToSub === undefined
+      ? undefined
+      : eb('openToSub', '=', query.openToSub),
     // `and` skips the properties that are undefined.
     eb.and({
       role,
@@ -44,10 +48,19 @@ function matchFilters(actor: Actor, query: PeopleQuery): Expression<SqlBool> {
       level,
       pitchStyle,
       classLevel: query.class,
-      openToSub: query.openToSub,
     }),
   ];
   return eb.and(conditions.filter(condition => condition !== undefined));
+}
+
+/** The filters by which a nearest-first index skips users. The subs of one class are few, and faster to read by class. */
+function matchIndexedFilters(query: PeopleQuery): Expression<SqlBool> {
+  const eb = expressionBuilder<Tables, 'users'>();
+  const areaCenter = getAreaCenter(query);
+  return eb.and([
+    ...(areaCenter ? [matchPointBox(areaCenter, query.radiusKm)] : []),
+    ...(query.openToSub && !query.class ? [eb('openToSub', '=', true)] : []),
+  ]);
 }
 
 /** Lists the nearest towns first, measured from the searched area or else from the actor's town. */
@@ -60,7 +73,9 @@ export async function searchPeople(
     viewer: actor,
     now: context.clock.now(),
     center: getAreaCenter(query) ?? (await getOwnTownCenter(context, actor)),
+    isInScan: matchIndexedFilters(query),
     isMatch: matchFilters(actor, query),
+    hasClassFilter: query.class !== undefined,
     afterKey: decodeCursor(query.cursor, numberSortKeySchema),
     rowCount: query.limit + 1,
   });

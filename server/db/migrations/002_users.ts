@@ -1,5 +1,8 @@
 import { sql, type Kysely } from 'kysely';
 
+const SEARCH_COLUMNS = sql`town_lat, town_lng, id, open_to_sub, search_name, role, sports, positions,
+  birth_year, class_level, manager_id, suspended_at, bats, throws, level, pitch_style`;
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create extension if not exists unaccent;
@@ -64,10 +67,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on users (manager_id) where manager_id is not null;
     -- One GIN index intersects several filters faster than a bitmap for each.
     create index users_filters on users using gin
-      (search_name gin_trgm_ops, role, positions, class_level, bats, throws, level, pitch_style);
-    -- A search for a common name reads thousands of the nearest users, without reading the table.
-    create index users_nearest on users using gist (search_point)
-      include (id, birth_year, search_name, manager_id, suspended_at);
+      (search_name gin_trgm_ops, role, sports, positions, class_level, bats, throws, level, pitch_style);
+    -- A search with many matches reads thousands of the nearest users, without reading the table.
+    create index users_nearest on users using gist (search_point) include (${SEARCH_COLUMNS});
+    create index users_nearest_subs on users using gist (search_point) include (${SEARCH_COLUMNS})
+      where open_to_sub;
     create index on users using gist (search_point) where search_name ~ '[^a-z0-9 ]';
     create index on users (town_lat, town_lng);
     -- A class of young players is mostly children whom the viewer may not see, so they are skipped without reading the table.

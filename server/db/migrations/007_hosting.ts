@@ -20,7 +20,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on announcements (event_id, created_at, id);
 
     create index users_open_to_sub on users (get_grid_cell(town_lat, town_lng), birth_year)
-      include (town_lat, town_lng, id, role, sports, class_level, positions, level, pitch_style, home_place)
+      include (town_lat, town_lng, id, search_point, role, sports, class_level, positions,
+        level, pitch_style, home_place, manager_id, suspended_at)
       where open_to_sub;
   `.execute(db);
 }

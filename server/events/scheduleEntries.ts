@@ -96,18 +96,23 @@ export function findOverlappingEventIds(
   entries: ScheduleEntry[],
   now: Date,
 ): Set<string> {
-  const commitments = entries.filter(
-    entry => entry.endAt > now && isCommitment(entry),
-  );
+  const commitments = entries
+    .filter(entry => entry.endAt > now && isCommitment(entry))
+    .sort(
+      (first, second) => first.startAt.getTime() - second.startAt.getTime(),
+    );
   const eventIds = new Set<string>();
-  for (const joined of commitments.filter(
-    entry => entry.relation === 'joined',
-  )) {
-    for (const other of commitments) {
-      if (other.eventId !== joined.eventId && isOverlapping(joined, other)) {
-        eventIds.add(joined.eventId).add(other.eventId);
+  let running: ScheduleEntry[] = [];
+  for (const entry of commitments) {
+    running = running.filter(other => isOverlapping(entry, other));
+    for (const other of running) {
+      const isJoined =
+        entry.relation === 'joined' || other.relation === 'joined';
+      if (isJoined && other.eventId !== entry.eventId) {
+        eventIds.add(entry.eventId).add(other.eventId);
       }
     }
+    running.push(entry);
   }
   return eventIds;
 }

@@ -55,6 +55,9 @@ export async function promoteWaitlist(
   context: Context,
   events: EventRow[],
 ): Promise<void> {
+  if (events.length === 0) {
+    return;
+  }
   const seated = await assignSeats(transaction, events);
   await notifyAttendees(transaction, context, 'promoted', events, seated);
   await notifyHost(transaction, context, 'joined', events, seated);

@@ -1,3 +1,5 @@
+import { create as createQrCode } from 'qrcode';
+import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
 import { requireSuccess } from '../support/apiClient';
@@ -54,6 +56,18 @@ test('a new link shows no school, schedule or contact details', async () => {
   const { url } = await createResumeLink(await createPlayer());
   expect(await fetchText(url)).toContain('Sam Player');
   expect(await listOptionalTexts(url)).toEqual([]);
+});
+
+test('the page shows the QR code of its own URL', async () => {
+  const { url } = await createResumeLink(await createPlayer());
+  const [, base64] = (await fetchText(url)).match(/svg\+xml;base64,([^"]+)/)!;
+  const { size, data } = createQrCode(url).modules;
+  const pixels = await sharp(Buffer.from(base64, 'base64'))
+    .extract({ left: 2, top: 2, width: size, height: size })
+    .extractChannel(0)
+    .raw()
+    .toBuffer();
+  expect([...pixels].map(value => Number(value === 0))).toEqual([...data]);
 });
 
 test.each(Object.entries(TEXTS_BY_OPTION))(

@@ -120,8 +120,11 @@ export function updateRow(rows: ImportRow[], nextRow: ImportRow): ImportRow[] {
     const movedFrom = row.movedFrom.filter(
       game => game.id !== nextRow.game.replacesId,
     );
-    return movedFrom.length < row.movedFrom.length
+    if (movedFrom.length === row.movedFrom.length) {
+      return row;
+    }
+    return movedFrom.length > 0
       ? { ...row, movedFrom }
-      : row;
+      : { ...resolveRow(row), isSelected: row.problem === null };
   });
 }

@@ -95,8 +95,9 @@ export function useSchedule(
   });
 }
 
-/** `month` is `YYYY-MM`. */
-export function useCalendarMonth(month: string): UseQueryResult<CalendarMonth> {
+/** Queries the month that holds `date`, which is `YYYY-MM-DD`. */
+export function useCalendarMonth(date: string): UseQueryResult<CalendarMonth> {
+  const month = date.slice(0, 'YYYY-MM'.length);
   return useQuery({
     queryKey: [...EVENTS_KEY, 'calendar', month],
     queryFn: ({ signal }) => fetchCalendarMonth(month, signal),

@@ -14,11 +14,11 @@ import PagedList from '@/components/PagedList';
 import SectionHeader from '@/components/SectionHeader';
 import SegmentedControl from '@/components/SegmentedControl';
 import TabHeader from '@/components/TabHeader';
-import { useSchedule } from '@/hooks/events';
+import { useCalendarMonth, useSchedule } from '@/hooks/events';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useOwnUser } from '@/hooks/users';
 import { spacing } from '@/style/theme';
-import { formatLongDate } from '@/utils/dates';
+import { formatLongDate, getToday } from '@/utils/dates';
 import type { Role } from '@contract/enums';
 import { SCHEDULE_ROLES, type ScheduleRole } from '@contract/eventRequests';
 import type { CalendarDay, ScheduledEvent } from '@contract/events';
@@ -31,12 +31,22 @@ const INITIAL_SEGMENTS: Record<Role, ScheduleRole> = {
   instructor: 'hosting',
 };
 
+/** Hosting for anyone who only hosts this month, as a sub with an availability post does. */
+function useInitialSegment(): ScheduleRole {
+  const role = useOwnUser().data?.role ?? 'player';
+  const days = useCalendarMonth(getToday()).data?.days ?? [];
+  const isOnlyHosting =
+    days.length > 0 &&
+    days.every(day => day.isHosting && day.attendeeColors.length === 0);
+  return isOnlyHosting ? 'hosting' : INITIAL_SEGMENTS[role];
+}
+
 function MyEvents(): ReactElement {
   const { t } = useTranslation();
-  const role = useOwnUser().data?.role ?? 'player';
+  const initialSegment = useInitialSegment();
   const [chosenSegment, setChosenSegment] = useState<ScheduleRole>();
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const segment = chosenSegment ?? INITIAL_SEGMENTS[role];
+  const segment = chosenSegment ?? initialSegment;
   const query = useSchedule(segment, selectedDate);
   const { items } = query;
   useRefetchOnFocus(query);

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 
 import {
+  buildEventTimes,
   createEvent,
   createPlayers,
   findNotifications,
@@ -13,7 +14,7 @@ import { createHighlight } from '../server/support/media';
 import { createChild, createUser } from '../server/support/users';
 import { expect, expectAccessible, test } from './support';
 import { getButton, getDialogButton, getSelect } from './support/controls';
-import { fillRequiredFields } from './support/events';
+import { fillRequiredFields, getEventCards } from './support/events';
 import { expectVideoToPlay } from './support/highlights';
 
 test('a 12U coach posts for a catcher, invites two and sees their answers', async ({
@@ -146,12 +147,18 @@ test('the host approves one request and declines another', async ({
 
 test('a sub accepts one of two responses', async ({ server, openApp }) => {
   const player = await createUser(server, { age: 30 });
-  const post = await createEvent(server, player, { type: 'sub_available' });
+  const post = await createEvent(server, player, {
+    type: 'sub_available',
+    ...buildEventTimes(server, 0),
+  });
   for (const displayName of ['Night Owls', 'Sandlot Crew']) {
     await joinEvent(await createUser(server, { displayName }), post);
   }
-  const page = await openApp(player, `/events/${post.id}/attendees`);
+  const page = await openApp(player);
 
+  await page.getByRole('tab', { name: 'My Events' }).click();
+  await getEventCards(page).click();
+  await getButton(page, 'Responses').click();
   await getButton(page, 'Accept Night Owls').click();
   await getDialogButton(page, 'Accept').click();
 

@@ -34,7 +34,7 @@ function ScheduleCalendar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [visibleDate, setVisibleDate] = useState(getToday);
-  const query = useCalendarMonth(visibleDate.slice(0, 'YYYY-MM'.length));
+  const query = useCalendarMonth(visibleDate);
   useRefetchOnFocus(query);
   const days = query.data?.days ?? [];
   const { data: family } = useFamily();

@@ -82,9 +82,8 @@ async function saveEdits(
   transaction: Transaction,
   edits: Edit[],
 ): Promise<void> {
-  const columns = Object.keys(edits[0].current) as (keyof EventRow)[];
-  const changedColumns = columns.filter(column =>
-    edits.some(edit => hasChanged(edit, [column])),
+  const columns = Object.keys(edits[0].current).filter(
+    column => column !== 'id',
   );
   await insertRows(
     transaction,
@@ -96,10 +95,7 @@ async function saveEdits(
         .column('id')
         .doUpdateSet(
           Object.fromEntries(
-            changedColumns.map(column => [
-              column,
-              sql.ref(`excluded.${column}`),
-            ]),
+            columns.map(column => [column, sql.ref(`excluded.${column}`)]),
           ),
         ),
     )

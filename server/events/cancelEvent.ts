@@ -44,7 +44,7 @@ export async function cancelEvent(
   eventId: string,
   scope: EventScope,
 ): Promise<void> {
-  await context.db.transaction().execute(async transaction => {
+  await context.preparedDb.transaction().execute(async transaction => {
     const locked = await lockEvent(transaction, actor, eventId);
     requireHost(actor, locked.event);
     const now = context.clock.now();

@@ -89,7 +89,7 @@ export async function updateEvent(
   eventId: string,
   patch: EventPatch,
 ): Promise<void> {
-  await context.db.transaction().execute(async transaction => {
+  await context.preparedDb.transaction().execute(async transaction => {
     const locked = await lockHostedEvent(transaction, context, actor, eventId);
     const now = context.clock.now();
     const dates = getDatesInScope(locked, patch.scope, now);

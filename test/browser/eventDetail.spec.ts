@@ -79,6 +79,22 @@ test('joining an event that overlaps another warns', async ({
   );
 });
 
+test('an invitation is declined after a confirmation', async ({
+  server,
+  openApp,
+}) => {
+  const coach = await createUser(server);
+  const player = await createUser(server, { age: 15 });
+  const event = await createEvent(server, coach);
+  await coach.post(`/events/${event.id}/invitations`, { userId: player.id });
+  const page = await openApp(player, `/events/${event.id}`);
+
+  await getButton(page, 'Can’t make it').click();
+  await getDialogButton(page, 'Can’t make it').click();
+
+  await expect(page.getByText('The host knows')).toBeVisible();
+});
+
 test('a full event offers its waitlist', async ({ server, openApp }) => {
   const event = await createEvent(server, await createUser(server), {
     capacity: 1,

@@ -6,6 +6,7 @@ import Button from '@/components/Button';
 import IconButton from '@/components/IconButton';
 import ListRow from '@/components/ListRow';
 import { useAnswerTrainingSuggestion } from '@/hooks/resume';
+import { useConfirm } from '@/hooks/useConfirm';
 import { spacing } from '@/style/theme';
 import type { TrainingSuggestion } from '@contract/resume';
 
@@ -17,8 +18,21 @@ function TrainingSuggestionRow({
   suggestion,
 }: TrainingSuggestionRowProps): ReactElement {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const answer = useAnswerTrainingSuggestion(suggestion.id);
   const { name, kind, year } = suggestion;
+
+  const onPressDismiss = async () => {
+    const isConfirmed = await confirm({
+      title: t('resume.training.dismissTitle'),
+      message: t('resume.training.dismissMessage', { name }),
+      confirmLabel: t('common.dismiss'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      answer.mutate('dismiss');
+    }
+  };
 
   return (
     <ListRow
@@ -39,7 +53,7 @@ function TrainingSuggestionRow({
             color="muted"
             label={t('resume.training.dismissSuggestion', { name })}
             isDisabled={answer.isPending}
-            onPress={() => answer.mutate('dismiss')}
+            onPress={onPressDismiss}
           />
         </View>
       }

@@ -98,6 +98,14 @@ function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
         isDestructive: true,
       });
     }
+    if (action === 'decline') {
+      return confirm({
+        title: t('events.join.declineTitle'),
+        message: t('events.join.declineMessage'),
+        confirmLabel: labels.decline,
+        isDestructive: true,
+      });
+    }
     const warnings = getJoinWarnings(event, participant);
     return (
       warnings.length === 0 ||
@@ -111,9 +119,11 @@ function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
 
   const onPressAction = async (action: AttendanceAction) => {
     const participants = getParticipantsForAction(event, action);
-    if (action === 'decline' && participants.length === 1) {
-      submitChange({ action, scope: 'date', participants });
-    } else if (hasFamily || countRemainingDates(event) > 1) {
+    const hasChoices =
+      action === 'decline'
+        ? participants.length > 1
+        : hasFamily || countRemainingDates(event) > 1;
+    if (hasChoices) {
       setSheet({ action, isOpen: true });
     } else if (await confirmAction(action, participants[0])) {
       submitChange({ action, scope: 'date', participants });

@@ -22,6 +22,9 @@ function AppText({
   variant = 'body',
   color = 'ink',
   isCentered = false,
+  maxFontSizeMultiplier = TITLE_VARIANTS.includes(variant)
+    ? LIMITED_FONT_SCALE
+    : undefined,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -29,7 +32,9 @@ function AppText({
   return (
     <Text
       maxFontSizeMultiplier={
-        TITLE_VARIANTS.includes(variant) ? LIMITED_FONT_SCALE : maxFontScale
+        maxFontSizeMultiplier
+          ? Math.min(maxFontSizeMultiplier, maxFontScale ?? Infinity)
+          : maxFontScale
       }
       {...textProps}
       style={[

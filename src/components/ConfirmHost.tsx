@@ -19,20 +19,22 @@ function ConfirmHost(): ReactElement | null {
     <Dialog
       title={pending.title}
       isOpen
-      onClose={() => answerConfirmation(false)}>
+      onClose={() => answerConfirmation(false)}
+      actions={
+        <FieldRow>
+          <Button
+            variant="secondary"
+            label={pending.cancelLabel ?? t('common.cancel')}
+            onPress={() => answerConfirmation(false)}
+          />
+          <Button
+            variant={pending.isDestructive ? 'danger' : 'primary'}
+            label={pending.confirmLabel}
+            onPress={() => answerConfirmation(true)}
+          />
+        </FieldRow>
+      }>
       {pending.message ? <AppText>{pending.message}</AppText> : null}
-      <FieldRow>
-        <Button
-          variant="secondary"
-          label={pending.cancelLabel ?? t('common.cancel')}
-          onPress={() => answerConfirmation(false)}
-        />
-        <Button
-          variant={pending.isDestructive ? 'danger' : 'primary'}
-          label={pending.confirmLabel}
-          onPress={() => answerConfirmation(true)}
-        />
-      </FieldRow>
     </Dialog>
   );
 }

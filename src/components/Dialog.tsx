@@ -4,15 +4,21 @@ import {
   Modal,
   ScrollView,
   StyleSheet,
+  View,
 } from 'react-native';
 
 import AppText from '@/components/AppText';
+import FontScaleLimit from '@/components/FontScaleLimit';
 import { colors, radii, spacing } from '@/style/theme';
+
+const PADDING = 20;
 
 interface DialogProps {
   title: string;
   isOpen: boolean;
   onClose: () => void;
+  /** Buttons that stay in view while `children` scroll. */
+  actions: ReactNode;
   children: ReactNode;
 }
 
@@ -20,6 +26,7 @@ function Dialog({
   title,
   isOpen,
   onClose,
+  actions,
   children,
 }: DialogProps): ReactElement {
   return (
@@ -32,17 +39,21 @@ function Dialog({
       animationType="fade"
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          onAccessibilityEscape={onClose}
-          style={styles.dialog}
-          contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          {children}
-        </ScrollView>
+        <View onAccessibilityEscape={onClose} style={styles.dialog}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            <FontScaleLimit>{actions}</FontScaleLimit>
+          </View>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -57,14 +68,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: 342,
     maxHeight: '80%',
     borderRadius: radii.card,
     backgroundColor: colors.white,
   },
-  content: { gap: spacing.md, padding: 20 },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.md, padding: PADDING, paddingBottom: 0 },
+  actions: { padding: PADDING, paddingTop: spacing.md },
 });
 
 export default Dialog;

@@ -8,13 +8,16 @@ import { LIMITED_FONT_SCALE } from '@/style/theme';
 
 export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
+interface FontScaleLimitProps extends PropsWithChildren {
+  maxScale?: number;
+}
+
 /** Limits the font scale of all text in `children`. For bars that do not scroll, and for pictures. */
-function FontScaleLimit({ children }: PropsWithChildren): ReactElement {
-  return (
-    <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
-      {children}
-    </MaxFontScaleContext>
-  );
+function FontScaleLimit({
+  maxScale = LIMITED_FONT_SCALE,
+  children,
+}: FontScaleLimitProps): ReactElement {
+  return <MaxFontScaleContext value={maxScale}>{children}</MaxFontScaleContext>;
 }
 
 export default FontScaleLimit;

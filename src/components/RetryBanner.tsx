@@ -42,7 +42,11 @@ function RetryBanner({
   const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.banner, style]}>
-      {!isTextLarge && <Icon name={icon} color="white" />}
+      {!isTextLarge && (
+        <View style={styles.icon}>
+          <Icon name={icon} color="white" />
+        </View>
+      )}
       <View accessible aria-live="polite" style={styles.text}>
         <AppText
           variant="label"
@@ -85,7 +89,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.ink,
   },
-  text: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  icon: { marginRight: spacing.md },
+  text: { flex: 1, paddingVertical: spacing.sm },
   retry: {
     minWidth: 68,
     minHeight: sizes.touchTarget,

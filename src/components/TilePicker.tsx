@@ -37,7 +37,7 @@ function TilePicker<Value extends OptionValue>({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: 80 },
+  tile: { flexGrow: 1, minWidth: 64 },
 });
 
 export default memo(TilePicker) as typeof TilePicker;

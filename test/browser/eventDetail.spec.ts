@@ -86,7 +86,7 @@ test('an invitation is declined after a confirmation', async ({
   const coach = await createUser(server);
   const player = await createUser(server, { age: 15 });
   const event = await createEvent(server, coach);
-  await coach.post(`/events/${event.id}/invitations`, { userId: player.id });
+  await coach.post(`/events/${event.id}/invitations`, { inviteeId: player.id });
   const page = await openApp(player, `/events/${event.id}`);
 
   await getButton(page, 'Can’t make it').click();

@@ -85,7 +85,7 @@ footer a {
 }
 
 h1 {
-  font-size: 2rem;
+  font-size: min(2rem, 12vw);
   line-height: 1.15;
 }
 
@@ -105,7 +105,7 @@ li + li {
 }
 
 ul {
-  padding-left: 20px;
+  padding-left: 1.25rem;
 }
 
 :focus-visible {

@@ -85,7 +85,7 @@ figure {
 
 .measurements {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(5.5rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(5rem, 1fr));
   gap: 16px 8px;
   margin-top: 12px;
   padding: 12px 0 0;

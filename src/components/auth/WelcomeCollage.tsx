@@ -1,14 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { BallArt, BatterArt, DayRingArt, DiamondArt } from '@/assets/svg';
+import FontScaleLimit from '@/components/FontScaleLimit';
 import Note from '@/components/Note';
 import Polaroid from '@/components/Polaroid';
 import { colors, personalColors } from '@/style/theme';
@@ -17,8 +13,6 @@ const COLLAGE_WIDTH = 380;
 const COLLAGE_HEIGHT = 300;
 const MIN_SCALE = 0.4;
 const MAX_SCALE = 1.15;
-/** Larger captions would overflow the fixed layout. */
-const MAX_FONT_SCALE = 1.35;
 /** Percentages of the picture, for every position but shortstop. */
 // prettier-ignore
 const FIELDER_POINTS = [[26, 33], [50, 24], [74, 33], [61, 49], [69, 57], [32, 57], [50, 64], [50, 85]];
@@ -26,7 +20,6 @@ const FIELDER_POINTS = [[26, 33], [50, 24], [74, 33], [61, 49], [69, 57], [32, 5
 /** Decorative. It scales to the space that the form leaves, and hides when there is too little. */
 function WelcomeCollage(): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const [scale, setScale] = useState(0);
 
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
@@ -40,29 +33,31 @@ function WelcomeCollage(): ReactElement {
 
   return (
     <View aria-hidden onLayout={onLayout} style={styles.area}>
-      {scale >= MIN_SCALE && fontScale <= MAX_FONT_SCALE && (
-        <View style={[styles.collage, { transform: [{ scale }] }]}>
-          <Polaroid
-            caption={t('auth.welcome.batterCaption')}
-            tilt={7}
-            isCompact
-            style={styles.batter}>
-            <BatterArt
-              width="100%"
-              height="100%"
-              preserveAspectRatio="xMidYMid slice"
-            />
-          </Polaroid>
-          <Polaroid
-            caption={t('auth.welcome.fieldCaption')}
-            aspectRatio={1}
-            tilt={-5}
-            hasClip
-            style={styles.field}>
-            <FieldPicture />
-          </Polaroid>
-          <Note text={t('auth.welcome.note')} tilt={5} style={styles.note} />
-        </View>
+      {scale >= MIN_SCALE && (
+        <FontScaleLimit maxScale={1}>
+          <View style={[styles.collage, { transform: [{ scale }] }]}>
+            <Polaroid
+              caption={t('auth.welcome.batterCaption')}
+              tilt={7}
+              isCompact
+              style={styles.batter}>
+              <BatterArt
+                width="100%"
+                height="100%"
+                preserveAspectRatio="xMidYMid slice"
+              />
+            </Polaroid>
+            <Polaroid
+              caption={t('auth.welcome.fieldCaption')}
+              aspectRatio={1}
+              tilt={-5}
+              hasClip
+              style={styles.field}>
+              <FieldPicture />
+            </Polaroid>
+            <Note text={t('auth.welcome.note')} tilt={5} style={styles.note} />
+          </View>
+        </FontScaleLimit>
       )}
     </View>
   );

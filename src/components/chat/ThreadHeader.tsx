@@ -93,6 +93,7 @@ function GuardianBanner({
       <AppText
         variant="captionStrong"
         color="deepGreen"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.bannerText}>
         {text}
       </AppText>

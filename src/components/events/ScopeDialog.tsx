@@ -42,21 +42,26 @@ function ScopeDialog({
   };
 
   return (
-    <Dialog title={title} isOpen={isOpen} onClose={onClose}>
+    <Dialog
+      title={title}
+      isOpen={isOpen}
+      onClose={onClose}
+      actions={
+        <FieldRow>
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={onClose}
+          />
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={onPressConfirm}
+          />
+        </FieldRow>
+      }>
       <AppText>{message}</AppText>
       <ScopeField event={event} value={scope} onChange={setScope} />
-      <FieldRow>
-        <Button
-          variant="secondary"
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={onClose}
-        />
-        <Button
-          variant={isDestructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          onPress={onPressConfirm}
-        />
-      </FieldRow>
     </Dialog>
   );
 }

@@ -10,6 +10,7 @@ import Card from '@/components/Card';
 import FieldRow from '@/components/FieldRow';
 import { useAnswerFamilyInvitation } from '@/hooks/familyChanges';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { spacing } from '@/style/theme';
 import type { FamilyInvitation } from '@contract/family';
 
@@ -21,6 +22,7 @@ function InvitationCard({
   const { t } = useTranslation();
   const confirm = useConfirm();
   const answer = useAnswerFamilyInvitation(invitation.id);
+  const isTextLarge = useIsTextLarge();
   const { action } = invitation;
   const pendingAnswer = answer.isPending ? answer.variables : null;
   const deleteLabel = action
@@ -43,7 +45,7 @@ function InvitationCard({
   return (
     <Card variant="paper" style={styles.card}>
       <View style={styles.summary}>
-        <Avatar user={invitation.minor} />
+        {!isTextLarge && <Avatar user={invitation.minor} />}
         <AppText style={styles.text}>
           {describeInvitation(t, invitation)}
         </AppText>

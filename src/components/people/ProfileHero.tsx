@@ -9,7 +9,7 @@ import Avatar from '@/components/Avatar';
 import Hero from '@/components/Hero';
 import Touchable from '@/components/Touchable';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
-import { sizes, spacing, LIMITED_FONT_SCALE } from '@/style/theme';
+import { sizes, spacing } from '@/style/theme';
 import type { StackParams } from '@/type/navigation';
 import { describeProfile } from '@/utils/profileText';
 import type { FollowListName, Profile } from '@contract/people';
@@ -46,7 +46,6 @@ function ProfileHero({
             <AppText
               role="heading"
               variant={isLongName ? 'heading' : 'title'}
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               color="white"
               style={styles.name}>
               {profile.displayName}

@@ -78,7 +78,6 @@ function Snapshot({
   return (
     <View style={styles.snapshot}>
       <ListRow
-        icon="user-round"
         title={authorName}
         subtitle={authorDetails}
         onPress={

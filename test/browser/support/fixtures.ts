@@ -54,6 +54,7 @@ export const test = base.extend<
       await page.goto(path);
       return page;
     });
+    // The pool is a stack, so the next test gets the most used page first.
     for (const page of pages.reverse()) {
       await phonePool.releasePage(page);
       page.off('pageerror', recordError);

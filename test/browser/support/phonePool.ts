@@ -79,7 +79,9 @@ export function createPhonePool(browser: Browser, siteUrl: string) {
   }
 
   async function releasePage(page: Page) {
-    if (initialEnvironments.has(page) && (await resetPage(page))) {
+    const isReusable =
+      initialEnvironments.has(page) && page.context().pages().length === 1;
+    if (isReusable && (await resetPage(page))) {
       idlePages.push(page);
     } else {
       await page.context().close();

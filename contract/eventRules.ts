@@ -1,4 +1,4 @@
-import { MAX_AGE, MAX_MINOR_AGE, MIN_AGE } from './age';
+import { MAX_AGE, MIN_AGE } from './age';
 import {
   EVENT_TYPES,
   type ClassLevel,
@@ -44,7 +44,6 @@ export type JoinState =
   | ActiveAttendanceStatus
   | 'host'
   | 'removed'
-  | 'minor'
   | 'full'
   | 'past'
   | 'cancelled';
@@ -115,14 +114,10 @@ export function isActiveAttendance(
   return status === 'joined' || status === 'pending' || status === 'waitlisted';
 }
 
-/**
- * Any adult may respond to an availability post for a team, since players and
- * parents run teams too. `playerAge` is null for the roles other than player.
- */
+/** Any role may respond to an availability post for a team, since players and parents run teams too. */
 export function getJoinState(
   event: Pick<SportEvent, 'type' | 'status' | 'requiresApproval' | 'isHost'>,
   attendanceStatus: AttendanceStatus | null,
-  playerAge: number | null,
 ): JoinState {
   if (isFrozen(event.status)) {
     return event.status;
@@ -132,13 +127,6 @@ export function getJoinState(
   }
   if (attendanceStatus !== null && attendanceStatus !== 'left') {
     return attendanceStatus;
-  }
-  if (
-    event.type === 'sub_available' &&
-    playerAge !== null &&
-    playerAge <= MAX_MINOR_AGE
-  ) {
-    return 'minor';
   }
   if (event.status === 'full') {
     return 'full';

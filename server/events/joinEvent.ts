@@ -20,7 +20,6 @@ import {
 } from './attendances';
 import { getDatesInScope, lockAttendees, lockEvent } from './locks';
 import { notifyHost } from './notify';
-import { getPlayerAge } from './participants';
 import { isHostOf } from './permissions';
 import { assignSeats } from './seats';
 import type { EventRow } from './tables';
@@ -51,7 +50,7 @@ function validateJoin(
   allowsWaitlist: boolean,
 ): void {
   for (const { state } of applicants) {
-    if (state === 'host' || state === 'removed' || state === 'minor') {
+    if (state === 'host' || state === 'removed') {
       throw new ApiError(403, `events.errors.${state}_cannot_join`);
     }
     if (state === 'past' || state === 'cancelled') {
@@ -126,7 +125,6 @@ export async function joinEvent(
           attendancesByEvent
             .get(date.id)
             ?.find(({ userId }) => userId === user.id)?.status ?? null,
-          getPlayerAge(user, now),
         ),
       }));
     validateJoin(locked.event, listApplicants(locked.event), allowsWaitlist);

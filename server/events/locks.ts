@@ -4,7 +4,6 @@
  */
 import { sql, type Expression } from 'kysely';
 
-import type { Role } from '@contract/enums';
 import type { EventScope } from '@contract/eventRequests';
 import { getEventStatus, isFrozen } from '@contract/eventRules';
 import { isAvailableTo } from '../access';
@@ -21,7 +20,6 @@ import type { EventRow } from './tables';
 
 interface LockedUser {
   id: string;
-  role: Role;
   managerId: string | null;
   birthYear: number | null;
 }
@@ -39,7 +37,7 @@ export async function lockUsers(
 ): Promise<LockedUser[]> {
   const users = await transaction
     .selectFrom('users')
-    .select(['id', 'role', 'managerId', 'birthYear'])
+    .select(['id', 'managerId', 'birthYear'])
     .where('id', 'in', userIds)
     .where('suspendedAt', 'is', null)
     .orderBy('id')

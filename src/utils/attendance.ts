@@ -28,10 +28,10 @@ export function countRemainingDates(event: EventDetail): number {
 
 function isActionAllowed(
   event: EventDetail,
-  { status, age, isInvited, hasDeclined }: Participant,
+  { status, isInvited, hasDeclined }: Participant,
   action: AttendanceAction,
 ): boolean {
-  const state = getJoinState(event, status, age);
+  const state = getJoinState(event, status);
   switch (action) {
     case 'join':
       return canJoin(state);
@@ -154,12 +154,6 @@ export function describeAttendance(
   } = participant;
   const subject = getSubject(participant);
 
-  if (
-    participant.isSelf &&
-    getJoinState(event, status, participant.age) === 'minor'
-  ) {
-    return t('events.attendance.forTeams');
-  }
   if (status === null || status === 'left') {
     const answer = participant.hasDeclined ? 'declined' : 'invited';
     return participant.isInvited

@@ -47,7 +47,7 @@ test('allows a join only on an open event, for a non-host who is not signed up o
       eventArbitrary,
       fc.constantFrom(null, ...ATTENDANCE_STATUSES),
       (event, attendanceStatus) => {
-        expect(canJoin(getJoinState(event, attendanceStatus, null))).toBe(
+        expect(canJoin(getJoinState(event, attendanceStatus))).toBe(
           event.status === 'open' &&
             !event.isHost &&
             [null, 'left'].includes(attendanceStatus),

@@ -18,7 +18,6 @@ import {
   getRemainingDates,
 } from '@/utils/attendance';
 import { showToast } from '@/utils/toast';
-import { getJoinState } from '@contract/eventRules';
 import type { EventDetail, Participant } from '@contract/events';
 
 /** Join, Join waitlist, Leave and Decline. A family or a series gets a sheet that asks who and which dates. */
@@ -51,18 +50,6 @@ function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
         onPress={() => showToast(t('app.errors.offline'), 'error')}
       />
     );
-  }
-
-  const messageButton = (
-    <MessageButton
-      variant="primary"
-      userId={event.host.id}
-      name={event.host.displayName}
-    />
-  );
-  const [viewer] = event.participants;
-  if (getJoinState(event, viewer.status, viewer.age) === 'minor') {
-    return messageButton;
   }
 
   const closeSheet = () => setSheet(current => ({ ...current, isOpen: false }));
@@ -150,7 +137,13 @@ function AttendanceButtons({ event }: { event: EventDetail }): ReactElement {
         {isAvailable('leave') && renderButton('leave')}
         {(isAvailable('join') || !isAvailable('leave')) && renderButton('join')}
         {isAvailable('waitlist') && renderButton('waitlist')}
-        {isAvailability && isAvailable('leave') && messageButton}
+        {isAvailability && isAvailable('leave') && (
+          <MessageButton
+            variant="primary"
+            userId={event.host.id}
+            name={event.host.displayName}
+          />
+        )}
       </FieldRow>
       <Sheet
         title={

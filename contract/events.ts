@@ -34,6 +34,8 @@ const familyMemberEntries = {
   userId: idSchema,
   displayName: v.string(),
   color: v.picklist(PERSONAL_COLORS),
+  /** The poster of an availability post chose this person's response. */
+  isAccepted: v.boolean(),
 };
 
 const familyAttendanceSchema = v.object({
@@ -101,8 +103,6 @@ const participantSchema = v.object({
   tryoutNumber: v.nullable(v.number()),
   isInvited: v.boolean(),
   hasDeclined: v.boolean(),
-  /** The poster of an availability post chose this person's response. */
-  isAccepted: v.boolean(),
   /** Title of an event at the same time that this person hosts or has joined. */
   overlappingTitle: v.nullable(v.string()),
   /** Opponent in a game on this person's schedule at the same time. */

@@ -61,10 +61,10 @@ export function selectVisibleEvents(
   // LIMIT keeps this one key lookup for each member. A plain join reads every attendee of the event.
   const familyAttendances = sql<FamilyAttendance[] | null>`(
     select json_agg(json_build_object(
-      'userId', member.id, 'displayName', member.display_name,
-      'color', member.color, 'status', attendances.status) order by member.created_at)
+      'userId', member.id, 'displayName', member.display_name, 'color', member.color,
+      'status', attendances.status, 'isAccepted', attendances.is_accepted) order by member.created_at)
     from unnest(${selectFamilyIds(userId)}) as family (id),
-      lateral (select user_id, status from attendances
+      lateral (select user_id, status, is_accepted from attendances
         where event_id = events.id and user_id = family.id limit 1) as attendances
       join users as member on member.id = attendances.user_id
     where ${IS_ACTIVE_ATTENDANCE})`;

@@ -18,6 +18,7 @@ const MAX_SHORT_FEE_WORD_LENGTH = 10;
 export type EventStampKind =
   | ActiveAttendanceStatus
   | 'responded'
+  | 'accepted'
   | 'cancelled'
   | 'past'
   | 'full'
@@ -30,6 +31,9 @@ export function getStampKind(
 ): EventStampKind | null {
   if (isFrozen(status)) {
     return status;
+  }
+  if (event.familyAttendances.some(attendance => attendance.isAccepted)) {
+    return 'accepted';
   }
   const attendanceStatus = ACTIVE_ATTENDANCE_STATUSES.find(candidate =>
     event.familyAttendances.some(attendance => attendance.status === candidate),

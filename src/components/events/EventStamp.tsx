@@ -7,6 +7,7 @@ import type { EventStampKind } from '@/utils/eventLabels';
 const STAMP_COLORS = {
   joined: 'blue',
   responded: 'blue',
+  accepted: 'blue',
   pending: 'deepGreen',
   waitlisted: 'deepGreen',
   cancelled: 'red',

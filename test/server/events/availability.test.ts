@@ -142,6 +142,14 @@ describe('a response', () => {
     ).toMatchObject([{ userId: chosen.id, isAccepted: true }]);
   });
 
+  test('that is accepted is marked on the responder’s card', async () => {
+    const { chosen, post, acceptChosen } = await createAnsweredPost();
+    await acceptChosen();
+    expect((await getEvent(chosen, post)).familyAttendances).toMatchObject([
+      { isAccepted: true },
+    ]);
+  });
+
   test('that is accepted and then withdrawn reopens the post', async () => {
     const { chosen, post, acceptChosen } = await createAnsweredPost();
     await acceptChosen();

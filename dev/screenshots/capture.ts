@@ -1,9 +1,19 @@
 import type { Browser, Page } from '@playwright/test';
+import moment from 'moment-timezone';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 /** Vite compiles the app during the first page load. */
 const TIMEOUT_MS = 180_000;
+const AFTERNOON_HOUR = 17;
+
+/** Demo messages are dated from now, so the phone gets a zone where the demo's day has reached `AFTERNOON_HOUR`. */
+function getAfternoonTimeZone(): string {
+  const now = moment.tz('America/Chicago');
+  const offsetHours = now.utcOffset() / 60 + AFTERNOON_HOUR - now.hour();
+  // The sign of an Etc zone is the opposite of its offset's.
+  return `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
+}
 
 async function openAsDemoPlayer(
   browser: Browser,
@@ -13,7 +23,7 @@ async function openAsDemoPlayer(
     viewport: PHONE_SIZE,
     deviceScaleFactor: 2,
     locale: 'en-US',
-    timezoneId: 'America/Chicago',
+    timezoneId: getAfternoonTimeZone(),
     reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(TIMEOUT_MS);

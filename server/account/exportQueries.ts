@@ -4,6 +4,7 @@ import { canListUser, isAvailableTo } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
+import { isSentToAny } from '../notifications/inboxKey';
 import { IS_READ } from '../notifications/records';
 
 interface ExportQuery {
@@ -126,7 +127,7 @@ function buildSharedRowQueries(
         IS_READ.as('isRead'),
         'createdAt',
       ])
-      .where('userId', 'in', userIds),
+      .where(isSentToAny(userIds)),
     messages: db
       .selectFrom('conversationMembers as member')
       .innerJoin('users', 'users.id', 'member.otherId')

@@ -70,15 +70,15 @@ function isNewlyInRange(
     where sibling.series_id = ${event.seriesId} and notifications.user_id = users.id)`;
 }
 
-/** Reads only the `users_alert_grid` index, and in each cell only the radii that can reach the event. */
-function selectRecipientIds(
+/** Reads only the alert index of the event's sport, and in each cell only the radii that can reach the event. */
+function selectRecipients(
   event: EventRow,
   previousCriteria: AlertCriteria | undefined,
   now: Date,
-): RawBuilder<string> {
+): RawBuilder<unknown> {
   const cells = listCoveringCells(event, MAX_RADIUS_KM);
   return sql`
-    select users.id
+    select users.id, users.inbox_cell
     from unnest(${cells.map(cell => cell.number)}::integer[], ${cells.map(cell => cell.minDistanceKm)}::integer[])
       as cell (number, min_distance_km)
     join users on get_grid_cell(users.home_lat, users.home_lng) = cell.number
@@ -105,8 +105,8 @@ export const alertNearbyUsersJob = defineJob<AlertPayload>({
         transaction,
         `alerts:${event.seriesId ?? event.id}`,
       );
-      const recipientIds = selectRecipientIds(event, previousCriteria, now);
-      await createNearbyAlerts(transaction, context, event, recipientIds);
+      const recipients = selectRecipients(event, previousCriteria, now);
+      await createNearbyAlerts(transaction, context, event, recipients);
     });
   },
 });

@@ -5,6 +5,7 @@ import type { Database, Transaction } from '../db/database';
 import { createNotFoundError } from '../http/errors';
 import { defineJob } from '../jobs/job';
 import { createNotifications } from '../notifications/createNotifications';
+import { isSentTo } from '../notifications/inboxKey';
 
 interface Guardianship {
   minorId: string;
@@ -69,7 +70,7 @@ export async function endGuardianship(
   }
   await transaction
     .deleteFrom('notifications')
-    .where('userId', '=', link.guardianId)
+    .where(isSentTo(link.guardianId))
     .where('minorId', '=', link.minorId)
     .execute();
   // The teen must invite again, so that no pending guardian is left without an approver.

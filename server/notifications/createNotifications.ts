@@ -56,16 +56,17 @@ export async function createNotifications(
     return;
   }
   const { rows: keys } = await sql<NotificationKey>`
-    insert into notifications (user_id, minor_id, kind, target_id, actor_id, event_title, details, created_at)
-    select recipient.user_id, recipient.minor_id, input.kind, input."targetId", input."actorId",
-      input."eventTitle", input.details, ${context.clock.now()}
+    insert into notifications (inbox_cell, user_id, minor_id, kind, target_id, actor_id, event_title, details, created_at)
+    select recipient.inbox_cell, recipient.user_id, recipient.minor_id, input.kind, input."targetId",
+      input."actorId", input."eventTitle", input.details, ${context.clock.now()}
     from jsonb_to_recordset(${JSON.stringify(mergeRecipients(rows))}) as input (
         "userIds" uuid[], kind text, "targetId" uuid, "actorId" uuid, "eventTitle" text, details jsonb)
       join users on users.id = any(input."userIds"),
       lateral (
-        select users.id as user_id, null::uuid as minor_id
+        select users.inbox_cell, users.id as user_id, null::uuid as minor_id
         union all
-        select guardian_id, minor_id from guardianships
+        select guardian.inbox_cell, guardian_id, minor_id
+        from guardianships join users as guardian on guardian.id = guardian_id
         where minor_id = users.id and input.kind = any(${GUARDIAN_KINDS})
           and guardian_id is distinct from users.manager_id
           and guardian_id is distinct from input."actorId"
@@ -75,7 +76,7 @@ export async function createNotifications(
 }
 
 /**
- * Alerts the users in `recipientIds`, a subquery with one column of user ids,
+ * Alerts the users in `recipients`, a subquery of their `id` and `inbox_cell`,
  * except those already alerted to `event`. Returns the number alerted.
  * The caller serializes the calls for one event, so the insert needs no
  * ON CONFLICT, which would add half to its time.
@@ -84,7 +85,7 @@ export async function createNearbyAlerts(
   transaction: Transaction,
   context: Context,
   event: { id: string; title: string },
-  recipientIds: Expression<unknown>,
+  recipients: Expression<unknown>,
 ): Promise<number> {
   const { rows } = await sql<{
     alertCount: number;
@@ -92,13 +93,11 @@ export async function createNearbyAlerts(
     lastId: string;
   }>`
     with inserted as (
-      insert into notifications (user_id, kind, target_id, event_title, created_at)
-      select recipient.id, 'nearby_event', ${event.id}, ${event.title}, ${context.clock.now()}
-      from (
-        (${recipientIds})
-        except
-        select user_id from notifications where kind = 'nearby_event' and target_id = ${event.id}
-      ) as recipient (id)
+      insert into notifications (inbox_cell, user_id, kind, target_id, event_title, created_at)
+      select recipient.inbox_cell, recipient.id, 'nearby_event', ${event.id}, ${event.title}, ${context.clock.now()}
+      from (${recipients}) as recipient
+      where recipient.id not in (
+        select user_id from notifications where kind = 'nearby_event' and target_id = ${event.id})
       order by recipient.id
       returning id)
     select count(*)::integer as alert_count, min(id) as first_id, max(id) as last_id

@@ -1,4 +1,5 @@
 import type { Transaction } from '../db/database';
+import { isSentToAny } from './inboxKey';
 import { KINDS_KEPT_WITHOUT_ACTOR } from './records';
 
 /** Deletes what `userIds` received and caused. Call it just before deleting those profiles. */
@@ -10,7 +11,7 @@ export async function deleteUserNotifications(
     .deleteFrom('notifications')
     .where(eb =>
       eb.or([
-        eb('userId', '=', eb.fn.any(eb.val(userIds))),
+        isSentToAny(userIds),
         eb.and([
           eb('actorId', '=', eb.fn.any(eb.val(userIds))),
           eb('kind', 'not in', KINDS_KEPT_WITHOUT_ACTOR),

@@ -13,12 +13,14 @@ import type { Viewer } from '../access';
 import type { Actor } from '../auth/actor';
 import type { Context } from '../context';
 import { buildPage, decodeCursor } from '../http/cursor';
+import { isSentTo, isSentToAny } from './inboxKey';
 import { isListedNotification, loadRecords, selectReadMark } from './records';
 import { renderNotification } from './text';
 
 /** The unread count covers each profile's newest rows, which needs no index on `is_read`. */
 const MAX_COUNTED_ROWS = 1000;
 const MAX_BIGINT = '9223372036854775807';
+const IS_SENT_TO_MEMBER = isSentTo(sql.ref('member.id'));
 
 /** Array of the actor's profile and those that it runs. */
 function selectInboxUserIds(actor: Viewer): RawBuilder<string[]> {
@@ -38,7 +40,7 @@ export async function listNotifications(
     sql`select page.* from unnest(${selectInboxUserIds(actor)}) as member (id),
       lateral (
         select * from notifications
-        where user_id = member.id and notifications.id < ${beforeId}
+        where ${IS_SENT_TO_MEMBER} and notifications.id < ${beforeId}
           and ${isListedNotification(context.clock.now())}
         order by notifications.id desc limit ${limit + 1}) as page
       order by page.id desc limit ${limit + 1}`,
@@ -59,7 +61,7 @@ export function selectUnreadCount(
     select count(*)::integer from (
       select from unnest(${selectInboxUserIds(actor)}) as member (id), lateral (
         select * from notifications
-        where user_id = member.id and notifications.id > ${selectReadMark('member.id')}
+        where ${IS_SENT_TO_MEMBER} and notifications.id > ${selectReadMark('member.id')}
         order by notifications.id desc limit ${sql.lit(MAX_COUNTED_ROWS)}) as notifications
       where not is_read and ${isListedNotification(now)}
       limit ${sql.lit(MAX_UNREAD_COUNT)}) as unread)`;
@@ -84,7 +86,7 @@ async function advanceReadMarks(
     insert into notification_read_marks as mark (user_id, through_id)
     select member.id, newest.id
     from users as member, lateral (
-      select id from notifications where user_id = member.id and id <= ${throughId}
+      select id from notifications where ${IS_SENT_TO_MEMBER} and id <= ${throughId}
       order by id desc limit 1) as newest
     where member.id = any(${selectInboxUserIds(actor)})
     order by member.id for key share of member
@@ -103,7 +105,7 @@ export async function markNotificationsRead(
     await context.db
       .updateTable('notifications')
       .set({ isRead: true })
-      .where(eb => eb('userId', '=', eb.fn.any(selectInboxUserIds(actor))))
+      .where(isSentToAny(selectInboxUserIds(actor)))
       .where(eb => eb('id', '=', eb.fn.any(eb.val(request.ids))))
       .where('isRead', '=', false)
       .execute();

@@ -5,6 +5,7 @@ import { addDuration, MINUTE_MS } from '@contract/time';
 import type { Context } from '../context';
 import { getTranslator } from '../i18n';
 import { defineJob, enqueueJob } from '../jobs/job';
+import { isSentTo } from './inboxKey';
 import { sendPushes } from './push';
 import { isMuted, loadRecordsByKey, type NotificationRecord } from './records';
 import { renderNotification } from './text';
@@ -29,7 +30,7 @@ async function measureBurst(
   const { rows } = await sql<BurstSize>`
     select count(*)::integer as row_count, count(distinct actor_id)::integer as actor_count
     from (
-      select * from notifications where user_id = ${record.userId} and id <= ${record.id}
+      select * from notifications where ${isSentTo(record.userId)} and id <= ${record.id}
       order by id desc limit ${sql.lit(MAX_SCANNED_ROWS)}) as recent
     where kind = ${record.kind} and target_id = ${record.targetId}
       and created_at > ${addDuration(record.createdAt, -BURST_WINDOW_MS)}`.execute(
@@ -41,11 +42,12 @@ async function measureBurst(
 export const pushBurstSummaryJob = defineJob<Burst>({
   name: 'push_burst_summary',
   queue: 'default',
-  async run(context, burst) {
+  async run(context, { userId, kind, targetId }) {
     const latestKeys = await context.db
       .selectFrom('notifications')
       .select(['userId', 'id'])
-      .where(eb => eb.and(burst))
+      .where(isSentTo(userId))
+      .where(eb => eb.and({ kind, targetId }))
       .orderBy('id', 'desc')
       .limit(1)
       .execute();

@@ -12,6 +12,7 @@ import { canViewProfile, isAvailableTo } from '../access';
 import type { Context } from '../context';
 import { buildDistanceKm } from '../db/distance';
 import { selectUserSummary, type UserSummaryRow } from '../users/summary';
+import { isSentTo } from './inboxKey';
 import type { NotificationKey, NotificationsTables } from './tables';
 
 export const RETENTION_MS = 90 * DAY_MS;
@@ -41,8 +42,9 @@ export interface EventFacts {
 }
 
 /** A row with all that its text and its delivery depend on. */
-export interface NotificationRecord extends Selectable<
-  NotificationsTables['notifications']
+export interface NotificationRecord extends Omit<
+  Selectable<NotificationsTables['notifications']>,
+  'inboxCell'
 > {
   /** The profile of the account that reads it: the user, or the parent who runs the user. */
   readerId: string;
@@ -120,7 +122,7 @@ export function loadRecordsByKey(
     context,
     sql`select notifications.*
       from unnest(${keys.map(key => key.userId)}::uuid[], ${keys.map(key => key.id)}::bigint[]) as keys (user_id, id)
-      join notifications using (user_id, id)
+      join notifications on ${isSentTo(sql.ref('keys.userId'))} and notifications.id = keys.id
       where ${isListedNotification(context.clock.now())}`,
   );
 }

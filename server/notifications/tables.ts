@@ -26,7 +26,7 @@ export interface NotificationDetails {
   dateCount?: number;
 }
 
-/** Primary key of a notification. */
+/** Locates a notification by its primary key. */
 export interface NotificationKey {
   userId: string;
   id: string;
@@ -38,6 +38,8 @@ export interface NotificationsTables {
   notifications: {
     id: Generated<string>;
     userId: string;
+    /** Copied from the user. See `isSentTo`. */
+    inboxCell: number;
     kind: NotificationKind;
     targetId: string;
     actorId: string | null;

@@ -36,6 +36,8 @@ export interface UsersTable {
   homePlace: string;
   townLat: number;
   townLng: number;
+  /** Grid cell of the first home, by which notifications are clustered. */
+  inboxCell: GeneratedAlways<number>;
   distanceUnit: DistanceUnit;
   alertRadiusKm: number;
   alertTypes: EventType[];

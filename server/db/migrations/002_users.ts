@@ -36,6 +36,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       -- nearest-first index scan does not have to sort a whole town to break ties.
       search_point point not null generated always as (
         point(town_lng + uuid_hash(id) * 1e-14::float8, town_lat + hashtext(id::text) * 1e-14::float8)) stored,
+      inbox_cell integer not null,
       distance_unit text not null,
       alert_radius_km integer not null,
       alert_types text[] not null,

@@ -1,5 +1,10 @@
 import { sql, type Kysely } from 'kysely';
 
+const ALERT_INDEX = sql`on users (get_grid_cell(home_lat, home_lng), alert_radius_km)
+  include (home_lat, home_lng, id, inbox_cell, manager_id, birth_year, alert_age_min,
+    alert_age_max, role, alert_class, sports, alert_types)
+  where suspended_at is null and alert_types <> '{}'`;
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     -- Number of the half-degree cell that holds a point. See server/events/grid.ts.
@@ -87,11 +92,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         sport, class_level, level, pitch_style, position);
     create index on event_listings (host_id, start_at, event_id);
 
-    create index users_alert_grid
-      on users (get_grid_cell(home_lat, home_lng), alert_radius_km)
-      include (home_lat, home_lng, id, manager_id, birth_year, alert_age_min,
-        alert_age_max, role, alert_class, sports, alert_types)
-      where suspended_at is null and alert_types <> '{}';
+    create index users_baseball_alerts ${ALERT_INDEX} and 'baseball' = any(sports);
+    create index users_softball_alerts ${ALERT_INDEX} and 'softball' = any(sports);
 
     create sequence attendance_queue_numbers;
     create table attendances (

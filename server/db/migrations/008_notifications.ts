@@ -2,6 +2,17 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
+    -- The cell of a user's first home. It never changes, and it leads the key of their
+    -- notifications, so that one event's alerts are written to a few adjacent index pages.
+    create function set_inbox_cell() returns trigger as $$
+      begin
+        new.inbox_cell := get_grid_cell(new.home_lat, new.home_lng);
+        return new;
+      end
+    $$ language plpgsql;
+    create trigger set_inbox_cell before insert on users
+      for each row when (new.inbox_cell is null) execute function set_inbox_cell();
+
     -- One event can alert thousands, so a nearby alert updates only two B-trees
     -- and checks no foreign key. deleteUserNotifications replaces the cascade.
     create table notifications (
@@ -11,11 +22,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       target_id uuid not null,
       actor_id uuid references users on delete set null,
       minor_id uuid references users on delete cascade,
+      inbox_cell integer not null,
       is_read boolean not null default false,
       kind text not null,
       event_title text,
       details jsonb,
-      primary key (user_id, id)
+      primary key (inbox_cell, user_id, id)
     );
     create unique index on notifications (target_id, user_id)
       where kind = 'nearby_event';

@@ -46,6 +46,23 @@ async function getUnreadCount(user) {
   return (await requireSuccess(user.get('/notifications/unread-count'))).count;
 }
 
+test('lists the rows from before and after a change of home', async () => {
+  const [user, follower] = await Promise.all([
+    createUser(server),
+    createUser(server),
+  ]);
+  const row = {
+    kind: 'followed',
+    userId: user.id,
+    targetId: follower.id,
+    actorId: follower.id,
+  } as const;
+  await insertNotifications(server, [row]);
+  await requireSuccess(user.patch('/me', { homeLat: 43.6, homeLng: -116.2 }));
+  await insertNotifications(server, [row]);
+  expect(await listNotifications(user)).toHaveLength(2);
+});
+
 describe('text', () => {
   test('a nearby alert gives the venue time and the distance', async () => {
     const player = await createUser(server, {

@@ -13,13 +13,6 @@ export function selectHouseholdIds(
     select managed.id from users as managed where managed.manager_id = ${rootId})`;
 }
 
-/** Subquery of everyone for whom `isBlockedBetween` holds with `userId`. PostgreSQL reads it once to test many rows. */
-export function selectBlockedIds(
-  userId: Expression<unknown>,
-): RawBuilder<string> {
-  return sql<string>`(select other_id from blocked_pairs where user_id = ${userId})`;
-}
-
 /**
  * Extends each block that involves the household of `userId` to every profile
  * of both households, so that switching profiles cannot bypass it. Call it

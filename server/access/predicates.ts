@@ -23,6 +23,14 @@ export function isBlockedBetween(
     where blocked_pairs.user_id = ${userId} and blocked_pairs.other_id = ${otherId})`;
 }
 
+/** Equals `isBlockedBetween`. PostgreSQL reads the blocks of a constant `userId` once to test many rows. */
+export function isBlockedInBulk(
+  userId: UserIdOperand,
+  otherId: UserIdOperand,
+): RawBuilder<boolean> {
+  return sql<boolean>`(${otherId} in (select other_id from blocked_pairs where user_id = ${userId}))`;
+}
+
 export function isGuardianOf(
   guardianId: UserIdOperand,
   minorId: UserIdOperand,
@@ -112,9 +120,10 @@ function isTrustedViewer(
 export function isAvailableTo(
   viewer: Viewer,
   userAlias: string,
+  isBlocked: typeof isBlockedBetween = isBlockedBetween,
 ): RawBuilder<boolean> {
   return sql<boolean>`(${sql.ref(`${userAlias}.suspendedAt`)} is null
-    and not ${isBlockedBetween(viewer.userId, sql.ref(`${userAlias}.id`))})`;
+    and not ${isBlocked(viewer.userId, sql.ref(`${userAlias}.id`))})`;
 }
 
 /** Whether the user may appear in the viewer's searches and lists. */

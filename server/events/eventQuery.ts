@@ -58,8 +58,9 @@ export function selectVisibleEvents(
   userId: UserIdOperand,
   isVisible: typeof canViewEvent = canViewEvent,
 ): SelectQueryBuilder<Tables, 'events' | 'users', VisibleEventRow> {
+  const familyEventIds = sql`(select event_id from attendances where user_id = any(${selectFamilyIds(userId)}))`;
   // LIMIT keeps this one key lookup for each member. A plain join reads every attendee of the event.
-  const familyAttendances = sql<FamilyAttendance[] | null>`(
+  const familyAttendances = sql`(
     select json_agg(json_build_object(
       'userId', member.id, 'displayName', member.display_name, 'color', member.color,
       'status', attendances.status, 'isAccepted', attendances.is_accepted) order by member.created_at)
@@ -77,7 +78,12 @@ export function selectVisibleEvents(
       'users.role',
       'users.color',
       'users.avatarKey',
-      familyAttendances.as('familyAttendances'),
+      // The ids are read once, which spares most rows the subquery.
+      sql<
+        FamilyAttendance[] | null
+      >`case when events.id in ${familyEventIds} then ${familyAttendances} end`.as(
+        'familyAttendances',
+      ),
     ])
     .where(isVisible({ userId }, 'users'));
 }

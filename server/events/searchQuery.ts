@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { EventFilters } from '@contract/eventRequests';
 import type { Point } from '@contract/geo';
-import { isAvailableTo, selectBlockedIds } from '../access';
+import { isAvailableTo, isBlockedInBulk } from '../access';
 import { buildDistanceKm } from '../db/distance';
 import {
   precompileQuery,
@@ -82,7 +82,9 @@ export function defineSearchQuery(
         bind,
         buildMatchCondition(bind, filterNames),
       );
-      return selectVisibleEvents(db, bind('userId'), isAvailableTo)
+      return selectVisibleEvents(db, bind('userId'), (viewer, hostAlias) =>
+        isAvailableTo(viewer, hostAlias, isBlockedInBulk),
+      )
         .where(sql<boolean>`events.id = any(array(${pageIds}))`)
         .orderBy('events.startAt')
         .orderBy('events.id');
@@ -97,7 +99,7 @@ export function defineSearchQuery(
 
 /** Condition on a table named `listing`. */
 export function hasUnblockedHost(bind: BindSearchValue): RawBuilder<boolean> {
-  return sql`listing.host_id not in ${selectBlockedIds(bind('userId'))}`;
+  return sql`not ${isBlockedInBulk(bind('userId'), sql.ref('listing.hostId'))}`;
 }
 
 /** Reads one page of listings in index order. */

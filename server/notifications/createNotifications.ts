@@ -77,7 +77,7 @@ export async function createNotifications(
 
 /**
  * Alerts the users in `recipients`, a subquery of their `id` and `inbox_cell`,
- * except those already alerted to `event`. Returns the number alerted.
+ * except those already alerted to `event`.
  * The caller serializes the calls for one event, so the insert needs no
  * ON CONFLICT, which would add half to its time.
  */
@@ -86,28 +86,23 @@ export async function createNearbyAlerts(
   context: Context,
   event: { id: string; title: string },
   recipients: Expression<unknown>,
-): Promise<number> {
-  const { rows } = await sql<{
-    alertCount: number;
-    firstId: string;
-    lastId: string;
-  }>`
-    with inserted as (
-      insert into notifications (inbox_cell, user_id, kind, target_id, event_title, created_at)
-      select recipient.inbox_cell, recipient.id, 'nearby_event', ${event.id}, ${event.title}, ${context.clock.now()}
-      from (${recipients}) as recipient
-      where recipient.id not in (
-        select user_id from notifications where kind = 'nearby_event' and target_id = ${event.id})
-      order by recipient.id
-      returning id)
-    select count(*)::integer as alert_count, min(id) as first_id, max(id) as last_id
-    from inserted`.execute(transaction);
-  const { alertCount, ...idRange } = rows[0];
-  if (alertCount > 0) {
+): Promise<void> {
+  const { firstId } = await transaction
+    .selectNoFrom(sql<string>`nextval('notification_ids')`.as('firstId'))
+    .executeTakeFirstOrThrow();
+  const { numAffectedRows } = await sql`
+    insert into nearby_alerts (id, inbox_cell, user_id, kind, target_id, event_title, created_at)
+    select ${firstId} + row_number() over () - 1, inbox_cell, id,
+      'nearby_event', ${event.id}, ${event.title}, ${context.clock.now()}
+    from (
+      select * from (${recipients}) as recipient
+      where id not in (select user_id from nearby_alerts where target_id = ${event.id})
+      order by id) as recipient`.execute(transaction);
+  if (numAffectedRows) {
     await enqueueJob(transaction, splitNearbyAlertsJob, {
       eventId: event.id,
-      ...idRange,
+      firstId,
+      alertCount: Number(numAffectedRows),
     });
   }
-  return alertCount;
 }

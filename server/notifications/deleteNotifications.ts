@@ -9,15 +9,13 @@ export async function deleteUserNotifications(
 ): Promise<void> {
   await transaction
     .deleteFrom('notifications')
-    .where(eb =>
-      eb.or([
-        isSentToAny(userIds),
-        eb.and([
-          eb('actorId', '=', eb.fn.any(eb.val(userIds))),
-          eb('kind', 'not in', KINDS_KEPT_WITHOUT_ACTOR),
-        ]),
-      ]),
-    )
+    .where(isSentToAny(userIds))
+    .execute();
+  await transaction
+    .deleteFrom('notifications')
+    .where(eb => eb('actorId', '=', eb.fn.any(eb.val(userIds))))
+    // Naming the alerts, which have no actor, skips their partition.
+    .where('kind', 'not in', ['nearby_event', ...KINDS_KEPT_WITHOUT_ACTOR])
     .execute();
 }
 

@@ -58,14 +58,14 @@ export const deliverNotificationsJob = defineJob<{ keys: NotificationKey[] }>({
 interface AlertRange {
   eventId: string;
   firstId: string;
-  lastId: string;
+  alertCount: number;
 }
 
 /** Divides the alerts of one fan-out into delivery jobs, keeping each family in one job. */
 export const splitNearbyAlertsJob = defineJob<AlertRange>({
   name: 'split_nearby_alerts',
   queue: 'default',
-  async run(context, { eventId, firstId, lastId }) {
+  async run(context, { eventId, firstId, alertCount }) {
     const { rows: batches } = await sql<{ keys: NotificationKey[] }>`
       select json_agg(json_build_object('userId', user_id, 'id', id::text)) as keys
       from (
@@ -73,7 +73,7 @@ export const splitNearbyAlertsJob = defineJob<AlertRange>({
           dense_rank() over (order by coalesce(users.manager_id, users.id)) as family_number
         from notifications join users on users.id = user_id
         where kind = 'nearby_event' and target_id = ${eventId}
-          and notifications.id between ${firstId} and ${lastId}) as alerts
+          and notifications.id - ${firstId} between 0 and ${alertCount - 1}) as alerts
       group by family_number / ${sql.lit(FAMILIES_PER_JOB)}`.execute(
       context.db,
     );

@@ -13,26 +13,38 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create trigger set_inbox_cell before insert on users
       for each row when (new.inbox_cell is null) execute function set_inbox_cell();
 
-    -- One event can alert thousands, so a nearby alert updates only two B-trees
-    -- and checks no foreign key. deleteUserNotifications replaces the cascade.
+    -- The gap after each value lets one value number all the alerts of an event.
+    create sequence notification_ids increment by 1000000;
+
+    -- user_id has no foreign key. deleteUserNotifications replaces the cascade.
     create table notifications (
-      id bigint generated always as identity,
+      id bigint not null default nextval('notification_ids'),
       created_at timestamptz not null,
       user_id uuid not null,
       target_id uuid not null,
-      actor_id uuid references users on delete set null,
-      minor_id uuid references users on delete cascade,
+      actor_id uuid,
+      minor_id uuid,
       inbox_cell integer not null,
       is_read boolean not null default false,
       kind text not null,
       event_title text,
-      details jsonb,
-      primary key (inbox_cell, user_id, id)
-    );
-    create unique index on notifications (target_id, user_id)
-      where kind = 'nearby_event';
-    create index on notifications (actor_id) where actor_id is not null;
-    create index on notifications (minor_id) where minor_id is not null;
+      details jsonb
+    ) partition by list (kind);
+
+    -- One event can alert thousands, and a foreign key fires a trigger even for a null.
+    create table nearby_alerts partition of notifications (
+      primary key (inbox_cell, user_id, id),
+      unique (target_id, user_id),
+      check (actor_id is null and minor_id is null)
+    ) for values in ('nearby_event');
+
+    create table direct_notifications partition of notifications (
+      primary key (inbox_cell, user_id, id),
+      foreign key (actor_id) references users on delete set null,
+      foreign key (minor_id) references users on delete cascade
+    ) default;
+    create index on direct_notifications (actor_id) where actor_id is not null;
+    create index on direct_notifications (minor_id) where minor_id is not null;
 
     create table notification_read_marks (
       user_id uuid primary key references users on delete cascade,

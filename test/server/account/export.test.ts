@@ -30,7 +30,7 @@ beforeAll(async () => {
 
 test('the export covers every table that references a profile or an account', async () => {
   const { rows } = await server.context.pool.query(
-    `select distinct conrelid::regclass::text as name from pg_constraint
+    `select distinct coalesce(pg_partition_root(conrelid), conrelid)::text as name from pg_constraint
      where confrelid in ('users'::regclass, 'accounts'::regclass)`,
   );
   const tableNames = rows.map(row =>

@@ -36,7 +36,7 @@ async function createUserWithEveryKind() {
       kind,
       userId: user.id,
       targetId: event.id,
-      actorId: host.id,
+      actorId: kind === 'nearby_event' ? undefined : host.id,
     })),
   );
   return user;

@@ -18,6 +18,8 @@ const KEEPALIVE_DELAY_MS = 10_000;
 const SESSION_SETTINGS = [
   // JIT compilation costs more than any of these queries takes to run.
   'jit=off',
+  // Another zone's historic offsets can hold seconds, which `Date` cannot parse.
+  'timezone=UTC',
   // These release the locks of a server that loses power mid-transaction within 30 seconds.
   `tcp_keepalives_idle=${KEEPALIVE_DELAY_MS}ms`,
   'tcp_keepalives_interval=5s',

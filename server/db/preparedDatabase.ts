@@ -6,7 +6,13 @@ import {
   type UnknownRow,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Pool, PoolClient, QueryResult } from 'pg';
+import {
+  TypeOverrides,
+  types,
+  type Pool,
+  type PoolClient,
+  type QueryResult,
+} from 'pg';
 
 import { hashText } from '../hashText';
 import { camelCasePlugin, type Database } from './database';
@@ -25,6 +31,13 @@ const statementsByText = new LRUCache<string, Statement>({
   max: MAX_CACHED_STATEMENTS,
   memoMethod: text => ({ name: hashText(text) }),
 });
+
+const typeParsers = new TypeOverrides();
+// pg's own parser is slower, to support infinity and years before 100, which no column holds.
+typeParsers.setTypeParser(
+  types.builtins.TIMESTAMPTZ,
+  (text: string) => new Date(text),
+);
 
 function toCamelCase(columnName: string): string {
   return columnName.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
@@ -54,6 +67,7 @@ async function runPreparedQuery(
     text,
     values,
     rowMode: 'array',
+    types: typeParsers,
   });
   statement.buildRow ??= createRowBuilder(fields.map(field => field.name));
   return { command, rowCount, rows: rows.map(statement.buildRow) };

@@ -32,6 +32,19 @@ test('binds an absent value as null', async () => {
   expect(await selectGreeting(preparedDb, {})).toEqual([{ fullText: null }]);
 });
 
+test('binds a value at each of its uses', async () => {
+  const selectNames = precompileQuery((db, bind) =>
+    db.selectNoFrom(
+      sql`array[${bind('first')}::text, ${'and'}, ${bind('second')}, ${bind('first')}]`.as(
+        'names',
+      ),
+    ),
+  );
+  expect(
+    await selectNames(preparedDb, { first: 'Maya', second: 'Luis' }),
+  ).toEqual([{ names: ['Maya', 'and', 'Luis', 'Maya'] }]);
+});
+
 test('builds the query once', async () => {
   const buildQuery = vi.fn(buildGreeting);
   const selectGreeting = precompileQuery(buildQuery);

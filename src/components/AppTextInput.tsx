@@ -22,7 +22,9 @@ function AppTextInput({
     <View style={styles.container}>
       {placeholder && !value && !multiline ? (
         <View aria-hidden style={styles.placeholder}>
-          <AppText color="muted" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>{placeholder}</AppText>
+          <AppText color="muted" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            {placeholder}
+          </AppText>
         </View>
       ) : null}
       <TextInput

@@ -41,7 +41,12 @@ function LoadingState({ isCompact = false }: LoadingStateProps): ReactElement {
       style={[styles.container, !isCompact && styles.full]}>
       <Animated.View style={rotationStyle}>
         <BallArt width={size} height={size} />
-      </Animated.View>{!isCompact && (<AppText variant="hand" color="muted">{t('common.loading')}…</AppText>)}
+      </Animated.View>
+      {!isCompact && (
+        <AppText variant="hand" color="muted">
+          {t('common.loading')}…
+        </AppText>
+      )}
     </View>
   );
 }

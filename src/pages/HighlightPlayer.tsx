@@ -37,7 +37,8 @@ function HighlightPlayer({
   if (index < 0 || isUnavailableError(query.error)) {
     return (
       <Page>
-        <PageHeader title={t('highlights.title')} /><OfflineBanner />
+        <PageHeader title={t('highlights.title')} />
+        <OfflineBanner />
         {query.isSuccess && query.fetchStatus === 'idle' ? (
           <EmptyState icon="video" message={t('highlights.player.removed')} />
         ) : (

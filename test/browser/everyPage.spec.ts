@@ -67,14 +67,12 @@ async function auditTextFit(page: Page, visit: PageVisit) {
     horizontalOverflows: await findHorizontalOverflows(page),
     truncatedLabels: truncatedTexts.filter(text => SPANISH_LABELS.has(text)),
   };
-  expect
-    .soft(defects, visit.pageName)
-    .toEqual({
-      brokenWords: [],
-      clippedPlaceholders: [],
-      horizontalOverflows: [],
-      truncatedLabels: [],
-    });
+  expect.soft(defects, visit.pageName).toEqual({
+    brokenWords: [],
+    clippedPlaceholders: [],
+    horizontalOverflows: [],
+    truncatedLabels: [],
+  });
 }
 
 async function auditSessions(

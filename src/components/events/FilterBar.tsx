@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Chip from '@/components/Chip';
@@ -21,8 +21,6 @@ import {
   useEventFilters,
 } from '@/stores/eventFilters';
 import { sizes, spacing } from '@/style/theme';
-
-const MIN_PLACE_WIDTH = 130;
 
 function FilterBar(): ReactElement {
   const { t } = useTranslation();
@@ -80,14 +78,13 @@ function PlaceButton(): ReactElement {
   const place = useEventFilters(filters => filters.place);
   const homePlace = useOwnUser().data?.homePlace;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const flexBasis = MIN_PLACE_WIDTH * useWindowDimensions().fontScale;
   const placeName = place?.name ?? homePlace;
 
   return (
     <>
       <Touchable
         onPress={() => setIsPickerOpen(true)}
-        style={[styles.placeButton, { flexBasis }]}>
+        style={styles.placeButton}>
         <Icon name="map-pin" size={18} color="deepGreen" />
         <AppText
           variant="bodyStrong"

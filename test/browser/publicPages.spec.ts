@@ -1,3 +1,5 @@
+import { sendListMail } from '../../server/notifications/sendListMail';
+import { listNotificationMails } from '../server/support/notifications';
 import {
   createChild,
   createUser,
@@ -59,4 +61,24 @@ test('a parent deletes the account from the web after seeing which children go w
   expect(await server.db.selectFrom('users').select('id').execute()).toEqual(
     [],
   );
+});
+
+test('the link in a mail turns that mail off', async ({ server, openApp }) => {
+  const user = await createUser(server);
+  await sendListMail(server.context, {
+    readerId: user.id,
+    kind: 'cancelled',
+    mailKey: '1',
+    subject: 'Cancelled',
+    text: 'Summer tryout',
+  });
+  const [mail] = listNotificationMails(server, user);
+  const page = await openApp(null, mail.text.match(/http\S+/)[0]);
+  await expectAccessible(page);
+
+  await page.getByRole('button').click();
+
+  await expect(page.getByRole('button')).toHaveCount(0);
+  await expectAccessible(page);
+  expect((await user.get('/me')).body.mailUrgent).toBe(false);
 });

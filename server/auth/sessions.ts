@@ -3,12 +3,10 @@ import type { Language } from '@contract/enums';
 import { addDuration, DAY_MS } from '@contract/time';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { precompileQuery, type BindParameter } from '../db/precompiledQuery';
 import { revokeCalendarFeed } from '../sharing/calendar/feeds';
 import type { Session } from './actor';
 import { generateToken, hashToken } from './secrets';
-
-export const SESSION_IDLE_TIMEOUT_MS = 365 * DAY_MS;
+import { findSessionRow } from './sessionLookup';
 
 interface NewSession {
   accountId: string;
@@ -36,46 +34,23 @@ export async function createSession(
   return token;
 }
 
-const selectSession = precompileQuery(
-  (db, bind: BindParameter<{ tokenHash: string; usedAfter: Date }>) =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-      .leftJoin('users', 'users.id', 'sessions.userId')
-      .select([
-        'sessions.id as sessionId',
-        'sessions.accountId',
-        'sessions.userId',
-        'sessions.lastUsedAt',
-        'accounts.email',
-        'users.role',
-        'users.birthYear',
-        'users.managerId',
-      ])
-      .where('sessions.tokenHash', '=', bind('tokenHash'))
-      .where('sessions.lastUsedAt', '>', bind('usedAfter')),
-);
-
 /** The result is an `Actor` once the account has a profile: see `hasProfile`. */
 export async function findSession(
   context: Context,
   token: string,
   language: Language,
 ): Promise<Session | undefined> {
-  const now = context.clock.now();
-  const [row] = await selectSession(context.preparedDb, {
-    tokenHash: hashToken(token),
-    usedAfter: addDuration(now, -SESSION_IDLE_TIMEOUT_MS),
-  });
+  const row = await findSessionRow(context, hashToken(token));
   if (!row) {
     return undefined;
   }
-  const { lastUsedAt, ...session } = row;
+  const { tokenHash, lastUsedAt, ...session } = row;
+  const now = context.clock.now();
   if (lastUsedAt < addDuration(now, -DAY_MS)) {
     await context.db
       .updateTable('sessions')
       .set({ lastUsedAt: now })
-      .where('id', '=', session.sessionId)
+      .where('tokenHash', '=', tokenHash)
       .execute();
   }
   const isModerator =

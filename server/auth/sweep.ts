@@ -1,6 +1,6 @@
 import { addDuration, DAY_MS } from '@contract/time';
 import { defineJob } from '../jobs/job';
-import { SESSION_IDLE_TIMEOUT_MS } from './sessions';
+import { SESSION_IDLE_TIMEOUT_MS } from './sessionLookup';
 
 /** Codes stay for a day because the daily rate limit counts them. */
 export const sweepCredentialsJob = defineJob({

@@ -5,7 +5,7 @@ import { FAMILY_INVITATION_DAYS } from '@contract/family';
 import { buildMailUrl } from '@contract/formatting';
 import { REPORT_RETENTION_DAYS } from '@contract/safety';
 import { DAY_MS } from '@contract/time';
-import { SESSION_IDLE_TIMEOUT_MS } from '../auth/sessions';
+import { SESSION_IDLE_TIMEOUT_MS } from '../auth/sessionLookup';
 import { RETENTION_MS as NOTIFICATION_RETENTION_MS } from '../notifications/records';
 import { usePage } from './pageContext';
 import PageLayout from './PageLayout';

@@ -57,9 +57,11 @@ function matchFilters(actor: Actor, query: PeopleQuery): Expression<SqlBool> {
 function matchIndexedFilters(query: PeopleQuery): Expression<SqlBool> {
   const eb = expressionBuilder<Tables, 'users'>();
   const areaCenter = getAreaCenter(query);
+  const isOtherRole = query.role !== undefined && query.role !== 'player';
   return eb.and([
     ...(areaCenter ? [matchPointBox(areaCenter, query.radiusKm)] : []),
     ...(query.openToSub && !query.class ? [eb('openToSub', '=', true)] : []),
+    ...(isOtherRole && !query.openToSub ? [eb('role', '<>', 'player')] : []),
   ]);
 }
 

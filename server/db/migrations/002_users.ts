@@ -73,10 +73,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index users_nearest on users using gist (search_point) include (${SEARCH_COLUMNS});
     create index users_nearest_subs on users using gist (search_point) include (${SEARCH_COLUMNS})
       where open_to_sub;
+    create index users_nearest_non_players on users using gist (search_point) include (${SEARCH_COLUMNS})
+      where role <> 'player';
     create index on users using gist (search_point) where search_name ~ '[^a-z0-9 ]';
     create index on users (town_lat, town_lng);
     -- A class of young players is mostly children whom the viewer may not see, so they are skipped without reading the table.
-    create index users_class_search on users (class_level, open_to_sub)
+    create index users_class_search
+      on users (class_level, open_to_sub, (sports @> '{baseball}'), (sports @> '{softball}'))
       include (search_point, town_lat, town_lng, suspended_at, id, manager_id, birth_year,
         role, sports, positions, bats, throws, level, pitch_style, search_name)
       where class_level is not null;

@@ -21,7 +21,7 @@ import {
   SPORTS,
 } from './enums';
 import { MAX_MANAGED_CHILDREN } from './family';
-import { isIsoDate, isIsoDateTime } from './time';
+import { hasUtcOffset, isIsoDate, isIsoDateTime } from './time';
 
 export const EVENT_LIMITS = {
   titleMinLength: 3,
@@ -39,14 +39,12 @@ export const EVENT_LIMITS = {
 const EVENT_SCOPES = ['date', 'series'] as const;
 export type EventScope = (typeof EVENT_SCOPES)[number];
 
-const UTC_OFFSET = /T.*[Z+-]/;
-
 /** A wall-clock time and an instant cannot be compared without the venue's zone, so the server checks that pair. */
 function isInOrder(startAt: string, endAt: string): boolean {
-  if (UTC_OFFSET.test(startAt) !== UTC_OFFSET.test(endAt)) {
+  if (hasUtcOffset(startAt) !== hasUtcOffset(endAt)) {
     return true;
   }
-  return UTC_OFFSET.test(startAt)
+  return hasUtcOffset(startAt)
     ? Date.parse(startAt) < Date.parse(endAt)
     : startAt < endAt;
 }

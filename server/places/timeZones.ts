@@ -2,12 +2,11 @@ import { find as findTimeZones } from 'geo-tz/all';
 import moment from 'moment-timezone';
 
 import type { Point } from '@contract/geo';
-import { DAY_MS, isIsoDateTime, MINUTE_MS } from '@contract/time';
+import { DAY_MS, hasUtcOffset, isIsoDateTime, MINUTE_MS } from '@contract/time';
 import { ApiError } from '../http/errors';
 
 // The rules come from moment-timezone, because those built into Node go stale.
 const LOCAL_TIME_FORMAT = 'YYYY-MM-DDTHH:mm';
-const UTC_OFFSET_SUFFIX = /T.*[Z+-]/;
 
 interface LocalTime {
   /** Wall-clock time, such as "2027-07-10T09:00". */
@@ -75,7 +74,7 @@ export function resolveInstant(
   if (!isIsoDateTime(text)) {
     throw new ApiError(400, 'places.errors.invalid_time', { field: fieldName });
   }
-  return UTC_OFFSET_SUFFIX.test(text)
+  return hasUtcOffset(text)
     ? new Date(text)
     : resolveWallClock(Date.parse(`${text}Z`), timeZone, fieldName);
 }

@@ -16,6 +16,25 @@ import { getDatesInScope, lockAttendees, lockEvent } from './locks';
 import { notifyHost } from './notify';
 import { requireMutableEvent } from './permissions';
 import { promoteWaitlist } from './seats';
+import type { EventRow } from './tables';
+
+/** Throws a 409 if the event is past or cancelled. */
+async function lockAttendeesAndDates(
+  transaction: Transaction,
+  context: Context,
+  actor: Actor,
+  eventId: string,
+  { scope, attendeeIds }: AttendanceRequest,
+): Promise<{ userIds: string[]; dates: EventRow[] }> {
+  const users = await lockAttendees(transaction, actor, attendeeIds);
+  const locked = await lockEvent(transaction, actor, eventId);
+  const now = context.clock.now();
+  requireMutableEvent(locked.event, now);
+  return {
+    userIds: users.map(user => user.id),
+    dates: getDatesInScope(locked, scope, now),
+  };
+}
 
 /** Returns those of `keys` that had an open invitation. */
 async function markDeclined(
@@ -39,15 +58,16 @@ export async function leaveEvent(
   context: Context,
   actor: Actor,
   eventId: string,
-  { scope, attendeeIds }: AttendanceRequest,
+  request: AttendanceRequest,
 ): Promise<void> {
   await context.db.transaction().execute(async transaction => {
-    const users = await lockAttendees(transaction, actor, attendeeIds);
-    const userIds = users.map(user => user.id);
-    const locked = await lockEvent(transaction, actor, eventId);
-    const now = context.clock.now();
-    requireMutableEvent(locked.event, now);
-    const dates = getDatesInScope(locked, scope, now);
+    const { userIds, dates } = await lockAttendeesAndDates(
+      transaction,
+      context,
+      actor,
+      eventId,
+      request,
+    );
     const attendances = await listAttendances(transaction, dates, userIds);
     const active = attendances.filter(({ status }) =>
       isActiveAttendance(status),
@@ -65,18 +85,20 @@ export async function declineInvitation(
   context: Context,
   actor: Actor,
   eventId: string,
-  { scope, attendeeIds }: AttendanceRequest,
+  request: AttendanceRequest,
 ): Promise<void> {
   await context.db.transaction().execute(async transaction => {
-    const users = await lockAttendees(transaction, actor, attendeeIds);
-    const locked = await lockEvent(transaction, actor, eventId);
-    const now = context.clock.now();
-    requireMutableEvent(locked.event, now);
-    const dates = getDatesInScope(locked, scope, now);
+    const { userIds, dates } = await lockAttendeesAndDates(
+      transaction,
+      context,
+      actor,
+      eventId,
+      request,
+    );
     const declined = await markDeclined(
       transaction,
       dates.flatMap(date =>
-        users.map(user => ({ eventId: date.id, userId: user.id })),
+        userIds.map(userId => ({ eventId: date.id, userId })),
       ),
     );
     await notifyHost(transaction, context, 'declined', dates, declined);
